@@ -1,0 +1,556 @@
+openapi: 3.0.3
+info:
+  title: Tilia API
+  version: 1.0.0
+  description: >-
+    Published content, public member profiles and the device registry. No call
+    takes a credential. A media URL that starts with "/" is relative to the
+    API's address.
+paths:
+  /newsletters:
+    get:
+      operationId: listNewsletters
+      summary: Published newsletters in one language, newest first, without bodies
+      parameters:
+        - $ref: '#/components/parameters/Language'
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of newsletters
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsletterPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /newsletters/{id}:
+    get:
+      operationId: getNewsletter
+      summary: One language version of a published newsletter
+      parameters:
+        - $ref: '#/components/parameters/NewsletterId'
+      responses:
+        '200':
+          description: The newsletter with its body
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Newsletter'
+        default:
+          $ref: '#/components/responses/Problem'
+  /testimonials:
+    get:
+      operationId: listTestimonials
+      summary: Published testimonials in one language, newest first
+      parameters:
+        - $ref: '#/components/parameters/Language'
+        - name: productIds
+          in: query
+          description: Comma-separated. A testimonial matches when it has any of them.
+          style: form
+          explode: false
+          allowReserved: true
+          schema:
+            type: array
+            maxItems: 100
+            items:
+              $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of testimonials
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TestimonialPage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /advice:
+    get:
+      operationId: listAdvice
+      summary: Published questions and answers in one language, newest first
+      parameters:
+        - $ref: '#/components/parameters/Language'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of advice entries
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdvicePage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /products:
+    get:
+      operationId: listProducts
+      summary: All products, by name
+      responses:
+        '200':
+          description: The products
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProductList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events:
+    get:
+      operationId: listEvents
+      summary: The next 50 published events that have not ended, by start time
+      responses:
+        '200':
+          description: The events
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EventList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /profiles/{memberId}:
+    get:
+      operationId: getProfile
+      summary: A member's public profile, under its own rate limit
+      parameters:
+        - name: memberId
+          in: path
+          required: true
+          description: Case-insensitive
+          schema:
+            $ref: '#/components/schemas/MemberId'
+      responses:
+        '200':
+          description: The profile
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PublicProfile'
+        default:
+          $ref: '#/components/responses/Problem'
+  /devices/{deviceId}:
+    delete:
+      operationId: deleteDevice
+      summary: Removes a device's registration
+      parameters:
+        - $ref: '#/components/parameters/DeviceId'
+      responses:
+        '204':
+          description: The device is not registered, whether or not it was before
+        default:
+          $ref: '#/components/responses/Problem'
+  /devices/{deviceId}/prefs:
+    put:
+      operationId: putDevicePrefs
+      summary: Registers a device, or replaces its preferences
+      parameters:
+        - $ref: '#/components/parameters/DeviceId'
+      requestBody:
+        required: true
+        description: At most 16 KB
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DevicePrefs'
+      responses:
+        '204':
+          description: The preferences are stored
+        default:
+          $ref: '#/components/responses/Problem'
+  /devices/{deviceId}/notifications:
+    get:
+      operationId: listDeviceNotifications
+      summary: The device's notifications of the last 7 days, oldest first
+      description: >-
+        Empty during the device's quiet hours. Reading changes nothing, so the
+        device records the IDs that it has displayed.
+      parameters:
+        - $ref: '#/components/parameters/DeviceId'
+      responses:
+        '200':
+          description: The notifications
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /media/{fileName}:
+    get:
+      operationId: getMedia
+      summary: An immutable image or video; supports range requests
+      parameters:
+        - name: fileName
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        '200':
+          description: The file
+        '206':
+          description: The requested range of the file
+        default:
+          $ref: '#/components/responses/Problem'
+  /articles/{id}:
+    get:
+      operationId: getArticlePage
+      summary: A published newsletter as a public web page with Open Graph tags
+      parameters:
+        - $ref: '#/components/parameters/NewsletterId'
+      responses:
+        '200':
+          description: The article page
+          content:
+            text/html: {}
+        '404':
+          description: A page that says the article is not available
+          content:
+            text/html: {}
+  /health:
+    get:
+      operationId: getHealth
+      summary: Whether the server can reach its database
+      responses:
+        '200':
+          description: The database answers
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+        default:
+          $ref: '#/components/responses/Problem'
+components:
+  parameters:
+    Language:
+      name: lang
+      in: query
+      required: true
+      schema:
+        $ref: '#/components/schemas/LanguageCode'
+    SearchQuery:
+      name: q
+      in: query
+      description: >-
+        Every whitespace-separated term must occur as a substring. Case, accents,
+        hyphens, apostrophes and invisible characters are ignored, and do not
+        count towards the minimum length.
+      # Without it the validator rejects "+", which is how axios encodes a space.
+      allowReserved: true
+      schema:
+        type: string
+        minLength: 2
+        maxLength: 100
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's nextCursor
+      schema:
+        type: string
+        maxLength: 100
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 50
+        default: 20
+    NewsletterId:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+    DeviceId:
+      name: deviceId
+      in: path
+      required: true
+      schema:
+        type: string
+        pattern: '^[A-Za-z0-9_-]{8,128}$'
+  responses:
+    Problem:
+      description: An error
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+  schemas:
+    LanguageCode:
+      type: string
+      # prettier-ignore
+      enum: [bg, cs, da, de, el, en, es, et, fi, fr, hr, hu, it, lt, lv, nb, nl, pl, pt, ro, ru, sk, sl, sv, uk]
+    Id:
+      type: string
+      pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+    MemberId:
+      type: string
+      pattern: '^[A-Za-z0-9]{4,20}$'
+    Subdomain:
+      type: string
+      nullable: true
+      pattern: '^[a-z0-9-]{3,30}$'
+    TimeOfDay:
+      type: string
+      pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$'
+    NotificationTopic:
+      type: string
+      enum: [news, events, advice]
+    NextCursor:
+      type: string
+      nullable: true
+      description: Null on the last page
+    NewsletterSummary:
+      type: object
+      required:
+        [id, lang, title, publishedAt, coverUrl, thumbnailUrl, excerpt, topic]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        lang:
+          $ref: '#/components/schemas/LanguageCode'
+        title: {type: string}
+        publishedAt: {type: string, format: date-time}
+        coverUrl: {type: string, nullable: true}
+        thumbnailUrl: {type: string, nullable: true}
+        excerpt: {type: string}
+        topic:
+          type: string
+          description: A label in the newsletter's language; may be empty
+    Newsletter:
+      allOf:
+        - $ref: '#/components/schemas/NewsletterSummary'
+        - type: object
+          required: [bodyMarkdown, videoUrls]
+          properties:
+            bodyMarkdown: {type: string}
+            videoUrls:
+              type: array
+              description: The videos inside the body, then those that follow it
+              items: {type: string}
+    NewsletterPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsletterSummary'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    Testimonial:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - lang
+        - text
+        - originalText
+        - originalLang
+        - productIds
+        - photoUrls
+        - thumbnailUrl
+        - publishedAt
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        lang:
+          $ref: '#/components/schemas/LanguageCode'
+        text: {type: string}
+        originalText: {type: string}
+        originalLang:
+          $ref: '#/components/schemas/LanguageCode'
+        productIds:
+          type: array
+          items:
+            $ref: '#/components/schemas/Id'
+        photoUrls:
+          type: array
+          items: {type: string}
+        thumbnailUrl:
+          type: string
+          nullable: true
+          description: The thumbnail of the first photo
+        publishedAt: {type: string, format: date-time}
+    TestimonialPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Testimonial'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    AdviceEntry:
+      type: object
+      additionalProperties: false
+      required: [id, lang, question, answer, publishedAt]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        lang:
+          $ref: '#/components/schemas/LanguageCode'
+        question: {type: string}
+        answer:
+          type: string
+          description: Plain text
+        publishedAt: {type: string, format: date-time}
+    AdvicePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/AdviceEntry'
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+    Product:
+      type: object
+      additionalProperties: false
+      required: [id, name, imageUrl, thumbnailUrl, shopPath]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name: {type: string}
+        imageUrl: {type: string}
+        thumbnailUrl: {type: string}
+        shopPath:
+          type: string
+          description: Starts with "/" and is appended to the shop's address
+    ProductList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+    Event:
+      type: object
+      additionalProperties: false
+      required:
+        [id, title, startsAt, endsAt, location, description, registrationLinks]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        title: {type: string}
+        startsAt: {type: string, format: date-time}
+        endsAt: {type: string, format: date-time, nullable: true}
+        location:
+          type: string
+          nullable: true
+          description: Null for an online event
+        description: {type: string}
+        registrationLinks:
+          type: array
+          items:
+            type: object
+            required: [label, url]
+            properties:
+              label: {type: string}
+              url: {type: string}
+    EventList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Event'
+    PublicProfile:
+      type: object
+      additionalProperties: false
+      required:
+        [memberId, displayName, photoUrl, referralUrl, verifiedSubdomain]
+      properties:
+        memberId:
+          $ref: '#/components/schemas/MemberId'
+        displayName: {type: string}
+        photoUrl: {type: string, nullable: true}
+        referralUrl: {type: string}
+        verifiedSubdomain:
+          $ref: '#/components/schemas/Subdomain'
+    DevicePrefs:
+      type: object
+      additionalProperties: false
+      required:
+        [consent, topics, quietEnabled, quietStart, quietEnd, lang, timeZone]
+      properties:
+        consent: {type: boolean}
+        topics:
+          type: object
+          additionalProperties: false
+          required: [news, events, advice]
+          properties:
+            news: {type: boolean}
+            events: {type: boolean}
+            advice: {type: boolean}
+        quietEnabled:
+          type: boolean
+          description: >-
+            Quiet hours include quietStart, exclude quietEnd and may cross
+            midnight. The two times must differ.
+        quietStart:
+          $ref: '#/components/schemas/TimeOfDay'
+        quietEnd:
+          $ref: '#/components/schemas/TimeOfDay'
+        lang:
+          $ref: '#/components/schemas/LanguageCode'
+        timeZone:
+          type: string
+          description: An IANA time zone name
+          maxLength: 64
+    Notification:
+      type: object
+      additionalProperties: false
+      required: [id, topic, contentId, title, body]
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        topic:
+          $ref: '#/components/schemas/NotificationTopic'
+        contentId:
+          $ref: '#/components/schemas/Id'
+        title: {type: string}
+        body: {type: string}
+    NotificationList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: {type: string, enum: [ok]}
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: {type: string}
+        status: {type: integer}
+        code:
+          type: string
+          enum:
+            - invalid_request
+            - not_found
+            - newsletter_not_found
+            - profile_not_found
+            - device_not_found
+            - method_not_allowed
+            - payload_too_large
+            - unsupported_media_type
+            - rate_limited
+            - internal_error
+            - database_unavailable
+        detail: {type: string}
