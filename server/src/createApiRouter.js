@@ -1,0 +1,47 @@
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import {API_SPEC_PATH} from './apiSpec.js';
+import {rejectUnknownPath} from './middleware/errorHandler.js';
+import {createAdviceRouter} from './resources/advice/routes.js';
+import {createDeviceRouter} from './resources/devices/routes.js';
+import {createEventRouter} from './resources/events/routes.js';
+import {createHealthRouter} from './resources/health/routes.js';
+import {createNewsletterRouter} from './resources/newsletters/routes.js';
+import {createProductRouter} from './resources/products/routes.js';
+import {createProfileRouter} from './resources/profiles/routes.js';
+import {createTestimonialRouter} from './resources/testimonials/routes.js';
+
+// Phones cache HTTP responses natively; no-cache makes them revalidate the ETag.
+const requireRevalidation = (request, response, next) => {
+  response.set('Cache-Control', 'no-cache');
+  next();
+};
+
+/**
+ * The JSON operations of openapi.yaml.
+ *
+ * @param {import('./createApp.js').Dependencies} dependencies
+ */
+export const createApiRouter = dependencies => {
+  const router = express.Router();
+  router.use(express.json({limit: '16kb'}));
+  router.use(
+    OpenApiValidator.middleware({
+      apiSpec: API_SPEC_PATH,
+      fileUploader: false,
+      validateResponses: dependencies.config.validateResponses,
+    }),
+  );
+  router.use(requireRevalidation);
+
+  router.use('/newsletters', createNewsletterRouter(dependencies));
+  router.use('/testimonials', createTestimonialRouter(dependencies));
+  router.use('/advice', createAdviceRouter(dependencies));
+  router.use('/products', createProductRouter(dependencies));
+  router.use('/events', createEventRouter(dependencies));
+  router.use('/profiles', createProfileRouter(dependencies));
+  router.use('/devices', createDeviceRouter(dependencies));
+  router.use('/health', createHealthRouter(dependencies));
+  router.use(rejectUnknownPath);
+  return router;
+};

@@ -1,0 +1,47 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import {createApiRouter} from './createApiRouter.js';
+import {createErrorHandler} from './middleware/errorHandler.js';
+import {createRateLimiter} from './middleware/rateLimiter.js';
+import {createRequestLogger} from './middleware/requestLogger.js';
+import {createArticlePageRouter} from './resources/articlePages/routes.js';
+import {createMediaRouter} from './resources/media/routes.js';
+
+/**
+ * @typedef {object} Dependencies
+ * @property {ReturnType<typeof import('./config.js').parseConfig>} config
+ * @property {import('pg').Pool} pool
+ * @property {{now: () => Date}} clock
+ * @property {import('pino').Logger} logger
+ */
+
+/** @param {Dependencies} dependencies */
+export const createApp = dependencies => {
+  const {config, logger} = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+
+  app.use(createRequestLogger(logger));
+  app.use(
+    helmet({
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: ["'self'"],
+          baseUri: ["'none'"],
+          formAction: ["'self'"],
+          frameAncestors: ["'none'"],
+          objectSrc: ["'none'"],
+        },
+      },
+    }),
+  );
+  app.use(createRateLimiter(config.rateLimitPerMinute));
+  app.use('/media', createMediaRouter(dependencies));
+  app.use(compression());
+  app.use('/articles', createArticlePageRouter(dependencies));
+  app.use(createApiRouter(dependencies));
+  app.use(createErrorHandler(logger));
+  return app;
+};

@@ -1,0 +1,1 @@
+export const pingDatabase = pool => pool.query('SELECT 1');

@@ -1,0 +1,54 @@
+import {ID_PATTERN} from '../../apiSpec.js';
+import {buildPage} from '../../db/pagination.js';
+import {buildLikePatterns} from '../../text/search.js';
+
+const SUMMARY_COLUMNS = `
+  version.id, lang, title, excerpt, topic, published_at AS "publishedAt",
+  cover.path AS "coverUrl", cover.thumbnail_path AS "thumbnailUrl"`;
+
+const VERSIONS_WITH_COVER = `
+  newsletter_versions version
+  JOIN newsletters USING (item_id)
+  LEFT JOIN media cover ON cover.path = newsletters.cover_path`;
+
+export const listPublishedNewsletters = async (
+  pool,
+  {lang, searchTerms, pageKey, limit},
+) => {
+  const {rows} = await pool.query({
+    name: 'listPublishedNewsletters',
+    text: `
+      SELECT ${SUMMARY_COLUMNS}
+      FROM ${VERSIONS_WITH_COVER}
+      WHERE lang = $1
+        AND (published_at, version.id) < ($2, $3)
+        AND search_text LIKE ALL ($4)
+      ORDER BY published_at DESC, version.id DESC
+      LIMIT $5`,
+    values: [
+      lang,
+      pageKey.publishedAt,
+      pageKey.id,
+      buildLikePatterns(searchTerms),
+      limit + 1,
+    ],
+  });
+  return buildPage(rows, limit);
+};
+
+/** `id` identifies one language version. */
+export const findPublishedNewsletter = async (pool, {id, now}) => {
+  if (!ID_PATTERN.test(id)) {
+    return undefined;
+  }
+  const {rows} = await pool.query({
+    name: 'findPublishedNewsletter',
+    text: `
+      SELECT ${SUMMARY_COLUMNS},
+        body_markdown AS "bodyMarkdown", video_paths AS "videoUrls"
+      FROM ${VERSIONS_WITH_COVER}
+      WHERE version.id = $1 AND published_at <= $2`,
+    values: [id, now],
+  });
+  return rows[0];
+};

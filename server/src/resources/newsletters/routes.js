@@ -1,0 +1,40 @@
+import {Router} from 'express';
+import {parseCursor} from '../../db/pagination.js';
+import {HttpError} from '../../HttpError.js';
+import {parseSearchQuery} from '../../text/search.js';
+import {
+  findPublishedNewsletter,
+  listPublishedNewsletters,
+} from './repository.js';
+
+export const createNewsletterRouter = ({pool, clock}) => {
+  const router = Router();
+
+  router.get('/', async (request, response) => {
+    const {lang, q, cursor, limit} = request.query;
+    const page = await listPublishedNewsletters(pool, {
+      lang,
+      searchTerms: parseSearchQuery(q),
+      pageKey: parseCursor(cursor, clock.now()),
+      limit,
+    });
+    response.json(page);
+  });
+
+  router.get('/:id', async (request, response) => {
+    const newsletter = await findPublishedNewsletter(pool, {
+      id: request.params.id,
+      now: clock.now(),
+    });
+    if (!newsletter) {
+      throw new HttpError(
+        404,
+        'newsletter_not_found',
+        'No published newsletter has this id.',
+      );
+    }
+    response.json(newsletter);
+  });
+
+  return router;
+};

@@ -1,0 +1,44 @@
+import {buildPage} from '../../db/pagination.js';
+import {buildLikePatterns} from '../../text/search.js';
+
+/** With `productIds`, lists the testimonials that have any of those products. */
+export const listPublishedTestimonials = async (
+  pool,
+  {lang, productIds, searchTerms, pageKey, limit},
+) => {
+  const {rows} = await pool.query({
+    name: 'listPublishedTestimonials',
+    text: `
+      SELECT version.id, version.lang, version.text,
+        original.text AS "originalText", original.lang AS "originalLang",
+        ARRAY(
+          SELECT product_id FROM testimonial_products
+          WHERE item_id = version.item_id ORDER BY position
+        ) AS "productIds",
+        photo_paths AS "photoUrls", first_photo.thumbnail_path AS "thumbnailUrl",
+        version.published_at AS "publishedAt"
+      FROM testimonial_versions version
+      JOIN testimonials ON testimonials.item_id = version.item_id
+      JOIN testimonial_versions original
+        ON original.item_id = version.item_id AND original.lang = original_lang
+      LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
+      WHERE version.lang = $1
+        AND (version.published_at, version.id) < ($2, $3)
+        AND version.search_text LIKE ALL ($4)
+        AND ($5::uuid[] IS NULL OR EXISTS (
+          SELECT FROM testimonial_products
+          WHERE item_id = version.item_id AND product_id = ANY ($5)
+        ))
+      ORDER BY version.published_at DESC, version.id DESC
+      LIMIT $6`,
+    values: [
+      lang,
+      pageKey.publishedAt,
+      pageKey.id,
+      buildLikePatterns(searchTerms),
+      productIds,
+      limit + 1,
+    ],
+  });
+  return buildPage(rows, limit);
+};

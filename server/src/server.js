@@ -1,0 +1,45 @@
+import {once} from 'node:events';
+import {mkdir} from 'node:fs/promises';
+import pino from 'pino';
+import {systemClock} from './clock.js';
+import {runCommand} from './commands/runCommand.js';
+import {parseConfig} from './config.js';
+import {createApp} from './createApp.js';
+import {createPool} from './db/createPool.js';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
+
+/** Resolves once the running requests have finished. */
+const closeServer = async server => {
+  server.close();
+  // close() leaves a keep-alive connection open when its request finishes later.
+  const pollTimer = setInterval(
+    () => server.closeIdleConnections(),
+    IDLE_CONNECTION_POLL_INTERVAL_MS,
+  );
+  setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  await once(server, 'close');
+  clearInterval(pollTimer);
+};
+
+await runCommand(async () => {
+  const config = parseConfig(process.env);
+  await mkdir(config.mediaDirectory, {recursive: true});
+
+  const logger = pino();
+  const pool = createPool({databaseUrl: config.databaseUrl, logger});
+  const app = createApp({config, pool, clock: systemClock, logger});
+  const shutdownSignal = Promise.race([
+    once(process, 'SIGTERM'),
+    once(process, 'SIGINT'),
+  ]);
+  const server = app.listen(config.port);
+  await once(server, 'listening');
+  logger.info({port: server.address().port}, 'server listening');
+
+  const [signal] = await shutdownSignal;
+  logger.info({signal}, 'server shutting down');
+  await closeServer(server);
+  await pool.end();
+});

@@ -1,0 +1,47 @@
+import {randomUUID} from 'node:crypto';
+import pg from 'pg';
+import {parseDatabaseUrl} from '../../src/config.js';
+import {runMigrations} from '../../src/db/runMigrations.js';
+import {withClient} from '../../src/db/withClient.js';
+
+const MAINTENANCE_DATABASE = 'postgres';
+
+const replaceDatabaseName = (databaseUrl, name) => {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+};
+
+const getQuotedName = databaseUrl =>
+  pg.escapeIdentifier(
+    decodeURIComponent(new URL(databaseUrl).pathname.slice(1)),
+  );
+
+const runMaintenanceStatement = (databaseUrl, statement) =>
+  withClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE), client =>
+    client.query(statement),
+  );
+
+/** Creates the database that `databaseUrl` names. */
+export const createDatabase = databaseUrl =>
+  runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${getQuotedName(databaseUrl)} ENCODING 'UTF8' TEMPLATE template0`,
+  );
+
+export const dropDatabase = databaseUrl =>
+  runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`,
+  );
+
+/** Creates a migrated database beside the one at DATABASE_URL, and returns its URL. */
+export const createTemporaryDatabase = async () => {
+  const databaseUrl = replaceDatabaseName(
+    parseDatabaseUrl(process.env),
+    `tilia_test_${randomUUID().replaceAll('-', '')}`,
+  );
+  await createDatabase(databaseUrl);
+  await runMigrations(databaseUrl);
+  return databaseUrl;
+};

@@ -1,0 +1,82 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {after, afterEach, before, beforeEach} from 'node:test';
+import pino from 'pino';
+import supertest from 'supertest';
+import {parseConfig} from '../../src/config.js';
+import {createApp} from '../../src/createApp.js';
+import {createPool} from '../../src/db/createPool.js';
+import {createTemporaryDatabase, dropDatabase} from './database.js';
+
+export const INITIAL_TIME = new Date('2027-06-08T12:00:00Z');
+
+export const buildEnvironment = overrides => ({
+  DATABASE_URL: 'postgres://localhost/tilia',
+  PUBLIC_URL: 'http://tilia.example',
+  MEDIA_DIRECTORY: tmpdir(),
+  SESSION_SECRET: 's'.repeat(32),
+  ...overrides,
+});
+
+const createTestClock = () => {
+  let currentTime = INITIAL_TIME;
+  return {
+    now: () => currentTime,
+    setTime: time => {
+      currentTime = new Date(time);
+    },
+  };
+};
+
+const truncateTables = async pool => {
+  const {rows} = await pool.query(
+    `SELECT quote_ident(tablename) AS name FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
+  );
+  await pool.query(`TRUNCATE ${rows.map(row => row.name).join(', ')}`);
+};
+
+/**
+ * Call it inside a `describe`. Each test of that suite gets a new app on an
+ * empty database and media directory, with the clock at INITIAL_TIME.
+ *
+ * The returned object holds the app's dependencies (`config`, `pool`, `clock`,
+ * `logger`), the `app`, its supertest `client` and the parsed `logEntries`.
+ */
+export const setUpTestServer = (environmentOverrides = {}) => {
+  const server = {logEntries: []};
+  server.logger = pino(
+    {},
+    {write: line => server.logEntries.push(JSON.parse(line))},
+  );
+  let databaseUrl;
+
+  before(async () => {
+    databaseUrl = await createTemporaryDatabase();
+    server.pool = createPool({databaseUrl, logger: server.logger});
+  });
+
+  beforeEach(async () => {
+    await truncateTables(server.pool);
+    const environment = buildEnvironment({
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tilia-media-')),
+      ...environmentOverrides,
+    });
+    server.config = {...parseConfig(environment), validateResponses: true};
+    server.clock = createTestClock();
+    server.logEntries = [];
+    server.app = createApp(server);
+    server.client = supertest(server.app);
+  });
+
+  afterEach(() => rm(server.config.mediaDirectory, {recursive: true}));
+
+  after(async () => {
+    await server.pool.end();
+    await dropDatabase(databaseUrl);
+  });
+
+  return server;
+};
