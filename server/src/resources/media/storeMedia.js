@@ -1,67 +1,59 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
-import {copyFile, mkdir, rename, rm, stat} from 'node:fs/promises';
+import {rename, stat, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
-import {fileTypeFromFile} from 'file-type';
-import sharp from 'sharp';
-import {saveMedia} from './repository.js';
+import {detectMediaKind} from './detectMediaKind.js';
+import {resolveMediaFile} from './mediaFiles.js';
+import {removeVideoMetadata} from './mp4/removeVideoMetadata.js';
+import {saveMedia, withMediaLock} from './repository.js';
+import {withTemporaryDirectory} from './temporaryDirectory.js';
 
-const FULL_SIZE_PIXELS = 2048;
-const THUMBNAIL_PIXELS = 480;
-
-const hashFile = async filePath => {
+/** Describes a finished temporary file, with the media path of its content hash. */
+const describeFile = async (temporaryPath, extension) => {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(filePath), hash);
-  return hash.digest('hex').slice(0, 32);
+  await pipeline(createReadStream(temporaryPath), hash);
+  return {
+    temporaryPath,
+    mediaPath: `/media/${hash.digest('hex').slice(0, 32)}.${extension}`,
+    byteSize: (await stat(temporaryPath)).size,
+  };
 };
 
-/** Lets `writeFile` fill a hidden file, then renames that to its content hash. */
-const writeHashedFile = async (mediaDirectory, extension, writeFile) => {
-  const temporaryPath = path.join(mediaDirectory, `.${randomUUID()}`);
-  try {
-    const dimensions = await writeFile(temporaryPath);
-    const fileName = `${await hashFile(temporaryPath)}.${extension}`;
-    const {size} = await stat(temporaryPath);
-    await rename(temporaryPath, path.join(mediaDirectory, fileName));
-    return {
-      path: `/media/${fileName}`,
-      byteSize: size,
-      width: dimensions?.width ?? null,
-      height: dimensions?.height ?? null,
-    };
-  } finally {
-    await rm(temporaryPath, {force: true});
-  }
+const prepareImage = async (sourcePath, directory) => {
+  // Imported on demand: sharp adds over 10 MB to an instance that only serves readers.
+  const {renderImage} = await import('./renderImage.js');
+  const {width, height, extension, ...renditions} =
+    await renderImage(sourcePath);
+  const writeRendition = async name => {
+    const temporaryPath = path.join(directory, name);
+    await writeFile(temporaryPath, renditions[name]);
+    return describeFile(temporaryPath, extension);
+  };
+  return {
+    width,
+    height,
+    files: [
+      await writeRendition('fullSize'),
+      await writeRendition('thumbnail'),
+    ],
+  };
 };
 
-const writeImage = async (mediaDirectory, sourcePath) => {
-  const {isOpaque} = await sharp(sourcePath).stats();
-  const writeRendition = size =>
-    writeHashedFile(mediaDirectory, isOpaque ? 'jpg' : 'png', targetPath => {
-      // sharp writes no metadata unless asked to.
-      const image = sharp(sourcePath)
-        .autoOrient()
-        .resize(size, size, {fit: 'inside', withoutEnlargement: true});
-      return (isOpaque ? image.jpeg({mozjpeg: true}) : image.png()).toFile(
-        targetPath,
-      );
-    });
-
-  const fullSize = await writeRendition(FULL_SIZE_PIXELS);
-  const thumbnail = await writeRendition(THUMBNAIL_PIXELS);
-  return {...fullSize, kind: 'image', thumbnailPath: thumbnail.path};
-};
-
-const writeVideo = async (mediaDirectory, sourcePath) => {
-  const video = await writeHashedFile(mediaDirectory, 'mp4', targetPath =>
-    copyFile(sourcePath, targetPath),
-  );
-  return {...video, kind: 'video', thumbnailPath: null};
+const prepareVideo = async (sourcePath, directory) => {
+  const temporaryPath = path.join(directory, 'video');
+  await writeFile(temporaryPath, createReadStream(sourcePath));
+  await removeVideoMetadata(temporaryPath);
+  return {
+    width: null,
+    height: null,
+    files: [await describeFile(temporaryPath, 'mp4')],
+  };
 };
 
 /**
- * Adds the file at `sourcePath` to the media library.
+ * Adds the file at `sourcePath` to the media library, without its metadata.
+ * Throws an InvalidMediaError for a file that is unsupported, corrupt or too large.
  *
  * @returns {Promise<import('./repository.js').Media>}
  */
@@ -69,13 +61,27 @@ export const storeMedia = async (
   {config, pool, clock},
   {sourcePath, originalName},
 ) => {
-  await mkdir(config.mediaDirectory, {recursive: true});
-  const fileType = await fileTypeFromFile(sourcePath);
-  const writeFiles = fileType?.mime === 'video/mp4' ? writeVideo : writeImage;
-  const media = {
-    ...(await writeFiles(config.mediaDirectory, sourcePath)),
-    originalName,
-  };
-  await saveMedia(pool, media, clock.now());
-  return media;
+  const kind = await detectMediaKind(sourcePath);
+  const prepareFiles = kind === 'video' ? prepareVideo : prepareImage;
+
+  return withTemporaryDirectory({config, clock}, async directory => {
+    const {files, width, height} = await prepareFiles(sourcePath, directory);
+    const [fullSize, thumbnail] = files;
+    const media = {
+      path: fullSize.mediaPath,
+      kind,
+      thumbnailPath: thumbnail?.mediaPath ?? null,
+      originalName,
+      width,
+      height,
+      byteSize: fullSize.byteSize,
+    };
+    await withMediaLock(pool, async client => {
+      await saveMedia(client, media, clock.now());
+      for (const {temporaryPath, mediaPath} of files) {
+        await rename(temporaryPath, resolveMediaFile(config, mediaPath));
+      }
+    });
+    return media;
+  });
 };

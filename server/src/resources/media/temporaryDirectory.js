@@ -1,0 +1,40 @@
+import {mkdir, mkdtemp, readdir, rm} from 'node:fs/promises';
+import path from 'node:path';
+
+// /media serves no path with a segment that starts with a dot.
+const PARENT_DIRECTORY_NAME = '.tmp';
+const MAX_AGE_MS = 24 * 60 * 60 * 1000;
+
+const removeDirectory = directory =>
+  rm(directory, {recursive: true, force: true});
+
+// A directory's name starts with its creation time. Only a killed process
+// leaves one behind.
+const removeAbandonedDirectories = async (parentDirectory, now) => {
+  for (const name of await readdir(parentDirectory)) {
+    if (now - Number.parseInt(name, 10) > MAX_AGE_MS) {
+      await removeDirectory(path.join(parentDirectory, name));
+    }
+  }
+};
+
+/**
+ * Runs `callback` with an empty directory on the media volume, then removes
+ * the directory.
+ */
+export const withTemporaryDirectory = async ({config, clock}, callback) => {
+  const now = clock.now().getTime();
+  const parentDirectory = path.join(
+    config.mediaDirectory,
+    PARENT_DIRECTORY_NAME,
+  );
+  await mkdir(parentDirectory, {recursive: true});
+  await removeAbandonedDirectories(parentDirectory, now);
+
+  const directory = await mkdtemp(path.join(parentDirectory, `${now}-`));
+  try {
+    return await callback(directory);
+  } finally {
+    await removeDirectory(directory);
+  }
+};
