@@ -1,6 +1,8 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
+import {createAdminRouter} from './admin/createAdminRouter.js';
+import {createErrorPageHandler} from './admin/errorPages.js';
 import {createApiRouter} from './createApiRouter.js';
 import {createErrorHandler} from './middleware/errorHandler.js';
 import {createRateLimiter} from './middleware/rateLimiter.js';
@@ -41,6 +43,11 @@ export const createApp = dependencies => {
   app.use('/media', createMediaRouter(dependencies));
   app.use(compression());
   app.use('/articles', createArticlePageRouter(dependencies));
+  app.use(
+    '/admin',
+    createAdminRouter(dependencies),
+    createErrorPageHandler(logger),
+  );
   app.use(createApiRouter(dependencies));
   app.use(createErrorHandler(logger));
   return app;

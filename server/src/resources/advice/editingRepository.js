@@ -1,4 +1,8 @@
 import {buildSearchText} from '../../text/search.js';
+import {
+  findContentItem,
+  listContentItems,
+} from '../contentItems/readingRepository.js';
 import {saveContentItem} from '../contentItems/repository.js';
 
 /**
@@ -24,4 +28,27 @@ export const saveAdvice = (pool, item, now) =>
         [itemId, lang, question, answer, buildSearchText(question, answer)],
       );
     }
+  });
+
+export const findAdviceItem = (pool, {id, now}) =>
+  findContentItem(pool, {
+    type: 'advice',
+    id,
+    now,
+    detailSql: `
+      SELECT ARRAY(
+        SELECT json_build_object('lang', lang, 'question', question, 'answer', answer)
+        FROM advice_versions WHERE item_id = item.id
+      ) AS versions`,
+  });
+
+export const listAdviceItems = (pool, filter) =>
+  listContentItems(pool, {
+    type: 'advice',
+    filter,
+    searchSql: 'SELECT item_id, lang, search_text FROM advice_versions',
+    detailSql: `
+      SELECT ARRAY(SELECT lang FROM advice_versions WHERE item_id = item.id) AS langs,
+        (SELECT left(answer, 200) FROM advice_versions
+         WHERE item_id = item.id ORDER BY lang <> 'en', lang LIMIT 1) AS subtitle`,
   });

@@ -81,13 +81,14 @@ export const saveContentItem = (
     return savedItem;
   });
 
-/** Turns a published or scheduled item into a draft. */
+/** Turns a published or scheduled item into a draft that keeps its publication time. */
 export const unpublishContentItem = (pool, {id, now}) =>
   withTransaction(pool, async client => {
     await client.query(
       `UPDATE content_items
-       SET published_at = 'infinity', updated_at = $2, revision = revision + 1
-       WHERE id = $1`,
+       SET published_at = 'infinity', planned_at = published_at, updated_at = $2,
+           revision = revision + 1
+       WHERE id = $1 AND isfinite(published_at)`,
       [id, now],
     );
     await planNotification(client, {itemId: id, now});

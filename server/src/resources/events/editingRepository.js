@@ -1,4 +1,8 @@
 import {buildSearchText} from '../../text/search.js';
+import {
+  findContentItem,
+  listContentItems,
+} from '../contentItems/readingRepository.js';
 import {saveContentItem} from '../contentItems/repository.js';
 
 /**
@@ -36,3 +40,25 @@ export const saveEvent = (pool, item, now) =>
       ],
     ),
   );
+
+export const findEventItem = (pool, {id, now}) =>
+  findContentItem(pool, {
+    type: 'event',
+    id,
+    now,
+    detailSql: `
+      SELECT description, starts_at AS "startsAt", ends_at AS "endsAt", location,
+        registration_links AS "registrationLinks"
+      FROM events WHERE item_id = item.id`,
+  });
+
+export const listEventItems = (pool, filter) =>
+  listContentItems(pool, {
+    type: 'event',
+    filter,
+    searchSql: 'SELECT item_id, NULL AS lang, search_text FROM events',
+    detailSql: `
+      SELECT starts_at AS "startsAt", ends_at AS "endsAt",
+        coalesce(location, 'Online') AS subtitle
+      FROM events WHERE item_id = item.id`,
+  });

@@ -1,5 +1,9 @@
 import {analyzeMarkdown, isVideoPath} from '../../text/markdown.js';
 import {buildSearchText} from '../../text/search.js';
+import {
+  findContentItem,
+  listContentItems,
+} from '../contentItems/readingRepository.js';
 import {saveContentItem} from '../contentItems/repository.js';
 
 /**
@@ -61,4 +65,52 @@ export const saveNewsletter = (pool, item, now) => {
       }
     },
   );
+};
+
+export const findNewsletterItem = (pool, {id, now}) =>
+  findContentItem(pool, {
+    type: 'newsletter',
+    id,
+    now,
+    detailSql: `
+      SELECT cover_path AS "coverPath",
+        ARRAY(
+          SELECT json_build_object(
+            'lang', lang, 'title', title, 'excerpt', excerpt, 'topic', topic,
+            'bodyMarkdown', body_markdown)
+          FROM newsletter_versions WHERE item_id = item.id
+        ) AS versions
+      FROM newsletters WHERE item_id = item.id`,
+  });
+
+export const listNewsletterItems = (pool, filter) =>
+  listContentItems(pool, {
+    type: 'newsletter',
+    filter,
+    searchSql: 'SELECT item_id, lang, search_text FROM newsletter_versions',
+    detailSql: `
+      SELECT cover.thumbnail_path AS "thumbnailPath",
+        ARRAY(SELECT lang FROM newsletter_versions WHERE item_id = item.id) AS langs,
+        (SELECT topic FROM newsletter_versions
+         WHERE item_id = item.id ORDER BY lang <> 'en', lang LIMIT 1) AS subtitle
+      FROM newsletters
+      LEFT JOIN media cover ON cover.path = cover_path
+      WHERE item_id = item.id`,
+  });
+
+/**
+ * Lists the topics of the 100 newest newsletters.
+ *
+ * @returns {Promise<{lang: string, topics: string[]}[]>}
+ */
+export const listRecentTopics = async pool => {
+  const {rows} = await pool.query(
+    `SELECT lang, array_agg(DISTINCT topic) AS topics
+     FROM newsletter_versions
+     WHERE topic <> '' AND item_id = ANY (ARRAY(
+       SELECT id FROM content_items WHERE type = 'newsletter'
+       ORDER BY published_at DESC LIMIT 100))
+     GROUP BY lang`,
+  );
+  return rows;
 };

@@ -16,3 +16,44 @@ export const planNotification = async (client, {itemId, now}) => {
     [itemId, now],
   );
 };
+
+/**
+ * Lists one page of notifications, latest first, with the count of each state.
+ * A sent notification is withdrawn while its item is not published.
+ */
+export const listNotifications = async (pool, {state, limit, offset, now}) => {
+  const notificationSql = `
+    SELECT item_id, type, send_at,
+      CASE WHEN send_at > $1 THEN 'planned'
+           WHEN published_at <= $1 THEN 'sent'
+           ELSE 'withdrawn' END AS state
+    FROM notifications JOIN content_items item ON item.id = item_id`;
+
+  const {rows: items} = await pool.query(
+    `SELECT item_id AS "itemId", type, state, send_at AS "sendAt",
+       get_content_title(item_id) AS title,
+       ARRAY(
+         SELECT lang FROM newsletter_versions WHERE item_id = page.item_id
+         UNION ALL
+         SELECT lang FROM advice_versions WHERE item_id = page.item_id
+       ) AS langs
+     FROM (
+       SELECT * FROM (${notificationSql}) notification
+       WHERE $2::text IS NULL OR state = $2
+       ORDER BY send_at DESC, item_id LIMIT $3 OFFSET $4
+     ) page
+     ORDER BY send_at DESC, item_id`,
+    [now, state, limit, offset],
+  );
+  const {
+    rows: [counts],
+  } = await pool.query(
+    `SELECT count(*)::integer AS all,
+       count(*) FILTER (WHERE state = 'sent')::integer AS sent,
+       count(*) FILTER (WHERE state = 'planned')::integer AS planned,
+       count(*) FILTER (WHERE state = 'withdrawn')::integer AS withdrawn
+     FROM (${notificationSql}) notification`,
+    [now],
+  );
+  return {items, counts, totalCount: counts[state ?? 'all']};
+};

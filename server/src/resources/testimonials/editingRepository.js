@@ -1,4 +1,8 @@
 import {buildSearchText} from '../../text/search.js';
+import {
+  findContentItem,
+  listContentItems,
+} from '../contentItems/readingRepository.js';
 import {saveContentItem} from '../contentItems/repository.js';
 
 /**
@@ -55,3 +59,37 @@ export const saveTestimonial = (pool, item, now) =>
       await replaceProducts(client, itemId, item.productIds);
     },
   );
+
+export const findTestimonialItem = (pool, {id, now}) =>
+  findContentItem(pool, {
+    type: 'testimonial',
+    id,
+    now,
+    detailSql: `
+      SELECT original_lang AS "originalLang", photo_paths AS "photoPaths",
+        ARRAY(
+          SELECT product_id FROM testimonial_products
+          WHERE item_id = item.id ORDER BY position
+        ) AS "productIds",
+        ARRAY(
+          SELECT json_build_object('lang', lang, 'text', text)
+          FROM testimonial_versions WHERE item_id = item.id
+        ) AS versions
+      FROM testimonials WHERE item_id = item.id`,
+  });
+
+export const listTestimonialItems = (pool, filter) =>
+  listContentItems(pool, {
+    type: 'testimonial',
+    filter,
+    searchSql: 'SELECT item_id, lang, search_text FROM testimonial_versions',
+    detailSql: `
+      SELECT first_photo.thumbnail_path AS "thumbnailPath",
+        ARRAY(SELECT lang FROM testimonial_versions WHERE item_id = item.id) AS langs,
+        (SELECT string_agg(name, ', ' ORDER BY position)
+         FROM testimonial_products JOIN products ON products.id = product_id
+         WHERE item_id = item.id) AS subtitle
+      FROM testimonials
+      LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
+      WHERE item_id = item.id`,
+  });

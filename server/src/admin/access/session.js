@@ -1,0 +1,82 @@
+import {promisify} from 'node:util';
+import connectPgSimple from 'connect-pg-simple';
+import expressSession from 'express-session';
+import {findSessionEditor} from '../../resources/editors/repository.js';
+import {PageError, requireRecord} from '../errorPages.js';
+import {getCsrfToken} from './csrf.js';
+
+const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
+
+const PostgresStore = connectPgSimple(expressSession);
+
+/** Loads the session, and puts its editor in `response.locals`. */
+export const createSessionMiddleware = ({config, pool, clock, logger}) => {
+  const isHttpsRequired = config.publicUrl.startsWith('https:');
+
+  // express-session would omit the secure cookie, and sign-in would fail without a reason.
+  const rejectPlainHttp = (request, response, next) => {
+    if (isHttpsRequired && !request.secure) {
+      throw new PageError(
+        400,
+        `The back office needs HTTPS. Open ${config.publicUrl}/admin. If you did, ask the server's administrator to check TRUST_PROXY.`,
+      );
+    }
+    next();
+  };
+
+  const loadSession = expressSession({
+    name: 'tilia.session',
+    secret: config.sessionSecret,
+    store: new PostgresStore({
+      pool,
+      tableName: 'editor_sessions',
+      errorLog: (message, error) =>
+        logger.warn({reason: error.message}, message),
+    }),
+    resave: false,
+    saveUninitialized: false,
+    rolling: true,
+    cookie: {
+      path: '/admin',
+      httpOnly: true,
+      sameSite: 'lax',
+      secure: isHttpsRequired,
+      maxAge: IDLE_TIMEOUT_MS,
+    },
+  });
+
+  const loadEditor = async (request, response, next) => {
+    // Express also routes /ADMIN here, which is outside the cookie's path.
+    const {account, timeZone} = requireRecord(request.session);
+    const editor = account && (await findSessionEditor(pool, account));
+    if (editor) {
+      response.locals.editor = {email: editor.email};
+      response.locals.viewer = {timeZone, now: clock.now()};
+      response.locals.csrfToken = getCsrfToken(request);
+    }
+    next();
+  };
+
+  return [rejectPlainHttp, loadSession, loadEditor];
+};
+
+export const requireEditor = (request, response, next) => {
+  if (response.locals.editor) {
+    next();
+  } else if (request.method === 'GET' && !request.xhr) {
+    const query = new URLSearchParams({returnTo: request.originalUrl});
+    response.redirect(303, `/admin/sign-in?${query}`);
+  } else {
+    throw new PageError(401);
+  }
+};
+
+/** Deletes the session, and gives the request an empty one with a new ID. */
+export const resetSession = request =>
+  promisify(request.session.regenerate).call(request.session);
+
+export const startSession = async (request, {editor, timeZone}) => {
+  await resetSession(request);
+  const {id, passwordRevision} = editor;
+  Object.assign(request.session, {account: {id, passwordRevision}, timeZone});
+};

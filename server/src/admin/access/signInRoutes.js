@@ -1,0 +1,68 @@
+import express from 'express';
+import {z} from 'zod';
+import {readFormValues} from '../forms/formValues.js';
+import {isTimeZone} from '../forms/localTime.js';
+import {redirectWithToast, sendPage} from '../rendering.js';
+import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
+import {getCsrfToken, hasValidCsrfToken} from './csrf.js';
+import {startSession} from './session.js';
+
+const signInSchema = z.object({
+  email: z.string(),
+  password: z.string(),
+  timeZone: z.string().refine(isTimeZone).catch('UTC'),
+  returnTo: z
+    .string()
+    .regex(/^\/admin\/[!-~]*$/)
+    .catch('/admin'),
+});
+
+const parseSignInForm = source =>
+  signInSchema.parse(readFormValues(signInSchema, source));
+
+const sendSignInPage = (request, response, {email, returnTo, failure}) =>
+  sendPage(response, 'signIn', {
+    form: {values: {email, returnTo}, errors: {}},
+    failure,
+    csrfToken: getCsrfToken(request),
+    editor: undefined,
+  });
+
+export const createSignInRouter = dependencies => {
+  const router = express.Router();
+
+  router.get('/sign-in', (request, response) => {
+    const {returnTo} = parseSignInForm(request.query);
+    if (response.locals.editor) {
+      response.redirect(303, returnTo);
+    } else {
+      sendSignInPage(request, response, {returnTo});
+    }
+  });
+
+  const parseBody = express.urlencoded({limit: '16kb'});
+  router.post('/sign-in', parseBody, async (request, response) => {
+    const values = parseSignInForm(request.body);
+    const rejectSignIn = (status, failure) =>
+      sendSignInPage(request, response.status(status), {...values, failure});
+
+    if (!hasValidCsrfToken(request)) {
+      return rejectSignIn(403, 'This page had expired. Sign in again.');
+    }
+    const {editor, isThrottled} = await checkCredentials(
+      dependencies,
+      request,
+      values,
+    );
+    if (isThrottled) {
+      return rejectSignIn(429, THROTTLED_MESSAGE);
+    }
+    if (!editor) {
+      return rejectSignIn(401, 'The email address or the password is wrong.');
+    }
+    await startSession(request, {editor, timeZone: values.timeZone});
+    return redirectWithToast(response, values.returnTo);
+  });
+
+  return router;
+};

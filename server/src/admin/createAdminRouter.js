@@ -1,0 +1,54 @@
+import express from 'express';
+import {createAccountRouter} from './access/accountRoutes.js';
+import {requireCsrfToken} from './access/csrf.js';
+import {createSessionMiddleware, requireEditor} from './access/session.js';
+import {createSignInRouter} from './access/signInRoutes.js';
+import {CONTENT_TYPES} from './content/contentTypes.js';
+import {createContentRouter} from './content/routes.js';
+import {PageError} from './errorPages.js';
+import {createMediaLibraryRouter} from './media/routes.js';
+import {createMemberRouter} from './members/routes.js';
+import {createNotificationRouter} from './notifications/routes.js';
+import {createProductEditingRouter} from './products/routes.js';
+import {createStaticRouter} from './staticFiles.js';
+
+// 25 article bodies of 200 KB, in which percent-encoding can triple every byte.
+const FORM_BODY_LIMIT = '16mb';
+
+const disableCaching = (request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+/**
+ * The back office, for mounting at /admin.
+ *
+ * @param {import('../createApp.js').Dependencies} dependencies
+ */
+export const createAdminRouter = dependencies => {
+  const router = express.Router();
+  router.use('/static/:version', createStaticRouter());
+  router.use(disableCaching, createSessionMiddleware(dependencies));
+  router.use(createSignInRouter(dependencies));
+
+  router.use(
+    requireEditor,
+    express.urlencoded({limit: FORM_BODY_LIMIT}),
+    requireCsrfToken,
+  );
+  router.get('/', (request, response) =>
+    response.redirect(CONTENT_TYPES[0].section.url),
+  );
+  for (const contentType of CONTENT_TYPES) {
+    router.use(createContentRouter(dependencies, contentType));
+  }
+  router.use(createProductEditingRouter(dependencies));
+  router.use(createMediaLibraryRouter(dependencies));
+  router.use(createMemberRouter(dependencies));
+  router.use(createNotificationRouter(dependencies));
+  router.use(createAccountRouter(dependencies));
+  router.use(() => {
+    throw new PageError(404);
+  });
+  return router;
+};

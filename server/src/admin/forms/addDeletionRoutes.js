@@ -1,0 +1,46 @@
+import {requireRecord} from '../errorPages.js';
+import {redirectWithToast, sendView} from '../rendering.js';
+
+/**
+ * Adds the confirmation page and the deletion of a section's record. A record in
+ * use is not deleted; `view` then gets the `usage` to show.
+ *
+ * @param {import('express').Router} router
+ * @param {object} options
+ * @param {object} options.section
+ * @param {string} options.view
+ * @param {(id: string) => Promise<object | undefined>} options.findRecord
+ * @param {(record: object) => Promise<import('../../resources/contentItems/usageRepository.js').Usage>} [options.findUsage]
+ * @param {(record: object) => Promise<unknown>} options.deleteRecord
+ */
+export const addDeletionRoutes = (
+  router,
+  {section, view, findRecord, findUsage, deleteRecord},
+) => {
+  const loadContext = async request => {
+    const record = requireRecord(await findRecord(request.params.id));
+    const usage = await findUsage?.(record);
+    return {
+      section,
+      record,
+      usage,
+      isInUse: usage?.totalCount > 0,
+      actionUrl: request.baseUrl + request.path,
+    };
+  };
+
+  router
+    .route(`${section.path}/:id/delete`)
+    .get(async (request, response) =>
+      sendView(response, view, await loadContext(request)),
+    )
+    .post(async (request, response) => {
+      const context = await loadContext(request);
+      if (context.isInUse) {
+        return sendView(response.status(409), view, context);
+      }
+      await deleteRecord(context.record);
+      const toast = `The ${section.noun} was removed`;
+      return redirectWithToast(response, section.url, toast);
+    });
+};

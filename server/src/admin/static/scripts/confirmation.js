@@ -1,0 +1,24 @@
+import {setUpAsyncForm} from './asyncForm.js';
+import {DIALOG_CONTENT, openDialog} from './dialogs.js';
+import {reportRequestErrors, selectFromResponse} from './http.js';
+import {hasUnsavedChanges} from './recordForm.js';
+import {sendEditorRequest} from './session.js';
+
+/** Shows the confirmation page that `link` leads to as a dialog. */
+export const setUpDialogLink = link =>
+  link.addEventListener('click', event => {
+    event.preventDefault();
+    // The second click of a double click would open a second dialog.
+    if (event.detail > 1) {
+      return;
+    }
+    reportRequestErrors(link, async () => {
+      const response = await sendEditorRequest(link.href);
+      const form = selectFromResponse(response, DIALOG_CONTENT);
+      form
+        .querySelector('[data-unsaved-warning]')
+        ?.toggleAttribute('hidden', !hasUnsavedChanges());
+      setUpAsyncForm(form);
+      openDialog(form);
+    });
+  });

@@ -1,0 +1,78 @@
+/** A failure whose message is written for editors. */
+export class RequestError extends Error {}
+
+export const readCsrfToken = page =>
+  page.querySelector('meta[name="csrf-token"]').content;
+
+/**
+ * Sends a GET request, or a POST request when there is a `body`. It uses
+ * XMLHttpRequest because fetch reports no upload progress.
+ *
+ * @returns {Promise<{status: number, url: string, text: string, page: Document}>}
+ */
+export const sendRequest = (
+  url,
+  {body, csrfToken = readCsrfToken(document), onProgress} = {},
+) =>
+  new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(body ? 'POST' : 'GET', url);
+    request.setRequestHeader('X-Requested-With', 'XMLHttpRequest');
+    request.setRequestHeader('X-CSRF-Token', csrfToken);
+    request.upload.addEventListener('progress', ({loaded, total}) =>
+      onProgress?.(loaded / total),
+    );
+    request.addEventListener('load', () =>
+      resolve({
+        status: request.status,
+        url: request.responseURL,
+        text: request.response,
+        page: new DOMParser().parseFromString(request.response, 'text/html'),
+      }),
+    );
+    request.addEventListener('error', () =>
+      reject(
+        new RequestError(
+          'The server cannot be reached. Check your connection, then try again.',
+        ),
+      ),
+    );
+    request.send(body);
+  });
+
+/** Builds the error that carries the message of the response's error page. */
+export const createResponseError = ({page, status}) =>
+  new RequestError(
+    page.querySelector('.error-page [data-message]')?.textContent ??
+      `The server answered with error ${status}. Try again in a moment.`,
+  );
+
+/** Returns the element of the response's page, or throws the response's error. */
+export const selectFromResponse = (response, selector) => {
+  const element = response.page.querySelector(selector);
+  if (!element) {
+    throw createResponseError(response);
+  }
+  return element;
+};
+
+/** Runs `action`, and shows its RequestError in the dialog or page around `element`. */
+export const reportRequestErrors = async (element, action) => {
+  const banner = element
+    .closest('dialog, main')
+    .querySelector('[data-request-error]');
+  banner.hidden = true;
+  try {
+    await action();
+  } catch (error) {
+    if (!(error instanceof RequestError)) {
+      throw error;
+    }
+    banner.hidden = false;
+    banner.querySelector('p').textContent = error.message;
+    banner.scrollIntoView({block: 'nearest'});
+  }
+};
+
+export const encodeForm = (form, submitter) =>
+  new URLSearchParams(new FormData(form, submitter));

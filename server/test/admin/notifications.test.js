@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import {beforeEach, describe, it} from 'node:test';
+import {
+  getText,
+  listTexts,
+  setUpSignedInBrowser,
+} from '../support/backOffice.js';
+import {
+  createAdvice,
+  createEvent,
+  createNewsletter,
+} from '../support/factories.js';
+import {fetchFieldValues} from '../support/requests.js';
+import {setUpTestServer} from '../support/testServer.js';
+
+describe('"Notify readers"', () => {
+  const server = setUpTestServer();
+  const browser = setUpSignedInBrowser(server);
+  const publishNewsletter = (fields, id = 'new') =>
+    browser.submitContent(`/admin/newsletters/${id}`, {
+      'en.title': 'Harvest',
+      'en.bodyMarkdown': 'Text',
+      ...fields,
+    });
+  const fetchNotifications = field =>
+    fetchFieldValues(server, '/devices/phone-0001/notifications', field);
+
+  beforeEach(() =>
+    server.client
+      .put('/devices/phone-0001/prefs')
+      .send({
+        consent: true,
+        topics: {news: true, events: true, advice: true},
+        quietEnabled: false,
+        quietStart: '22:00',
+        quietEnd: '07:00',
+        lang: 'en',
+        timeZone: 'UTC',
+      })
+      .expect(204),
+  );
+
+  it('notifies a subscribed device', async () => {
+    await publishNewsletter({notifyReaders: 'on'});
+
+    assert.deepEqual(await fetchNotifications('title'), ['Harvest']);
+  });
+
+  it('sends nothing when it is not ticked', async () => {
+    await publishNewsletter({});
+
+    assert.deepEqual(await fetchNotifications('title'), []);
+  });
+
+  it('notifies once through editing, unpublishing and publishing again', async () => {
+    const {id} = await createNewsletter(server, {notifyReaders: true});
+    const [firstId] = await fetchNotifications('id');
+
+    await publishNewsletter({notifyReaders: 'on', revision: 1}, id);
+    await browser.submitForm(`/admin/newsletters/${id}/unpublish`);
+    await publishNewsletter({notifyReaders: 'on', revision: 3}, id);
+
+    assert.deepEqual(await fetchNotifications('id'), [firstId]);
+  });
+
+  it('gives way to the sending time once readers were notified', async () => {
+    server.clock.setTime('2027-06-08T12:00:00Z');
+    const {id} = await createNewsletter(server, {notifyReaders: true});
+
+    const page = await browser.openPage(`/admin/newsletters/${id}`);
+
+    assert.match(getText(page, '.notify-row'), /notified on 8 June, 14:00/);
+  });
+
+  it('is not available for testimonials', async () => {
+    await browser.submitContent('/admin/testimonials/new', {
+      originalLang: 'en',
+      'en.text': 'Lovely',
+      notifyReaders: 'on',
+    });
+
+    const page = await browser.openPage('/admin/notifications');
+
+    assert.equal(getText(page, 'main h2'), 'No notifications yet');
+  });
+
+  it('is listed as planned, sent or withdrawn', async () => {
+    const {id} = await createAdvice(server, {
+      question: 'Why?',
+      notifyReaders: true,
+    });
+    await browser.submitForm(`/admin/advice/${id}/unpublish`);
+    server.clock.setTime('2027-06-09T12:00:00Z');
+    await createNewsletter(server, {title: 'Harvest', notifyReaders: true});
+    await createEvent(server, {
+      title: 'Picnic',
+      notifyReaders: true,
+      publishedAt: new Date('2027-06-20T12:00:00Z'),
+    });
+
+    const page = await browser.openPage('/admin/notifications');
+
+    assert.deepEqual(listTexts(page, '.summary-title, .badge'), [
+      'Picnic',
+      'Planned',
+      'Harvest',
+      'Sent',
+      'Why?',
+      'Withdrawn',
+    ]);
+  });
+});

@@ -1,0 +1,68 @@
+import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
+import {describe, it} from 'node:test';
+import {getFieldError, setUpSignedInBrowser} from '../support/backOffice.js';
+import {createMedia, createProduct} from '../support/factories.js';
+import {buildMp4} from '../support/mp4.js';
+import {fetchItems} from '../support/requests.js';
+import {setUpTestServer} from '../support/testServer.js';
+
+describe('the testimonial form', () => {
+  const server = setUpTestServer();
+  const browser = setUpSignedInBrowser(server);
+  const submitTestimonial = fields =>
+    browser.submitContent('/admin/testimonials/new', {
+      originalLang: 'en',
+      'en.text': 'Lovely',
+      ...fields,
+    });
+  const fetchTestimonial = async () =>
+    (await fetchItems(server, '/testimonials?lang=en'))[0];
+
+  it('publishes a translation with its original', async () => {
+    await submitTestimonial({originalLang: 'cs', 'cs.text': 'Krásné'});
+
+    const {text, originalText, originalLang} = await fetchTestimonial();
+    assert.deepEqual(
+      [text, originalText, originalLang],
+      ['Lovely', 'Krásné', 'cs'],
+    );
+  });
+
+  it('saves each product once, in the submitted order', async () => {
+    const tea = await createProduct(server, {name: 'Tea'});
+    const balm = await createProduct(server, {name: 'Balm'});
+
+    await submitTestimonial({productIds: [tea.id, balm.id, tea.id]});
+
+    assert.deepEqual((await fetchTestimonial()).productIds, [tea.id, balm.id]);
+  });
+
+  it('saves the photos', async () => {
+    const photo = await createMedia(server);
+
+    await submitTestimonial({photoPaths: photo.path});
+
+    assert.deepEqual((await fetchTestimonial()).photoUrls, [photo.path]);
+  });
+
+  it('refuses an original language that has no text', async () => {
+    const page = await submitTestimonial({originalLang: 'cs'});
+
+    assert.match(getFieldError(page, 'originalLang'), /original text/);
+  });
+
+  it('refuses a product that was deleted meanwhile', async () => {
+    const page = await submitTestimonial({productIds: randomUUID()});
+
+    assert.match(getFieldError(page, 'productIds'), /has been deleted/);
+  });
+
+  it('refuses a video as a photo', async () => {
+    const video = await createMedia(server, {content: buildMp4()});
+
+    const page = await submitTestimonial({photoPaths: video.path});
+
+    assert.match(getFieldError(page, 'photoPaths'), /Choose another/);
+  });
+});

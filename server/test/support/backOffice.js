@@ -1,0 +1,92 @@
+import {beforeEach} from 'node:test';
+import {load} from 'cheerio';
+import supertest from 'supertest';
+import {createEditor} from '../../src/resources/editors/passwords.js';
+
+export const EDITOR = {
+  email: 'anna@example.com',
+  password: 'correct horse battery',
+};
+
+/** Adds the parsed page as `$`. */
+const parsePage = response => Object.assign(response, {$: load(response.text)});
+
+/** A client with its own cookies, which posts with the CSRF token of its last page. */
+export const createBrowser = app => {
+  const agent = supertest.agent(app);
+  const browser = {
+    agent,
+
+    openPage: async url => {
+      const page = parsePage(await agent.get(url));
+      browser.csrfToken =
+        page.$('meta[name="csrf-token"]').attr('content') ?? browser.csrfToken;
+      browser.cookie = page.get('Set-Cookie')?.[0].split(';')[0];
+      return page;
+    },
+
+    submitForm: async (url, fields = {}) =>
+      parsePage(
+        await agent
+          .post(url)
+          .type('form')
+          .send({csrfToken: browser.csrfToken, ...fields}),
+      ),
+
+    uploadFile: async (url, {content, fileName = 'file', fields = {}}) =>
+      parsePage(
+        await agent
+          .post(url)
+          .set('X-CSRF-Token', browser.csrfToken)
+          .field(fields)
+          .attach('file', Buffer.from(content), fileName),
+      ),
+
+    signIn: async (fields = {}) => {
+      await browser.openPage('/admin/sign-in');
+      const response = await browser.submitForm('/admin/sign-in', {
+        ...EDITOR,
+        timeZone: 'Europe/Prague',
+        ...fields,
+      });
+      await browser.openPage('/admin/account');
+      return response;
+    },
+
+    isSignedIn: async () => (await agent.get('/admin/account')).status === 200,
+
+    /** Submits a content form in the time zone of Prague, by default with Publish. */
+    submitContent: (url, fields) =>
+      browser.submitForm(url, {
+        intent: 'publish',
+        timeZone: 'Europe/Prague',
+        ...fields,
+      }),
+  };
+  return browser;
+};
+
+/** Call it after setUpTestServer. Each test gets a browser that is signed in as EDITOR. */
+export const setUpSignedInBrowser = server => {
+  const browser = {};
+  beforeEach(async () => {
+    await createEditor(server.pool, EDITOR);
+    const newBrowser = createBrowser(server.app);
+    await newBrowser.signIn();
+    Object.assign(browser, newBrowser);
+  });
+  return browser;
+};
+
+/** The text of each element that matches `selector`, with whitespace collapsed. */
+export const listTexts = ({$}, selector) =>
+  $(selector)
+    .toArray()
+    .map(element => $(element).text().replace(/\s+/g, ' ').trim());
+
+export const getText = (page, selector) => listTexts(page, selector).join(' ');
+
+export const getFieldValue = ({$}, name) => $(`[name="${name}"]`).val();
+
+export const getFieldError = (page, name) =>
+  getText(page, `[id="${name}-error"]`);
