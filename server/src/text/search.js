@@ -12,17 +12,16 @@ const normalizeSearchText = text =>
     .replace(/\p{M}/gu, '')
     .toUpperCase();
 
-/** Returns the distinct normalized words of `text`. */
-export const splitSearchTerms = text => [
-  ...new Set(normalizeSearchText(text).match(/\S+/g)),
-];
+/** Returns the normalized words of `text`. */
+export const splitSearchTerms = text =>
+  normalizeSearchText(text).match(/\S+/g) ?? [];
 
 /**
  * Builds the value of a `search_text` column. A term never contains whitespace,
  * so each distinct word is stored once.
  */
 export const buildSearchText = (...texts) =>
-  splitSearchTerms(texts.join(' ')).join(' ');
+  [...new Set(splitSearchTerms(texts.join(' ')))].join(' ');
 
 /** Returns the terms of the query parameter `q`, and none when it is absent. */
 export const parseSearchQuery = query => {
