@@ -94,6 +94,7 @@ module.exports = defineConfig([
   },
   {
     plugins: {import: importPlugin},
+    settings: {'import/ignore': ['node_modules']},
     rules: {
       'import/no-duplicates': 'error',
       'import/order': [

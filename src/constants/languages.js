@@ -1,0 +1,30 @@
+export const FALLBACK_LANGUAGE = 'en';
+
+/** Each language's own name, and its opening and closing quotation marks. */
+export const LANGUAGE_DETAILS = {
+  bg: {nativeName: 'Български', quotationMarks: ['„', '“']},
+  cs: {nativeName: 'Čeština', quotationMarks: ['„', '“']},
+  da: {nativeName: 'Dansk', quotationMarks: ['»', '«']},
+  de: {nativeName: 'Deutsch', quotationMarks: ['„', '“']},
+  el: {nativeName: 'Ελληνικά', quotationMarks: ['«', '»']},
+  en: {nativeName: 'English', quotationMarks: ['“', '”']},
+  es: {nativeName: 'Español', quotationMarks: ['«', '»']},
+  et: {nativeName: 'Eesti', quotationMarks: ['„', '“']},
+  fi: {nativeName: 'Suomi', quotationMarks: ['”', '”']},
+  fr: {nativeName: 'Français', quotationMarks: ['«\u00a0', '\u00a0»']},
+  hr: {nativeName: 'Hrvatski', quotationMarks: ['„', '”']},
+  hu: {nativeName: 'Magyar', quotationMarks: ['„', '”']},
+  it: {nativeName: 'Italiano', quotationMarks: ['«', '»']},
+  lt: {nativeName: 'Lietuvių', quotationMarks: ['„', '“']},
+  lv: {nativeName: 'Latviešu', quotationMarks: ['“', '”']},
+  nb: {nativeName: 'Norsk', quotationMarks: ['«', '»']},
+  nl: {nativeName: 'Nederlands', quotationMarks: ['“', '”']},
+  pl: {nativeName: 'Polski', quotationMarks: ['„', '”']},
+  pt: {nativeName: 'Português', quotationMarks: ['«', '»']},
+  ro: {nativeName: 'Română', quotationMarks: ['„', '”']},
+  ru: {nativeName: 'Русский', quotationMarks: ['«', '»']},
+  sk: {nativeName: 'Slovenčina', quotationMarks: ['„', '“']},
+  sl: {nativeName: 'Slovenščina', quotationMarks: ['»', '«']},
+  sv: {nativeName: 'Svenska', quotationMarks: ['”', '”']},
+  uk: {nativeName: 'Українська', quotationMarks: ['«', '»']},
+};

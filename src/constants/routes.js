@@ -1,0 +1,31 @@
+export const ROUTES = {
+  // First launch
+  disclaimer: 'Disclaimer',
+  notificationConsent: 'NotificationConsent',
+
+  // Bottom tabs
+  tabs: 'Tabs',
+  newsTab: 'NewsTab',
+  testimonials: 'Testimonials',
+  shop: 'Shop',
+  office: 'Office',
+  studio: 'Studio',
+
+  // Top tabs of the News tab
+  news: 'News',
+  calendar: 'Calendar',
+
+  // Stack screens above the tabs
+  article: 'Article',
+  photoViewer: 'PhotoViewer',
+  testimonial: 'Testimonial',
+  cardExport: 'CardExport',
+  more: 'More',
+  language: 'Language',
+  notifications: 'Notifications',
+  downloads: 'Downloads',
+  advice: 'Advice',
+  help: 'Help',
+  profileManagement: 'ProfileManagement',
+  accountPage: 'AccountPage',
+};
