@@ -1,0 +1,63 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
+
+// The iOS container path changes with each update, so callers hold relative paths.
+const resolvePath = path => `${DocumentDirectoryPath}/${path}`;
+
+const TEMPORARY_PATH = resolvePath('write.tmp');
+
+let lastMutation = Promise.resolve();
+
+/** Runs writes and removals one at a time, in the order of their calls. */
+const enqueueMutation = mutate => {
+  const result = lastMutation.then(mutate);
+  lastMutation = result.catch(() => {});
+  return result;
+};
+
+const unlinkIfPresent = async absolutePath => {
+  if (await exists(absolutePath)) {
+    await unlink(absolutePath);
+  }
+};
+
+const replaceFile = async (absolutePath, text) => {
+  await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
+  await unlinkIfPresent(TEMPORARY_PATH);
+  await writeFile(TEMPORARY_PATH, text, 'utf8');
+  // moveFile replaces an existing file on Android, and rejects on iOS.
+  if (Platform.OS === 'ios') {
+    await unlinkIfPresent(absolutePath);
+  }
+  await moveFile(TEMPORARY_PATH, absolutePath);
+};
+
+/** Text files in the app's private directory. */
+export const fileStorage = {
+  /** Resolves to null when the file does not exist. */
+  readText: async path => {
+    await lastMutation;
+    const absolutePath = resolvePath(path);
+    return (await exists(absolutePath)) ? readFile(absolutePath, 'utf8') : null;
+  },
+
+  /** A failed write leaves no partial file. */
+  writeText: (path, text) =>
+    enqueueMutation(() => replaceFile(resolvePath(path), text)),
+
+  removeFile: path => enqueueMutation(() => unlinkIfPresent(resolvePath(path))),
+
+  listFileNames: async directory => {
+    const absolutePath = resolvePath(directory);
+    return (await exists(absolutePath)) ? readdir(absolutePath) : [];
+  },
+};

@@ -1,0 +1,30 @@
+import {showErrorToast} from '../../feedback/toast';
+import {selectIsConnected} from '../deviceSlice';
+import {requestFailed} from './sendRequest';
+
+// These are answers that the caller handles, not faults.
+const EXPECTED_CODES = [
+  'newsletter_not_found',
+  'profile_not_found',
+  'device_not_found',
+];
+
+export const requestFailureListener = {
+  actionCreator: requestFailed,
+  effect: ({payload: failure}, {getState, extra: {adapters, i18n}}) => {
+    if (
+      EXPECTED_CODES.includes(failure.code) ||
+      !selectIsConnected(getState())
+    ) {
+      return;
+    }
+    const {method, route, status, kind, isSilent} = failure;
+    adapters.crashReporter.recordError(
+      new Error(`${method} ${route} failed: ${status ?? kind}`),
+    );
+    // An unreachable server shows as the offline banner instead.
+    if (kind === 'rejected' && !isSilent) {
+      showErrorToast(i18n.t('errors.request'));
+    }
+  },
+};

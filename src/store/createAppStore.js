@@ -1,0 +1,77 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import {showErrorToast} from '../feedback/toast';
+import {contentApi} from './api/contentApi';
+import {listCacheListener, listCacheSlice} from './api/listCacheSlice';
+import {requestFailureListener} from './api/requestFailureListener';
+import {downloadListeners} from './articles/downloadListeners';
+import {downloadsSlice} from './articles/downloadsSlice';
+import {openedSlice} from './articles/openedSlice';
+import {savedSlice} from './articles/savedSlice';
+import {deviceSlice} from './deviceSlice';
+import {languageListener} from './languageListener';
+import {createSliceStorage} from './persistence/createSliceStorage';
+import {persistSlice} from './persistence/persistSlice';
+import {settingsSlice} from './settingsSlice';
+import {studioDraftSlice} from './studio/studioDraftSlice';
+
+const PERSISTED_SLICES = [
+  settingsSlice,
+  savedSlice,
+  downloadsSlice,
+  openedSlice,
+  studioDraftSlice,
+];
+
+const LISTENERS = [
+  languageListener,
+  requestFailureListener,
+  listCacheListener,
+  ...downloadListeners,
+];
+
+/** Thunks and listeners receive `dependencies` and `sliceStorage` as their extra argument. */
+export const createAppStore = dependencies => {
+  const {adapters, i18n} = dependencies;
+  const recordError = error => adapters.crashReporter.recordError(error);
+  const sliceStorage = createSliceStorage(adapters.keyValueStorage, {
+    onWriteError: error => {
+      recordError(error);
+      showErrorToast(i18n.t('errors.storage'));
+    },
+  });
+  const extra = {...dependencies, sliceStorage};
+
+  const listenerMiddleware = createListenerMiddleware({
+    extra,
+    onError: recordError,
+  });
+  LISTENERS.forEach(listener => listenerMiddleware.startListening(listener));
+
+  return configureStore({
+    reducer: combineSlices(
+      contentApi,
+      deviceSlice,
+      listCacheSlice,
+      ...PERSISTED_SLICES.map(slice => persistSlice(slice, sliceStorage)),
+    ),
+    preloadedState: {
+      device: {
+        ...deviceSlice.getInitialState(),
+        ...adapters.phoneLocale.readSettings(),
+      },
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: extra},
+        // These development checks traverse every cached list on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware.middleware)
+        .concat(contentApi.middleware),
+  });
+};

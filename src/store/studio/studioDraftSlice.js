@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const studioDraftSlice = createSlice({
+  name: 'studioDraft',
+  initialState: {},
+  reducers: {},
+});

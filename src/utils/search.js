@@ -1,0 +1,33 @@
+import deburr from 'lodash-es/deburr';
+import {SEARCH_MIN_LENGTH} from '../constants/api';
+
+// Invisible characters, hyphens and apostrophes. They are removed before NFKD,
+// which would turn "´" into a space.
+const IGNORED_CHARACTERS = /[\0\p{Cf}\p{Pd}'`´‘’ʼ]/gu;
+
+// Must equal normalizeSearchText in server/src/text/search.js.
+export const normalizeSearchText = text =>
+  deburr(text.replace(IGNORED_CHARACTERS, '').normalize('NFKD').toLowerCase())
+    .replace(/\p{M}/gu, '')
+    .toUpperCase();
+
+const splitSearchTerms = query =>
+  normalizeSearchText(query).match(/\S+/g) ?? [];
+
+export const isSearchable = query =>
+  splitSearchTerms(query).join('').length >= SEARCH_MIN_LENGTH;
+
+/**
+ * Returns the items that contain every term of `query`.
+ * `getSearchText(item)` returns text from `normalizeSearchText`.
+ */
+export const filterBySearchQuery = (items, query, getSearchText) => {
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) {
+    return items;
+  }
+  return items.filter(item => {
+    const searchText = getSearchText(item);
+    return terms.every(term => searchText.includes(term));
+  });
+};
