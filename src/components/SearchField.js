@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {
+  BAR_MAX_FONT_SCALE,
+  CORNER,
+  SPACE,
+  TYPE_SCALE,
+} from '../constants/tokens';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useThemedStyles} from '../hooks/useThemedStyles';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** @param {{label: string, search: ReturnType<typeof import('../hooks/useSearch').useSearch>}} props */
+const SearchField = ({label, search, style}) => {
+  const {t} = useTranslation();
+  const {colors, dark} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const [isFocused, setIsFocused] = useState(false);
+  const errorMessage = search.isTooLong ? t('search.tooLong') : null;
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={style}>
+      <View
+        style={[
+          styles.field,
+          isFocused && styles.focused,
+          errorMessage && styles.invalid,
+        ]}>
+        <Icon name="magnify" size={20} color="onSurfaceVariant" />
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          placeholder={label}
+          placeholderTextColor={colors.onSurfaceVariant}
+          value={search.text}
+          onChangeText={search.setText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.input}
+        />
+        {search.text !== '' && (
+          <Touchable
+            aria-label={t('search.clear')}
+            onPress={search.clearText}
+            style={styles.clearButton}>
+            <Icon name="close-circle" size={18} color="onSurfaceVariant" />
+          </Touchable>
+        )}
+      </View>
+      {errorMessage && (
+        <AppText
+          role="alert"
+          variant="bodyMedium"
+          color="error"
+          style={styles.error}>
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    field: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingLeft: 14,
+      paddingRight: SPACE.xs,
+      borderRadius: CORNER.pill,
+      borderWidth: 1,
+      borderColor: colors.outlineVariant,
+      backgroundColor: colors.surface,
+    },
+    focused: {borderColor: colors.primary},
+    invalid: {borderColor: colors.error},
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 42,
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: 0,
+      // A line height would push the text off center on iOS.
+      fontSize: TYPE_SCALE.bodyLarge.fontSize,
+      color: colors.onSurface,
+    },
+    clearButton: {padding: 9},
+    error: {marginTop: SPACE.xs, marginHorizontal: SPACE.lg},
+  });
+
+export default SearchField;
