@@ -1,0 +1,12 @@
+import {createContext} from 'react';
+
+/**
+ * What the photos and videos inside the Markdown tree need from the reader.
+ *
+ * @type {import('react').Context<{
+ *   photos: {url: string, caption: string}[],
+ *   posterUrl: string | null,
+ *   isOffline: boolean,
+ * }>}
+ */
+export const ReaderContext = createContext(null);

@@ -1,0 +1,85 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {useDispatch} from 'react-redux';
+import AccentHeadline from '../../components/AccentHeadline';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import HealthDisclaimer from '../../components/HealthDisclaimer';
+import LeafMark from '../../components/LeafMark';
+import Sprig from '../../components/Sprig';
+import {CORNER, SPACE} from '../../constants/tokens';
+import {useThemedStyles} from '../../hooks/useThemedStyles';
+import {disclaimerAccepted} from '../../store/settingsSlice';
+
+// The artwork takes the height that the text and the button leave.
+const CONTENT_HEIGHT = 540;
+const MIN_ARTWORK_HEIGHT = 110;
+const MAX_ARTWORK_HEIGHT = 320;
+
+const DisclaimerScreen = () => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const freeHeight = useSafeAreaFrame().height - CONTENT_HEIGHT;
+  const artworkHeight = Math.min(
+    Math.max(freeHeight, MIN_ARTWORK_HEIGHT),
+    MAX_ARTWORK_HEIGHT,
+  );
+
+  return (
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[
+        styles.screen,
+        {paddingBottom: insets.bottom + SPACE.md},
+      ]}>
+      <View style={[styles.artwork, {height: artworkHeight}]}>
+        <View style={styles.circle} />
+        <View style={styles.sprig}>
+          <Sprig width={artworkHeight * 1.2} />
+        </View>
+      </View>
+      <View style={styles.content}>
+        <LeafMark size={48} fill={colors.primary} />
+        <AccentHeadline i18nKey="disclaimer.title" variant="displaySmall" />
+        <AppText color="onSurfaceVariant" style={styles.subtitle}>
+          {t('disclaimer.subtitle')}
+        </AppText>
+        <HealthDisclaimer />
+        <Button
+          label={t('disclaimer.accept')}
+          onPress={() => dispatch(disclaimerAccepted())}
+          style={styles.button}
+        />
+      </View>
+    </ScrollView>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    screen: {flexGrow: 1, justifyContent: 'space-between', overflow: 'hidden'},
+    artwork: {alignSelf: 'flex-end', aspectRatio: 1, marginBottom: -SPACE.xxl},
+    circle: {
+      position: 'absolute',
+      left: '6%',
+      bottom: 0,
+      width: '126%',
+      height: '126%',
+      borderRadius: CORNER.pill,
+      backgroundColor: colors.secondaryContainer,
+    },
+    sprig: {position: 'absolute', top: 0, right: 0},
+    content: {gap: SPACE.sm, paddingHorizontal: SPACE.xl},
+    subtitle: {marginBottom: SPACE.lg},
+    button: {marginTop: SPACE.lg},
+  });
+
+export default DisclaimerScreen;

@@ -1,0 +1,91 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Chip from '../../components/Chip';
+import ContentList from '../../components/list/ContentList';
+import ListOfflineBanner from '../../components/list/ListOfflineBanner';
+import SearchField from '../../components/SearchField';
+import {ROUTES} from '../../constants/routes';
+import {SPACE} from '../../constants/tokens';
+import {useSearch} from '../../hooks/useSearch';
+import ArticleRow from './components/ArticleRow';
+import LeadCard from './components/LeadCard';
+import NewsEmptyState from './components/NewsEmptyState';
+import NewsSkeleton from './components/NewsSkeleton';
+import {useNewsList} from './useNewsList';
+
+const NewsScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const search = useSearch();
+  const [isSavedOnly, setIsSavedOnly] = useState(false);
+  const list = useNewsList({searchQuery: search.query, isSavedOnly});
+
+  const hasLeadCard = !list.isOffline && !isSavedOnly && !search.query;
+  const getItemType = (item, index) =>
+    hasLeadCard && index === 0 && item.coverUrl ? 'lead' : 'row';
+
+  const openArticle = useCallback(
+    summary => navigation.navigate(ROUTES.article, {id: summary.id, summary}),
+    [navigation],
+  );
+
+  const renderItem = ({item, index}) =>
+    getItemType(item, index) === 'lead' ? (
+      <LeadCard newsletter={item} onOpen={openArticle} />
+    ) : (
+      <ArticleRow
+        newsletter={item}
+        isOffline={list.isOffline}
+        onOpen={openArticle}
+      />
+    );
+
+  return (
+    <>
+      <ListOfflineBanner list={list} message={t('news.offline')} />
+      <View style={styles.filters}>
+        <SearchField
+          label={t('news.search')}
+          search={search}
+          style={styles.searchField}
+        />
+        <Chip
+          label={t('news.saved')}
+          icon={isSavedOnly ? 'bookmark' : 'bookmark-outline'}
+          isSelected={isSavedOnly}
+          onPress={() => setIsSavedOnly(!isSavedOnly)}
+          style={styles.savedChip}
+        />
+      </View>
+      <ContentList
+        list={list}
+        renderItem={renderItem}
+        getItemType={getItemType}
+        ItemSeparatorComponent={null}
+        skeleton={<NewsSkeleton hasLeadCard={hasLeadCard} />}
+        emptyState={
+          <NewsEmptyState
+            list={list}
+            search={search}
+            isSavedOnly={isSavedOnly}
+            onShowAll={() => setIsSavedOnly(false)}
+          />
+        }
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+  },
+  searchField: {flex: 1},
+  savedChip: {minHeight: 44},
+});
+
+export default NewsScreen;

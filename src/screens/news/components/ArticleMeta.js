@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import {CORNER, SPACE} from '../../../constants/tokens';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {selectIsUnread} from '../../../store/articles/openedSlice';
+
+/** The unread dot, topic, date and bookmark above a list item's title. */
+const ArticleMeta = ({newsletter, hasBookmark = false}) => {
+  const {t} = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const {formatDate} = useDateFormatter();
+  const isUnread = useSelector(state =>
+    selectIsUnread(state, newsletter, Date.now()),
+  );
+
+  return (
+    <View style={styles.meta}>
+      {isUnread && (
+        <View
+          role="img"
+          aria-label={t('news.unread')}
+          style={styles.unreadDot}
+        />
+      )}
+      {newsletter.topic !== '' && (
+        <AppText
+          variant="labelSmall"
+          color={isUnread ? 'primary' : 'onSurfaceVariant'}>
+          {newsletter.topic}
+        </AppText>
+      )}
+      <AppText variant="bodySmall" color="onSurfaceVariant">
+        {formatDate(newsletter.publishedAt)}
+      </AppText>
+      {hasBookmark && (
+        <View role="img" aria-label={t('news.saved')}>
+          <Icon name="bookmark" size={14} color="primary" />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    meta: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: SPACE.sm,
+    },
+    unreadDot: {
+      width: 8,
+      height: 8,
+      borderRadius: CORNER.pill,
+      backgroundColor: colors.primary,
+    },
+  });
+
+export default ArticleMeta;
