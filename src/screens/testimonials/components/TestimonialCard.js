@@ -1,0 +1,99 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText';
+import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
+import RemoteImage from '../../../components/RemoteImage';
+import Touchable from '../../../components/Touchable';
+import {CORNER, SPACE} from '../../../constants/tokens';
+import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {quoteText} from '../../../utils/quoteText';
+import LeadPhoto from './LeadPhoto';
+
+/** @param {{testimonial: import('../../../services/api/types').Testimonial}} props */
+const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
+  const styles = useThemedStyles(createStyles);
+  const {formatDate} = useDateFormatter();
+  const {
+    text,
+    lang,
+    originalLang,
+    photoUrls,
+    thumbnailUrl,
+    productIds,
+    publishedAt,
+  } = testimonial;
+
+  return (
+    <Touchable hitSlop={0} onPress={() => onOpen(testimonial)}>
+      <Card corner={isLead ? 'xl' : 'lg'}>
+        {isLead && thumbnailUrl && <LeadPhoto photoUrls={photoUrls} />}
+        <View style={styles.excerpt}>
+          <AppText variant="titleLarge" numberOfLines={3} style={styles.text}>
+            {quoteText(text.replace(/\s*\n\s*/g, ' '), lang)}
+          </AppText>
+          {!isLead && thumbnailUrl && (
+            <RemoteImage url={thumbnailUrl} style={styles.thumbnail} />
+          )}
+        </View>
+        <View style={styles.footer}>
+          {findProducts(productIds).map(product => (
+            <View key={product.id} style={styles.tag}>
+              <AppText
+                variant="bodySmall"
+                color="onSecondaryContainer"
+                style={styles.tagText}>
+                {product.name}
+              </AppText>
+            </View>
+          ))}
+          <View style={styles.date}>
+            {lang !== originalLang && (
+              <Icon name="translate" size={14} color="onSurfaceVariant" />
+            )}
+            <AppText variant="bodySmall" color="onSurfaceVariant">
+              {formatDate(publishedAt)}
+            </AppText>
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    excerpt: {
+      flexDirection: 'row',
+      gap: SPACE.lg,
+      paddingHorizontal: SPACE.lg,
+      paddingTop: SPACE.lg,
+    },
+    text: {flex: 1},
+    thumbnail: {width: 72, height: 72, borderRadius: CORNER.md},
+    footer: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: SPACE.xs,
+      padding: SPACE.lg,
+      paddingTop: SPACE.md,
+    },
+    tag: {
+      maxWidth: '100%',
+      paddingHorizontal: SPACE.sm,
+      paddingVertical: SPACE.xs,
+      borderRadius: CORNER.sm,
+      backgroundColor: colors.secondaryContainer,
+    },
+    tagText: {fontWeight: '600'},
+    date: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.xs,
+      marginLeft: 'auto',
+    },
+  });
+
+export default memo(TestimonialCard);
