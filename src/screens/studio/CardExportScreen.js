@@ -1,0 +1,3 @@
+const CardExportScreen = () => null;
+
+export default CardExportScreen;

@@ -1,0 +1,3 @@
+const StudioScreen = () => null;
+
+export default StudioScreen;

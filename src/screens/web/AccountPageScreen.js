@@ -1,0 +1,3 @@
+const AccountPageScreen = () => null;
+
+export default AccountPageScreen;

@@ -1,0 +1,3 @@
+const OfficeScreen = () => null;
+
+export default OfficeScreen;

@@ -1,0 +1,3 @@
+const ProfileManagementScreen = () => null;
+
+export default ProfileManagementScreen;

@@ -1,0 +1,3 @@
+const ShopScreen = () => null;
+
+export default ShopScreen;
