@@ -7,14 +7,12 @@ const listRoutes = router =>
     if (!route) {
       return handle.stack ? listRoutes(handle) : [];
     }
-    return [route.path]
-      .flat()
-      .flatMap(path =>
-        Object.keys(route.methods).map(method => ({
-          method,
-          path: `/admin${path}`,
-        })),
-      );
+    return [route.path].flat().flatMap(path =>
+      Object.keys(route.methods).map(method => ({
+        method,
+        path: `/admin${path}`,
+      })),
+    );
   });
 
 /** Every route of the back office, read from its router so that none is forgotten. */

@@ -35,13 +35,26 @@ export const dropDatabase = databaseUrl =>
     `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`,
   );
 
-/** Creates a migrated database beside the one at DATABASE_URL, and returns its URL. */
-export const createTemporaryDatabase = async () => {
-  const databaseUrl = replaceDatabaseName(
+const generateTemporaryUrl = () =>
+  replaceDatabaseName(
     parseDatabaseUrl(process.env),
     `tilia_test_${randomUUID().replaceAll('-', '')}`,
   );
+
+/** Creates a migrated database beside the one at DATABASE_URL, and returns its URL. */
+export const createTemporaryDatabase = async () => {
+  const databaseUrl = generateTemporaryUrl();
   await createDatabase(databaseUrl);
   await runMigrations(databaseUrl);
+  return databaseUrl;
+};
+
+/** Creates a temporary copy of the unused database at `sourceUrl`, and returns its URL. */
+export const copyDatabase = async sourceUrl => {
+  const databaseUrl = generateTemporaryUrl();
+  await runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${getQuotedName(sourceUrl)}`,
+  );
   return databaseUrl;
 };

@@ -1,0 +1,3 @@
+const FakeWebView = () => null;
+
+export default FakeWebView;

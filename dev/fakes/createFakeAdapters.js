@@ -1,0 +1,63 @@
+import {View} from 'react-native';
+import {createFakeFileStorage, createFakeKeyValueStorage} from './fakeStorage';
+import {createFakeStudioAdapters} from './fakeStudioAdapters';
+import FakeWebView from './FakeWebView';
+
+const createFakeNetwork = () => {
+  const listeners = new Set();
+  let isConnected = true;
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => listeners.delete(listener);
+    },
+    setConnected: value => {
+      isConnected = value;
+      listeners.forEach(listener => listener(isConnected));
+    },
+  };
+};
+
+const createFakePhoneLocale = () => {
+  const settings = {
+    languageTags: ['en-GB'],
+    timeZone: 'Europe/Prague',
+    uses24HourClock: true,
+  };
+  return {
+    readSettings: () => ({...settings}),
+    changeSettings: changes => Object.assign(settings, changes),
+  };
+};
+
+const FakeVideoPlayer = props => <View testID="video-player" {...props} />;
+
+/** In-memory adapters. Each has its native twin's interface, and records its effects. */
+export const createFakeAdapters = () => {
+  const openedUrls = [];
+  const errors = [];
+  const splashScreen = {
+    isVisible: true,
+    hide: () => {
+      splashScreen.isVisible = false;
+    },
+  };
+
+  return {
+    ...createFakeStudioAdapters(),
+    browser: {openedUrls, openUrl: async url => openedUrls.push(url)},
+    crashReporter: {errors, recordError: error => errors.push(error)},
+    deviceInfo: {
+      getAppVersion: () => '1.2.3',
+      getDeviceId: async () => 'device-0001',
+    },
+    fileStorage: createFakeFileStorage(),
+    keyValueStorage: createFakeKeyValueStorage(),
+    network: createFakeNetwork(),
+    phoneLocale: createFakePhoneLocale(),
+    splashScreen,
+    VideoPlayer: FakeVideoPlayer,
+    WebView: FakeWebView,
+  };
+};

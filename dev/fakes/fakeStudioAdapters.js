@@ -1,0 +1,6 @@
+export const createFakeStudioAdapters = () => {
+  const sharedLinks = [];
+  return {
+    shareSheet: {sharedLinks, shareLink: async link => sharedLinks.push(link)},
+  };
+};

@@ -1,0 +1,40 @@
+import {runCommand} from '../server/src/commands/runCommand.js';
+import {parseConfig} from '../server/src/config.js';
+import {runMigrations} from '../server/src/db/runMigrations.js';
+import {withClient} from '../server/src/db/withClient.js';
+import {createDatabase} from '../server/test/support/database.js';
+import {seedDatabase} from './seed/seedDatabase.mjs';
+
+const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+
+const createDatabaseIfAbsent = async databaseUrl => {
+  try {
+    await withClient(databaseUrl, client => client.query('SELECT 1'));
+  } catch (error) {
+    if (error.code !== UNKNOWN_DATABASE_SQLSTATE) {
+      throw error;
+    }
+    await createDatabase(databaseUrl);
+  }
+};
+
+const isDatabaseEmpty = async databaseUrl => {
+  const {rowCount} = await withClient(databaseUrl, client =>
+    client.query(
+      'SELECT id FROM content_items UNION ALL SELECT id FROM products LIMIT 1',
+    ),
+  );
+  return rowCount === 0;
+};
+
+/** Exits with a short message when DATABASE_URL is unset or unreachable. */
+export const prepareDatabase = (environment, siteUrl) =>
+  runCommand(async () => {
+    const config = parseConfig(environment);
+    await createDatabaseIfAbsent(config.databaseUrl);
+    await runMigrations(config.databaseUrl);
+    if (await isDatabaseEmpty(config.databaseUrl)) {
+      console.log('Seeding the empty database with demo content.');
+      await seedDatabase(config, siteUrl);
+    }
+  });

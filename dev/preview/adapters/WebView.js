@@ -1,0 +1,3 @@
+const WebView = () => null;
+
+export default WebView;

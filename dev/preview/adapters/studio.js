@@ -1,0 +1,3 @@
+export const shareSheet = {
+  shareLink: async ({url}) => window.open(url, '_blank', 'noopener'),
+};

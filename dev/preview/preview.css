@@ -1,0 +1,38 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+  background: #0b1511;
+}
+
+/* A phone draws neither scroll bars that take space nor a focus ring on fields. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* In a desktop window, the document is the size of a phone. */
+@media (min-width: 600px) {
+  html {
+    width: 390px;
+    height: min(844px, 100vh);
+    margin: max(0px, 50vh - 422px) auto 0;
+    background: #d9dbca;
+  }
+
+  body {
+    /* Paint containment also confines modals, which have a fixed position. */
+    contain: paint;
+    border-radius: 24px;
+  }
+}

@@ -1,0 +1,22 @@
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+const API_PATH_PATTERN =
+  '^/(newsletters|testimonials|advice|products|events|profiles|devices|media|articles)([/?]|$)';
+
+export default defineConfig({
+  // The plugin's only alias is react-native to react-native-web.
+  plugins: [rnw()],
+  envDir: '../..',
+  envPrefix: 'TILIA_',
+  resolve: {
+    // With the default `jsnext:main`, moment's locales register on a second copy.
+    mainFields: ['browser', 'module', 'main'],
+  },
+  server: {
+    port: 5173,
+    strictPort: true,
+    // Phones have no same-origin policy, so the API sends no CORS headers.
+    proxy: {[API_PATH_PATTERN]: 'http://localhost:4000'},
+  },
+});

@@ -1,0 +1,14 @@
+import {systemClock} from '../../server/src/clock.js';
+import {createPool} from '../../server/src/db/createPool.js';
+import {seedContent} from './seedContent.mjs';
+
+/** @param {{databaseUrl: string, mediaDirectory: string}} config */
+export const seedDatabase = async (config, siteUrl) => {
+  const pool = createPool({databaseUrl: config.databaseUrl, logger: console});
+  const dependencies = {config, pool, clock: systemClock};
+  try {
+    await seedContent(dependencies, {siteUrl});
+  } finally {
+    await pool.end();
+  }
+};

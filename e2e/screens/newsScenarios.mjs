@@ -1,0 +1,112 @@
+import {
+  respondNever,
+  respondWithEmptyList,
+  respondWithServerError,
+} from '../support/routeHandlers.mjs';
+
+const LIST_URL = '**/newsletters?*';
+const ARTICLE_URL = '**/newsletters/*';
+const DAY_MS = 86_400_000;
+
+const launchWithRoute =
+  (url, handler) =>
+  async ({app, page}) => {
+    await page.route(url, handler);
+    await app.launch();
+  };
+
+const openArticle = async ({app}) => {
+  await app.launch();
+  await app.openListItem(0);
+};
+
+const openArticleWithRoute = handler => async fixtures => {
+  await fixtures.page.route(ARTICLE_URL, handler);
+  await openArticle(fixtures);
+};
+
+const downloadArticle = async ({app, page}) => {
+  await openArticle({app});
+  await app.pressButton(app.strings.article.download);
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({state: 'detached'});
+  await app.goBack();
+};
+
+const openDownloads = async ({app, page}) => {
+  await downloadArticle({app, page});
+  await app.openMoreEntry(app.strings.downloads.title);
+};
+
+export const NEWS_SCENARIOS = {
+  disclaimer: ({page}) => page.goto('/'),
+
+  news: ({app}) => app.launch(),
+  'news-loading': launchWithRoute(LIST_URL, respondNever),
+  'news-empty': launchWithRoute(LIST_URL, respondWithEmptyList),
+  'news-failed': launchWithRoute(LIST_URL, respondWithServerError),
+  'news-no-results': async ({app, page}) => {
+    await app.launch();
+    await page.getByRole('searchbox').fill('liquorice');
+    await page.getByRole('heading', {name: 'liquorice'}).waitFor();
+  },
+  'news-nothing-saved': async ({app, page}) => {
+    await app.launch();
+    await page.getByRole('checkbox').click();
+  },
+  'news-saved': async ({app, page}) => {
+    await app.launch();
+    await app.pressButton(app.strings.news.save);
+    await page.getByRole('checkbox').click();
+  },
+  'news-offline': async ({app, page}) => {
+    await downloadArticle({app, page});
+    await app.setAirplaneMode(true);
+  },
+
+  article: openArticle,
+  'article-loading': openArticleWithRoute(respondNever),
+  'article-withdrawn': openArticleWithRoute(route =>
+    route.fulfill({status: 404, json: {code: 'newsletter_not_found'}}),
+  ),
+  'article-size-bar': async ({app, page}) => {
+    await openArticle({app});
+    await page.getByRole('separator').nth(1).scrollIntoViewIfNeeded();
+    await app.pressButton(app.strings.fontSize.label);
+    await app.pressButton(app.strings.fontSize.label);
+  },
+  'article-photo-viewer': async ({app, page}) => {
+    await openArticle({app});
+    await page
+      .getByRole('button', {name: app.strings.media.enlargePhoto})
+      .nth(1)
+      .click();
+  },
+  'article-offline': async ({app, page}) => {
+    await downloadArticle({app, page});
+    await app.setAirplaneMode(true);
+    await app.openListItem(0);
+  },
+  'article-not-downloaded': async ({app, page}) => {
+    await app.launch();
+    await page.getByTestId('content-list').waitFor();
+    await app.setAirplaneMode(true);
+    await app.openListItem(0);
+  },
+
+  downloads: openDownloads,
+  'downloads-expiring': async ({app, page}) => {
+    await downloadArticle({app, page});
+    await page.clock.setSystemTime(Date.now() + 28 * DAY_MS);
+    await page.reload();
+    await app.openMoreEntry(app.strings.downloads.title);
+  },
+  'downloads-confirmation': async ({app, page}) => {
+    await openDownloads({app, page});
+    await app.pressButton(app.strings.downloads.deleteAll);
+  },
+  'downloads-empty': async ({app}) => {
+    await app.launch();
+    await app.openMoreEntry(app.strings.downloads.title);
+  },
+};

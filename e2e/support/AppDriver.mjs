@@ -1,0 +1,75 @@
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
+
+const readStrings = language =>
+  Object.assign(
+    {},
+    ...readdirSync('src/i18n/locales')
+      .filter(fileName => fileName.startsWith(`${language}.`))
+      .map(fileName =>
+        JSON.parse(readFileSync(`src/i18n/locales/${fileName}`)),
+      ),
+  );
+
+/** Operates the app in the preview as a user would, in the browser's language. */
+export class AppDriver {
+  constructor(page, locale) {
+    const [language] = locale.split('-');
+    this.page = page;
+    this.strings = readStrings(
+      existsSync(`src/i18n/locales/${language}.json`) ? language : 'en',
+    );
+  }
+
+  /** Opens a fresh install and passes its first-launch screens. */
+  async launch() {
+    await this.page.goto('/');
+    await this.pressButton(this.strings.disclaimer.accept);
+  }
+
+  /** Finds `text` on the current screen; the screens below it stay in the document. */
+  getText(text) {
+    return this.page
+      .getByText(text)
+      .and(this.page.locator(':not([aria-hidden="true"] *)'));
+  }
+
+  pressButton(name) {
+    return this.page.getByRole('button', {name, exact: true}).click();
+  }
+
+  /** Presses the row or card whose text starts with or contains `text`. */
+  pressRow(text) {
+    return this.page.getByRole('button', {name: text}).click();
+  }
+
+  async openListItem(index) {
+    await this.page
+      .getByTestId('content-list')
+      .getByRole('button')
+      .nth(index)
+      .click();
+  }
+
+  openTab(name) {
+    return this.page.getByRole('tab', {name, exact: true}).last().click();
+  }
+
+  async openMoreEntry(label) {
+    await this.pressButton(this.strings.more.title);
+    await this.pressRow(label);
+  }
+
+  goBack() {
+    return this.pressButton(this.strings.common.back);
+  }
+
+  setAirplaneMode(isEnabled) {
+    return this.page.context().setOffline(isEnabled);
+  }
+
+  returnToForeground() {
+    return this.page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+  }
+}

@@ -1,0 +1,41 @@
+// The phone's time zone in every test.
+process.env.TZ = 'Europe/Prague';
+
+const PACKAGES_TO_TRANSFORM = [
+  '@?react-native[^/]*',
+  '@dr.pogodin',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lodash-es',
+  'react-redux',
+  'standard-navigation',
+  'yaml',
+];
+
+const buildProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`,
+  ],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(buildProject),
+  // A test file's first render transforms React Native when the cache is cold.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1.5GB',
+};
