@@ -12,6 +12,19 @@ NativeModules.PlatformConstants.getConstants = () => ({
   reactNativeVersion: ReactNativeVersion,
 });
 
+// A response can arrive between two act() scopes. Releasing it through a fake
+// timer delivers it inside the scope of advanceTime.
+const nodeFetch = global.fetch;
+global.fetch = async (...args) => {
+  try {
+    const response = await nodeFetch(...args);
+    await response.clone().arrayBuffer();
+    return response;
+  } finally {
+    await new Promise(resolve => setTimeout(resolve));
+  }
+};
+
 let loggedErrors;
 
 beforeEach(() => {

@@ -12,7 +12,9 @@ export const waitForTextRemoval = text =>
 
 export const pressRole = async (role, name) => {
   const element = await findRole(role, name);
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    fireEvent.press(element);
+  });
 };
 
 export const pressButton = name => pressRole('button', name);
