@@ -13,7 +13,10 @@ export const LANGUAGES = Object.fromEntries(
     lang,
     {
       name: formatLanguageName(lang, PRIMARY_LANGUAGE),
-      nativeName: formatLanguageName(lang, lang),
+      // Computed on use: the data of 25 locales takes 8 MB.
+      get nativeName() {
+        return formatLanguageName(lang, lang);
+      },
     },
   ]),
 );

@@ -1,14 +1,14 @@
-import {z} from 'zod';
-
 const MAX_URL_LENGTH = 2000;
 
 // URL parsing alone would accept "https:example.com" and inner whitespace.
-const httpUrlSchema = z
-  .url()
-  .max(MAX_URL_LENGTH)
-  .regex(/^https?:\/\/[^\s\p{C}/\\][^\s\p{C}\\]*$/iu);
+const HTTP_URL_PATTERN = /^https?:\/\/[^\s\p{C}/\\][^\s\p{C}\\]*$/iu;
 
-export const isHttpUrl = text => httpUrlSchema.safeParse(text).data === text;
+// Once optimized, Node 20's URL.canParse, which zod's url() calls, refuses hosts
+// such as münchen.example.
+export const isHttpUrl = text =>
+  text.length <= MAX_URL_LENGTH &&
+  HTTP_URL_PATTERN.test(text) &&
+  URL.parse(text) !== null;
 
 export const HTTP_URL_MESSAGE =
   'Enter a full link that starts with https:// or http:// and has no spaces.';

@@ -37,7 +37,12 @@ const UNREADABLE_FILES = [
     Buffer.from(`${HEADER}\nAB01,Zoë,https://a.example`, 'latin1'),
     /Save As > “CSV UTF-8”/,
   ],
-  ['in UTF-16', Buffer.from(HEADER, 'utf16le'), /Save As > “CSV UTF-8”/],
+  ['in UTF-16', Buffer.from(HEADER, 'utf16le'), /“CSV UTF-8”/],
+  [
+    'with a NUL byte in a name',
+    `${HEADER}\nAB01,An\0na,https://a.example`,
+    /Row 2 display_name .*control characters/,
+  ],
   [
     'that stops being UTF-8 late',
     Buffer.concat([

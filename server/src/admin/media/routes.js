@@ -3,11 +3,11 @@ import {findMediaUsage} from '../../resources/contentItems/usageRepository.js';
 import {MAX_MEGABYTES_BY_KIND} from '../../resources/media/limits.js';
 import {removeMedia} from '../../resources/media/mediaFiles.js';
 import {findMediaByPaths, listMedia} from '../../resources/media/repository.js';
-import {storeMedia} from '../../resources/media/storeMedia.js';
 import {requireRecord} from '../errorPages.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {cleanText} from '../forms/formValues.js';
 import {withUploadedFile} from '../forms/withUploadedFile.js';
+import {runJob} from '../jobs/runJob.js';
 import {createFilterRule, loadListPage} from '../listPage.js';
 import {sendPage, sendView} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
@@ -52,9 +52,15 @@ export const createMediaLibraryRouter = dependencies => {
       dependencies,
       {request, maxMegabytes: MAX_MEGABYTES_BY_KIND.video},
       ({path, originalname}) =>
-        storeMedia(dependencies, {
-          sourcePath: path,
-          originalName: cleanText(originalname).slice(0, MAX_FILE_NAME_LENGTH),
+        runJob(dependencies, {
+          name: 'storeMedia',
+          options: {
+            sourcePath: path,
+            originalName: cleanText(originalname).slice(
+              0,
+              MAX_FILE_NAME_LENGTH,
+            ),
+          },
         }),
     );
     response.status(201).json(media);

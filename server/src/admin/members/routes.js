@@ -5,22 +5,19 @@ import {
   deleteProfile,
   listProfiles,
 } from '../../resources/profiles/editingRepository.js';
+import {COLUMNS} from '../../resources/profiles/import/columns.js';
+import {InvalidImportError} from '../../resources/profiles/import/InvalidImportError.js';
 import {
-  COLUMNS,
-  extractHostname,
-} from '../../resources/profiles/import/columns.js';
-import {
-  importMembers,
   MAX_IMPORT_MEGABYTES,
   MAX_PROBLEM_COUNT,
-} from '../../resources/profiles/import/importMembers.js';
-import {InvalidImportError} from '../../resources/profiles/import/InvalidImportError.js';
+} from '../../resources/profiles/import/limits.js';
 import {findProfile} from '../../resources/profiles/repository.js';
 import {PageError} from '../errorPages.js';
 import {formatCount, formatNumber} from '../formatters.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {parseForm} from '../forms/formValues.js';
 import {withUploadedFile} from '../forms/withUploadedFile.js';
+import {runJob} from '../jobs/runJob.js';
 import {loadListPage} from '../listPage.js';
 import {redirectWithToast, sendPage} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
@@ -54,14 +51,12 @@ const importUpload = (dependencies, request, response) => {
   return withUploadedFile(
     dependencies,
     {request, maxMegabytes: MAX_IMPORT_MEGABYTES},
-    file => {
-      const {businessDomain} = parseImportForm(request).values;
-      return importMembers(dependencies.pool, {
-        filePath: file.path,
-        businessDomain: extractHostname(businessDomain),
+    file =>
+      runJob(dependencies, {
+        name: 'importMembers',
+        options: {filePath: file.path, ...parseImportForm(request).values},
         signal: controller.signal,
-      });
-    },
+      }),
   );
 };
 

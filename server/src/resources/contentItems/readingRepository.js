@@ -53,6 +53,7 @@ export const findContentItem = async (pool, {id, ...options}) => {
 };
 
 // One statement returns the page and the counts, so a search scans the text once.
+// LIMIT 1 stops at an item's first matching language; EXISTS would read all 25.
 const matchItems = async (pool, {type, searchSql, filter}) => {
   const {rows} = await pool.query(
     `WITH searchable AS NOT MATERIALIZED (${searchSql}),
@@ -60,8 +61,9 @@ const matchItems = async (pool, {type, searchSql, filter}) => {
        SELECT id, published_at, updated_at, get_content_state(published_at, $1) AS state
        FROM content_items item
        WHERE type = $2
-         AND (cardinality($3::text[]) = 0 OR EXISTS (
-           SELECT FROM searchable WHERE item_id = item.id AND search_text LIKE ALL ($3)))
+         AND (cardinality($3::text[]) = 0 OR (
+           SELECT true FROM searchable
+           WHERE item_id = item.id AND search_text LIKE ALL ($3) LIMIT 1))
          AND ($4::text IS NULL OR EXISTS (
            SELECT FROM searchable WHERE item_id = item.id AND lang = $4))
          AND NOT EXISTS (SELECT FROM searchable WHERE item_id = item.id AND lang = $5)

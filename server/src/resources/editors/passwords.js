@@ -6,9 +6,10 @@ import {
   updatePasswordHash,
 } from './repository.js';
 
-// OWASP's argon2id parameters. The library's default takes 64 MB per hash.
+// Above OWASP's minimum for argon2id. 32 MB is the smallest block that glibc always
+// returns to the system; every thread of the pool would keep a smaller one.
 const hashPassword = password =>
-  argon2.hash(password, {memoryCost: 19 * 1024, timeCost: 2, parallelism: 1});
+  argon2.hash(password, {memoryCost: 32 * 1024, timeCost: 2, parallelism: 1});
 
 export const generatePassword = () => randomBytes(12).toString('hex');
 

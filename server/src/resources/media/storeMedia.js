@@ -21,7 +21,7 @@ const describeFile = async (temporaryPath, extension) => {
 };
 
 const prepareImage = async (sourcePath, directory) => {
-  // Imported on demand: sharp adds over 10 MB to an instance that only serves readers.
+  // Imported on demand: sharp takes over 10 MB, and only images need it.
   const {renderImage} = await import('./renderImage.js');
   const {width, height, extension, ...renditions} =
     await renderImage(sourcePath);

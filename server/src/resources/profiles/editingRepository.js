@@ -66,22 +66,34 @@ export const saveProfiles = async (pool, profiles) => {
   return rows[0];
 };
 
+const buildPageSql = table => `
+  SELECT ARRAY(SELECT member_id FROM ${table} ORDER BY member_id LIMIT $1 OFFSET $2) AS ids,
+    (SELECT count(*)::integer FROM ${table}) AS "totalCount"`;
+
+const ALL_IDS_SQL = buildPageSql('profiles');
+
+// MATERIALIZED makes a search one sequential scan instead of a walk along the index.
+const MATCHING_IDS_SQL = `
+  WITH matching AS MATERIALIZED (SELECT member_id FROM profiles WHERE search_text LIKE ALL ($3))
+  ${buildPageSql('matching')}`;
+
 /** Lists one page of profiles by member ID. */
 export const listProfiles = async (pool, {searchTerms, limit, offset}) => {
-  const matchingSql = `
-    FROM profiles WHERE cardinality($1::text[]) = 0 OR search_text LIKE ALL ($1)`;
-  const patterns = buildLikePatterns(searchTerms);
-  const [page, total] = await Promise.all([
-    pool.query(
-      `SELECT member_id AS "memberId", display_name AS "displayName",
-         referral_url AS "referralUrl", verified_subdomain AS "verifiedSubdomain"
-       ${matchingSql}
-       ORDER BY member_id LIMIT $2 OFFSET $3`,
-      [patterns, limit, offset],
-    ),
-    pool.query(`SELECT count(*)::integer ${matchingSql}`, [patterns]),
-  ]);
-  return {items: page.rows, totalCount: total.rows[0].count};
+  const page = await (searchTerms.length > 0
+    ? pool.query(MATCHING_IDS_SQL, [
+        limit,
+        offset,
+        buildLikePatterns(searchTerms),
+      ])
+    : pool.query(ALL_IDS_SQL, [limit, offset]));
+  const [{ids, totalCount}] = page.rows;
+  const {rows: items} = await pool.query(
+    `SELECT member_id AS "memberId", display_name AS "displayName",
+       referral_url AS "referralUrl", verified_subdomain AS "verifiedSubdomain"
+     FROM profiles WHERE member_id = ANY ($1) ORDER BY member_id`,
+    [ids],
+  );
+  return {items, totalCount};
 };
 
 /** Throws a ProfilesLockedError during an import. */

@@ -2,6 +2,8 @@ import {MEMBER_ID_PATTERN, SUBDOMAIN_PATTERN} from '../../../apiSpec.js';
 import {HTTP_URL_MESSAGE, isHttpUrl} from '../../../text/httpUrl.js';
 
 const MAX_NAME_LENGTH = 100;
+// U+FFFD marks a letter that an earlier conversion of the file has lost.
+const UNREADABLE_CHARACTER = /[\p{Cc}\uFFFD]/u;
 
 /** Converts full-width characters and removes invisible ones. */
 const normalizeCode = text => text.normalize('NFKC').replace(/\p{Cf}/gu, '');
@@ -45,8 +47,9 @@ export const COLUMNS = [
     field: 'displayName',
     isRequired: true,
     cleanValue: text => text.normalize().replace(/\s+/g, ' ').trim(),
-    isValid: value => value.length <= MAX_NAME_LENGTH,
-    message: `A name has at most ${MAX_NAME_LENGTH} characters.`,
+    isValid: value =>
+      value.length <= MAX_NAME_LENGTH && !UNREADABLE_CHARACTER.test(value),
+    message: `A name has at most ${MAX_NAME_LENGTH} characters, and no control characters or “\uFFFD”.`,
   },
   {
     name: 'referral_url',

@@ -17,10 +17,6 @@ async function* validateChunks(chunks) {
   const decoder = new TextDecoder('utf-8', {fatal: true});
   try {
     for await (const chunk of chunks) {
-      // NUL is valid UTF-8, but PostgreSQL refuses it and only UTF-16 or binary files have it.
-      if (chunk.includes(0)) {
-        throw createFileError(ENCODING_MESSAGE);
-      }
       const text = decoder.decode(chunk, {stream: true});
       // max_record_size does not count delimiters, so it misses a row of empty cells.
       if (chunk.length === MAX_ROW_BYTES && !/[\r\n]/.test(text)) {

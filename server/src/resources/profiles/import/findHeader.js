@@ -17,7 +17,8 @@ const MAX_HEADER_ROW_NUMBER = 50;
 // A title row can mention one column name by chance.
 const MIN_KNOWN_COLUMN_COUNT = 2;
 
-const normalizeName = name => name.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+const normalizeName = name =>
+  name.toLowerCase().replace(/[\s\p{P}\p{Cf}]/gu, '');
 
 const matchColumns = cells =>
   cells.flatMap((cell, index) =>
@@ -87,7 +88,7 @@ export const findHeader = async filePath => {
   }
   throw new InvalidImportError([
     {
-      message: `The first ${MAX_HEADER_ROW_NUMBER} rows have no header. Add a row that names the columns member_id, display_name and referral_url.`,
+      message: `The first ${MAX_HEADER_ROW_NUMBER} rows have no header. Add a row that names the columns member_id, display_name and referral_url, and save the file as “CSV UTF-8”.`,
     },
   ]);
 };

@@ -1,10 +1,9 @@
 import {saveProfiles, withProfileLock} from '../editingRepository.js';
+import {extractHostname} from './columns.js';
 import {InvalidImportError} from './InvalidImportError.js';
+import {MAX_PROBLEM_COUNT} from './limits.js';
 import {readMemberBatches} from './readMemberBatches.js';
 import {createImportTable, recordImportedMembers} from './repository.js';
-
-export const MAX_IMPORT_MEGABYTES = 200;
-export const MAX_PROBLEM_COUNT = 100;
 
 /** Drops repeated members from `batch`. A repetition with other values is a problem. */
 const removeDuplicates = async (client, batch) => {
@@ -29,19 +28,22 @@ const removeDuplicates = async (client, batch) => {
 /**
  * Adds or updates every member of the CSV file, or none. Each statement of the
  * transaction handles one batch, so none approaches the statement timeout.
- * Throws an InvalidImportError, a ProfilesLockedError or the reason of `signal`.
+ * Throws an InvalidImportError or a ProfilesLockedError.
  *
- * @param {import('pg').Pool} pool
- * @param {{filePath: string, businessDomain?: string, signal: AbortSignal}} options
+ * @param {{pool: import('pg').Pool}} dependencies
+ * @param {{filePath: string, businessDomain: string}} options
  * @returns {Promise<{memberCount: number, addedCount: number, updatedCount: number}>}
  */
-export const importMembers = (pool, {filePath, businessDomain, signal}) =>
+export const importMembers = ({pool}, {filePath, businessDomain}) =>
   withProfileLock(pool, async client => {
     await createImportTable(client);
     const summary = {memberCount: 0, addedCount: 0, updatedCount: 0};
     const allProblems = [];
+    const batches = readMemberBatches(filePath, {
+      businessDomain: extractHostname(businessDomain),
+    });
 
-    for await (const batch of readMemberBatches(filePath, {businessDomain})) {
+    for await (const batch of batches) {
       const {members, problems} = await removeDuplicates(client, batch);
       allProblems.push(...problems);
       if (allProblems.length >= MAX_PROBLEM_COUNT) {
@@ -53,7 +55,6 @@ export const importMembers = (pool, {filePath, businessDomain, signal}) =>
         summary.addedCount += addedCount;
         summary.updatedCount += updatedCount;
       }
-      signal.throwIfAborted();
     }
 
     if (allProblems.length > 0) {

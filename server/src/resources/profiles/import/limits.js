@@ -1,0 +1,2 @@
+export const MAX_IMPORT_MEGABYTES = 200;
+export const MAX_PROBLEM_COUNT = 100;
