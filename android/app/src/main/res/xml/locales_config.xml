@@ -1,0 +1,27 @@
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="bg" />
+    <locale android:name="cs" />
+    <locale android:name="da" />
+    <locale android:name="de" />
+    <locale android:name="el" />
+    <locale android:name="en" />
+    <locale android:name="es" />
+    <locale android:name="et" />
+    <locale android:name="fi" />
+    <locale android:name="fr" />
+    <locale android:name="hr" />
+    <locale android:name="hu" />
+    <locale android:name="it" />
+    <locale android:name="lt" />
+    <locale android:name="lv" />
+    <locale android:name="nb" />
+    <locale android:name="nl" />
+    <locale android:name="pl" />
+    <locale android:name="pt" />
+    <locale android:name="ro" />
+    <locale android:name="ru" />
+    <locale android:name="sk" />
+    <locale android:name="sl" />
+    <locale android:name="sv" />
+    <locale android:name="uk" />
+</locale-config>
