@@ -11,6 +11,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./inertHiddenScreens.js"></script>
     <script type="module" src="./main.js"></script>
   </body>
 </html>
