@@ -62,7 +62,5 @@ export const parseConfig = environment => {
     trustedProxyCount: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     profileRateLimitPerMinute: variables.PROFILE_RATE_LIMIT_PER_MINUTE,
-    // Tests override this to check every response against openapi.yaml.
-    validateResponses: false,
   };
 };

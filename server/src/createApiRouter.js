@@ -20,7 +20,7 @@ const requireRevalidation = (request, response, next) => {
 /**
  * The JSON operations of openapi.yaml.
  *
- * @param {import('./createApp.js').Dependencies} dependencies
+ * @param {import('./createApp.js').Dependencies & {responseCache: object}} dependencies
  */
 export const createApiRouter = dependencies => {
   const router = express.Router();
@@ -29,7 +29,6 @@ export const createApiRouter = dependencies => {
     OpenApiValidator.middleware({
       apiSpec: API_SPEC_PATH,
       fileUploader: false,
-      validateResponses: dependencies.config.validateResponses,
     }),
   );
   router.use(requireRevalidation);

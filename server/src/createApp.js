@@ -9,6 +9,7 @@ import {createRateLimiter} from './middleware/rateLimiter.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 import {createArticlePageRouter} from './resources/articlePages/routes.js';
 import {createMediaRouter} from './resources/media/routes.js';
+import {createResponseCache} from './responses/createResponseCache.js';
 
 /**
  * @typedef {object} Dependencies
@@ -20,7 +21,8 @@ import {createMediaRouter} from './resources/media/routes.js';
 
 /** @param {Dependencies} dependencies */
 export const createApp = dependencies => {
-  const {config, logger} = dependencies;
+  const {config, clock, logger} = dependencies;
+  const responseCache = createResponseCache(clock);
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
 
@@ -41,14 +43,15 @@ export const createApp = dependencies => {
   );
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use('/media', createMediaRouter(dependencies));
-  app.use(compression());
-  app.use('/articles', createArticlePageRouter(dependencies));
+  app.use('/articles', compression(), createArticlePageRouter(dependencies));
   app.use(
     '/admin',
+    compression(),
+    responseCache.clearAfterWrite,
     createAdminRouter(dependencies),
     createErrorPageHandler(logger),
   );
-  app.use(createApiRouter(dependencies));
+  app.use(createApiRouter({...dependencies, responseCache}));
   app.use(createErrorHandler(logger));
   return app;
 };

@@ -10,7 +10,8 @@ import {HttpError} from '../HttpError.js';
 const MAX_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const CURSOR_PATTERN = /^(?<milliseconds>-?\d{1,14})_(?<id>.+)$/;
 
-const encodeCursor = ({publishedAt, id}) => `${publishedAt.getTime()}_${id}`;
+export const encodeCursor = ({publishedAt, id}) =>
+  `${publishedAt.getTime()}_${id}`;
 
 /**
  * Returns the key after which the page at `cursor` starts. The key is never

@@ -3,10 +3,10 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, afterEach, before, beforeEach} from 'node:test';
 import pino from 'pino';
-import supertest from 'supertest';
 import {parseConfig} from '../../src/config.js';
 import {createApp} from '../../src/createApp.js';
 import {createPool} from '../../src/db/createPool.js';
+import {createApiClient} from './apiClient.js';
 import {createTemporaryDatabase, dropDatabase} from './database.js';
 
 export const INITIAL_TIME = new Date('2027-06-08T12:00:00Z');
@@ -64,11 +64,11 @@ export const setUpTestServer = (environmentOverrides = {}) => {
       MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tilia-media-')),
       ...environmentOverrides,
     });
-    server.config = {...parseConfig(environment), validateResponses: true};
+    server.config = parseConfig(environment);
     server.clock = createTestClock();
     server.logEntries = [];
     server.app = createApp(server);
-    server.client = supertest(server.app);
+    server.client = createApiClient(server.app);
   });
 
   afterEach(() => rm(server.config.mediaDirectory, {recursive: true}));

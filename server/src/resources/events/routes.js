@@ -1,7 +1,9 @@
 import {Router} from 'express';
 import {listUpcomingEvents} from './repository.js';
 
-export const createEventRouter = ({pool, clock}) =>
-  Router().get('/', async (request, response) => {
-    response.json({items: await listUpcomingEvents(pool, clock.now())});
-  });
+export const createEventRouter = ({pool, clock, responseCache}) =>
+  Router().get('/', (request, response) =>
+    responseCache.sendBody(response, async () => ({
+      items: await listUpcomingEvents(pool, clock.now()),
+    })),
+  );

@@ -7,34 +7,37 @@ import {
   listPublishedNewsletters,
 } from './repository.js';
 
-export const createNewsletterRouter = ({pool, clock}) => {
+export const createNewsletterRouter = ({pool, clock, responseCache}) => {
   const router = Router();
 
-  router.get('/', async (request, response) => {
+  router.get('/', (request, response) => {
     const {lang, q, cursor, limit} = request.query;
-    const page = await listPublishedNewsletters(pool, {
-      lang,
-      searchTerms: parseSearchQuery(q),
-      pageKey: parseCursor(cursor, clock.now()),
-      limit,
-    });
-    response.json(page);
+    return responseCache.sendPage(response, () =>
+      listPublishedNewsletters(pool, {
+        lang,
+        searchTerms: parseSearchQuery(q),
+        pageKey: parseCursor(cursor, clock.now()),
+        limit,
+      }),
+    );
   });
 
-  router.get('/:id', async (request, response) => {
-    const newsletter = await findPublishedNewsletter(pool, {
-      id: request.params.id,
-      now: clock.now(),
-    });
-    if (!newsletter) {
-      throw new HttpError(
-        404,
-        'newsletter_not_found',
-        'No published newsletter has this id.',
-      );
-    }
-    response.json(newsletter);
-  });
+  router.get('/:id', (request, response) =>
+    responseCache.sendBody(response, async () => {
+      const newsletter = await findPublishedNewsletter(pool, {
+        id: request.params.id,
+        now: clock.now(),
+      });
+      if (!newsletter) {
+        throw new HttpError(
+          404,
+          'newsletter_not_found',
+          'No published newsletter has this id.',
+        );
+      }
+      return newsletter;
+    }),
+  );
 
   return router;
 };

@@ -1,7 +1,9 @@
 import {Router} from 'express';
 import {listProducts} from './repository.js';
 
-export const createProductRouter = ({pool}) =>
-  Router().get('/', async (request, response) => {
-    response.json({items: await listProducts(pool)});
-  });
+export const createProductRouter = ({pool, responseCache}) =>
+  Router().get('/', (request, response) =>
+    responseCache.sendBody(response, async () => ({
+      items: await listProducts(pool),
+    })),
+  );

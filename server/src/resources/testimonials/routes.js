@@ -3,15 +3,16 @@ import {parseCursor} from '../../db/pagination.js';
 import {parseSearchQuery} from '../../text/search.js';
 import {listPublishedTestimonials} from './repository.js';
 
-export const createTestimonialRouter = ({pool, clock}) =>
-  Router().get('/', async (request, response) => {
+export const createTestimonialRouter = ({pool, clock, responseCache}) =>
+  Router().get('/', (request, response) => {
     const {lang, productIds, q, cursor, limit} = request.query;
-    const page = await listPublishedTestimonials(pool, {
-      lang,
-      productIds,
-      searchTerms: parseSearchQuery(q),
-      pageKey: parseCursor(cursor, clock.now()),
-      limit,
-    });
-    response.json(page);
+    return responseCache.sendPage(response, () =>
+      listPublishedTestimonials(pool, {
+        lang,
+        productIds,
+        searchTerms: parseSearchQuery(q),
+        pageKey: parseCursor(cursor, clock.now()),
+        limit,
+      }),
+    );
   });

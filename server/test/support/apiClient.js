@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
+import supertest from 'supertest';
+import {parse} from 'yaml';
+import {API_SPEC_PATH} from '../../src/apiSpec.js';
+
+const spec = parse(readFileSync(API_SPEC_PATH, 'utf8'));
+const ajv = addFormats(new Ajv({strict: false})).addSchema(spec, 'openapi');
+
+const findOperation = (method, url) => {
+  const [path] = url.split('?');
+  const route = Object.keys(spec.paths).find(template =>
+    new RegExp(`^${template.replace(/{\w+}/g, '[^/]+')}$`).test(path),
+  );
+  return spec.paths[route]?.[method];
+};
+
+const assertResponseMatches = (
+  {operationId, responses},
+  {status, type, body},
+) => {
+  const definition = responses[status] ?? spec.components.responses.Problem;
+  if (!definition.content || status === 304) {
+    return;
+  }
+  assert.ok(
+    definition.content[type],
+    `${operationId} does not define ${status} as ${type}.`,
+  );
+  const {schema} = definition.content[type];
+  assert.ok(
+    !schema || ajv.validate(`openapi${schema.$ref}`, body),
+    `${operationId}: ${ajv.errorsText()}`,
+  );
+};
+
+/** A supertest client that fails on an API response that violates openapi.yaml. */
+export const createApiClient = app => {
+  const createMethod = method => url => {
+    const operation = findOperation(method, url);
+    const request = supertest(app)[method](url);
+    return operation
+      ? request.expect(response => assertResponseMatches(operation, response))
+      : request;
+  };
+  return Object.fromEntries(
+    ['get', 'post', 'put', 'delete'].map(method => [
+      method,
+      createMethod(method),
+    ]),
+  );
+};
