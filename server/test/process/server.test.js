@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import {spawn, spawnSync} from 'node:child_process';
+import {once} from 'node:events';
+import {createInterface} from 'node:readline';
+import {describe, it} from 'node:test';
+import {interruptAtTable} from '../support/locks.js';
+import {buildEnvironment, setUpTestServer} from '../support/testServer.js';
+
+describe('the server process', {timeout: 120_000}, () => {
+  const server = setUpTestServer();
+
+  const buildOptions = overrides => ({
+    encoding: 'utf8',
+    env: {
+      ...process.env,
+      ...buildEnvironment({
+        DATABASE_URL: server.config.databaseUrl,
+        PORT: '0',
+        ...overrides,
+      }),
+    },
+  });
+
+  const startProcess = async testContext => {
+    const child = spawn(process.execPath, ['src/server.js'], buildOptions());
+    testContext.after(() => child.kill('SIGKILL'));
+    const logLines = createInterface(child.stdout);
+    const [firstLine] = await once(logLines, 'line');
+    return {
+      child,
+      logLines,
+      url: `http://localhost:${JSON.parse(firstLine).port}`,
+    };
+  };
+
+  it('finishes a running request on SIGTERM', async testContext => {
+    const {child, logLines, url} = await startProcess(testContext);
+
+    const response = await interruptAtTable(server.config.databaseUrl, {
+      table: 'products',
+      startOperation: () => fetch(`${url}/products`),
+      interruptOperation: () => {
+        child.kill('SIGTERM');
+        return once(logLines, 'line');
+      },
+    });
+
+    assert.equal(response.status, 200);
+  });
+
+  it('exits with status 0 on SIGTERM', async testContext => {
+    const {child, url} = await startProcess(testContext);
+    await fetch(`${url}/health`);
+
+    child.kill('SIGTERM');
+
+    assert.deepEqual(await once(child, 'exit'), [0, null]);
+  });
+
+  it('names an invalid variable, without a stack trace', () => {
+    const {stderr} = spawnSync(
+      process.execPath,
+      ['src/server.js'],
+      buildOptions({SESSION_SECRET: 'short'}),
+    );
+
+    assert.equal(
+      stderr,
+      'SESSION_SECRET must be a random string of at least 32 characters.\n',
+    );
+  });
+
+  it('names DATABASE_URL when the migration cannot use the database', () => {
+    const url = new URL(server.config.databaseUrl);
+    url.pathname += '_absent';
+
+    const {stderr} = spawnSync(
+      process.execPath,
+      ['src/commands/migrate.js'],
+      buildOptions({DATABASE_URL: url.href}),
+    );
+
+    assert.match(stderr, /^Cannot use the database at DATABASE_URL/);
+  });
+});
