@@ -1,4 +1,5 @@
-import {useEffect, useState} from 'react';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import {useEffect, useMemo, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {isWithdrawn, useGetNewsletterQuery} from '../../store/api/contentApi';
@@ -28,7 +29,15 @@ export const useArticle = id => {
   const isOffline = useIsOffline(error);
   // Undefined until the file is read, and null when there is no download.
   const [downloadedNewsletter, setDownloadedNewsletter] = useState();
-  const newsletter = currentData ?? downloadedNewsletter;
+  // An unchanged article keeps its identity, so the reader does not parse it again.
+  const newsletter = useMemo(
+    () =>
+      copyWithStructuralSharing(
+        downloadedNewsletter,
+        currentData ?? downloadedNewsletter,
+      ),
+    [currentData, downloadedNewsletter],
+  );
   const status = getStatus({newsletter, error, isOffline});
 
   useEffect(() => {

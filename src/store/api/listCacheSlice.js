@@ -38,7 +38,9 @@ export const loadCachedList =
   async (dispatch, getState, {adapters}) => {
     if (selectCachedItems(getState(), list) === undefined) {
       const items = await readJsonFile(adapters.fileStorage, getFilePath(list));
-      dispatch(listFileRead({list, items}));
+      dispatch(
+        listFileRead({list, items: Array.isArray(items) ? items : null}),
+      );
     }
   };
 
