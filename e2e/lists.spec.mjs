@@ -1,0 +1,50 @@
+import {expect, test} from './support/fixtures.mjs';
+
+test.beforeEach(({app}) => app.launch());
+
+test('finds a newsletter by a word in its body', async ({page}) => {
+  await page.getByRole('searchbox').fill('ZUCCHINI');
+
+  await expect(page.getByTestId('content-list').getByRole('button')).toHaveText(
+    [/Notes from our weekend at the lake/],
+  );
+});
+
+test('acceptance check 7: a product filter lists only its testimonials', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Testimonials');
+
+  await page.getByRole('checkbox', {name: 'Room Mist'}).click();
+
+  await expect(page.getByTestId('content-list').getByRole('button')).toHaveText(
+    [/Room Mist/, /Room Mist/],
+  );
+});
+
+test('acceptance check 7: "Original" shows the source text', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Testimonials');
+  await app.pressRow('One cup by the window');
+
+  await page.getByRole('radio', {name: 'Original'}).click();
+
+  await expect(app.getText('Eine Tasse am Fenster')).toBeVisible();
+});
+
+test('acceptance check 12: Calendar shows the two nearest future events', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Calendar');
+
+  await expect(
+    page.getByTestId('content-list').getByRole('heading'),
+  ).toHaveText([
+    'Members’ gathering at the Orangery',
+    'First steps: an evening for new members',
+  ]);
+});

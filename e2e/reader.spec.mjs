@@ -1,0 +1,114 @@
+import {expect, test} from './support/fixtures.mjs';
+
+const ARTICLE_TITLE = 'Ten days in June';
+const ARTICLE_TEXT = 'You notice the scent first';
+const DAY_MS = 86_400_000;
+
+/** Sends real touch events; `getTouchPoints` takes the gesture's progress from 0 to 1. */
+const performGesture = async (page, getTouchPoints) => {
+  const session = await page.context().newCDPSession(page);
+  const sendTouchEvent = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await sendTouchEvent('touchStart', getTouchPoints(0));
+  for (let step = 1; step <= 10; step++) {
+    await sendTouchEvent('touchMove', getTouchPoints(step / 10));
+  }
+  await sendTouchEvent('touchEnd', []);
+};
+
+test.beforeEach(async ({app}) => {
+  await app.launch();
+  await app.pressRow(ARTICLE_TITLE);
+});
+
+test.describe('a downloaded article in airplane mode', () => {
+  test.beforeEach(async ({app}) => {
+    await app.pressButton('Download');
+    await app.getText('Read it offline until').waitFor();
+    await app.goBack();
+    await app.setAirplaneMode(true);
+  });
+
+  test('acceptance check 4: opens its text with image placeholders', async ({
+    app,
+  }) => {
+    await app.pressRow(ARTICLE_TITLE);
+
+    await expect(app.getText(ARTICLE_TEXT)).toBeVisible();
+    await expect(
+      app.getText('Connect to see this photo').first(),
+    ).toBeVisible();
+  });
+
+  test('acceptance check 4: shows "Connect to read" 31 days later', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
+
+    await app.pressRow(ARTICLE_TITLE);
+
+    await expect(app.getText('Connect to read')).toBeVisible();
+  });
+});
+
+test.describe('after two presses on "Aa"', () => {
+  test.beforeEach(async ({app}) => {
+    await app.pressButton('Text size');
+    await app.pressButton('Text size');
+  });
+
+  test('acceptance check 5: the article has the large font', async ({app}) => {
+    await expect(app.getText(ARTICLE_TEXT)).toHaveCSS('font-size', '21.25px');
+  });
+
+  test('acceptance check 5: an advice answer has the large font', async ({
+    app,
+  }) => {
+    await app.goBack();
+    await app.openMoreEntry('Advice');
+
+    await app.pressRow('How should I store loose tea?');
+
+    await expect(app.getText('Keep it in its tin')).toHaveCSS(
+      'font-size',
+      '21.25px',
+    );
+  });
+});
+
+test.describe('the photo viewer', () => {
+  test.beforeEach(async ({app}) => {
+    await app.pressButton('Enlarge photo Pressed linden from last autumn');
+    await app.getText('Pinch to zoom').waitFor();
+  });
+
+  test('acceptance check 6: zooms on a pinch', async ({page}) => {
+    const getPhotoWidth = async () =>
+      (await page.getByTestId('zoomable-photo').first().boundingBox()).width;
+    await expect.poll(getPhotoWidth).toBe(390);
+
+    await performGesture(page, progress => [
+      {id: 0, x: 175 - 120 * progress, y: 420},
+      {id: 1, x: 215 + 120 * progress, y: 420},
+    ]);
+
+    await expect.poll(getPhotoWidth).toBeGreaterThan(390 * 1.5);
+  });
+
+  test('closes on a swipe down', async ({app, page}) => {
+    await page.getByTestId('zoomable-photo').first().waitFor();
+
+    await performGesture(page, progress => [{x: 195, y: 300 + 400 * progress}]);
+
+    await expect(app.getText('Pinch to zoom')).toBeHidden();
+  });
+});
+
+test('plays the video inside the article', async ({app, page}) => {
+  await app.pressButton('Play video');
+
+  await expect
+    .poll(() => page.locator('video').evaluate(video => video.currentTime))
+    .toBeGreaterThan(0);
+});

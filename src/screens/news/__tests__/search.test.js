@@ -1,0 +1,89 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {buildNewsletter} from '../../../../test/support/builders';
+import {setUpTestApp} from '../../../../test/support/testApp';
+import {advanceTime} from '../../../../test/support/time';
+import {
+  findText,
+  pressButton,
+  typeSearch,
+  waitForTextRemoval,
+} from '../../../../test/support/user';
+
+const app = setUpTestApp();
+
+const listSearchRequests = () =>
+  app.backend.requests.filter(request => request.includes('q='));
+
+beforeEach(async () => {
+  app.backend.content.newsletters = [
+    buildNewsletter({
+      title: 'Linden harvest',
+      bodyMarkdown: 'Tall **ladders**',
+    }),
+    buildNewsletter({title: 'Crème brûlée'}),
+  ];
+  await app.launch();
+  await findText('Linden harvest');
+});
+
+it('lists the articles that the server finds', async () => {
+  await typeSearch('ladders');
+
+  await waitForTextRemoval('Crème brûlée');
+  expect(await findText('Linden harvest')).toBeOnTheScreen();
+});
+
+it('sends one request for continuous typing', async () => {
+  await typeSearch('ro');
+  await typeSearch('rose');
+  await typeSearch('rosehip');
+
+  await findText('Nothing for “rosehip”');
+  expect(listSearchRequests()).toEqual(['GET /newsletters?lang=en&q=rosehip']);
+});
+
+it('does not search for one character', async () => {
+  await typeSearch('x-');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Linden harvest')).toBeOnTheScreen();
+});
+
+it('names the limit for a query over 100 characters', async () => {
+  await typeSearch('a'.repeat(101));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'A search can have up to 100 characters.',
+  );
+});
+
+it('restores the list on "Clear search"', async () => {
+  await typeSearch('rosehip');
+  await findText('Nothing for “rosehip”');
+
+  fireEvent.press(screen.getByText('Clear search'));
+
+  expect(await findText('Linden harvest')).toBeOnTheScreen();
+});
+
+it('searches the cached list when offline', async () => {
+  await app.setAirplaneMode(true);
+
+  await typeSearch('CREME');
+
+  await waitForTextRemoval('Linden harvest');
+  expect(screen.getByText('Crème brûlée')).toBeOnTheScreen();
+});
+
+it('searches downloaded bodies when offline', async () => {
+  await pressButton('Linden harvest');
+  await findText('ladders');
+  await pressButton('Download');
+  await pressButton('Back');
+  await app.setAirplaneMode(true);
+
+  await typeSearch('ladders');
+
+  await waitForTextRemoval('Crème brûlée');
+  expect(await findText('Linden harvest')).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildProduct,
+  buildTestimonial,
+} from '../../../../test/support/builders';
+import {setUpTestApp} from '../../../../test/support/testApp';
+import {
+  findRole,
+  findText,
+  openTab,
+  pressButton,
+  pressRole,
+} from '../../../../test/support/user';
+
+const app = setUpTestApp();
+
+const openTestimonial = async fields => {
+  app.backend.content.testimonials = [buildTestimonial(fields)];
+  await app.launch();
+  await openTab('Testimonials');
+  await pressButton(/^“/);
+  await findRole('heading', 'Experience');
+};
+
+describe('a translated testimonial', () => {
+  beforeEach(() =>
+    openTestimonial({
+      text: 'Wonderful',
+      originalText: 'Wunderbar',
+      originalLang: 'de',
+    }),
+  );
+
+  it('names its source language', () => {
+    expect(screen.getByText('Translated from German')).toBeOnTheScreen();
+  });
+
+  it('shows the source text on "Original"', async () => {
+    await pressRole('radio', 'Original');
+
+    expect(screen.getByText('„Wunderbar“')).toBeOnTheScreen();
+  });
+});
+
+it('has no toggle when the text is the original', async () => {
+  await openTestimonial({lang: 'en', originalLang: 'en'});
+
+  expect(screen.queryByText('Original')).not.toBeOnTheScreen();
+});
+
+it('adds no quotation marks to a text that has its own', async () => {
+  await openTestimonial({text: '“Lovely”'});
+
+  expect(screen.getByText('“Lovely”')).toBeOnTheScreen();
+});
+
+it('opens a gallery photo in the viewer', async () => {
+  await openTestimonial({
+    photoUrls: ['/media/a.jpg', '/media/b.jpg', '/media/c.jpg'],
+  });
+
+  await pressButton('Enlarge photo 2 of 3');
+
+  expect(await findText('2 of 3')).toBeOnTheScreen();
+});
+
+it('lists its products', async () => {
+  const product = buildProduct({name: 'Evening Tea'});
+  app.backend.content.products = [product];
+
+  await openTestimonial({productIds: [product.id]});
+
+  expect(await findRole('button', 'Evening Tea')).toHaveTextContent(
+    /View in Shop/,
+  );
+});
+
+it('shows the disclaimer', async () => {
+  await openTestimonial();
+
+  expect(screen.getByText(/They do not guarantee results/)).toBeOnTheScreen();
+});

@@ -1,0 +1,26 @@
+import {Linking} from 'react-native';
+import {InAppBrowser} from 'react-native-inappbrowser-reborn';
+import {browser} from '../browser';
+
+jest.mock('react-native-inappbrowser-reborn', () => ({
+  InAppBrowser: {open: jest.fn()},
+}));
+
+it('opens a URL in the browser sheet', async () => {
+  await browser.openUrl('https://www.example/a');
+
+  expect(InAppBrowser.open).toHaveBeenCalledWith(
+    'https://www.example/a',
+    expect.anything(),
+  );
+});
+
+it('falls back to the system browser when the sheet rejects', async () => {
+  InAppBrowser.open.mockRejectedValueOnce(
+    new Error('Another InAppBrowser is already being presented.'),
+  );
+
+  await browser.openUrl('https://www.example/b');
+
+  expect(Linking.openURL.mock.calls).toEqual([['https://www.example/b']]);
+});

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+import {network} from '../network';
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+it('disables the reachability requests', () => {
+  const [{reachabilityShouldRun}] = NetInfo.configure.mock.lastCall;
+
+  expect(reachabilityShouldRun()).toBe(false);
+});
+
+it.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('reports isConnected %p as %p', (isConnected, expected) => {
+  NetInfo.addEventListener.mockImplementation(handleState =>
+    handleState({isConnected, isInternetReachable: false}),
+  );
+  const listener = jest.fn();
+
+  network.subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
