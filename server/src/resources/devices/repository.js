@@ -39,7 +39,8 @@ export const deleteDevice = (pool, id) =>
 
 /**
  * Returns the device's quiet hours and its notifications of the last 7 days,
- * oldest first, or undefined for an unregistered device.
+ * oldest first, or undefined for an unregistered device. An event that has
+ * ended is omitted, because Calendar no longer shows it.
  */
 export const findDeviceWithNotifications = async (pool, {id, now}) => {
   const {rows} = await pool.query({
@@ -68,6 +69,7 @@ export const findDeviceWithNotifications = async (pool, {id, now}) => {
             SELECT sent.id, send_at, 'events', item_id, title, description
             FROM sent JOIN events USING (item_id)
             WHERE send_at >= device.events_subscribed_at
+              AND coalesce(ends_at, starts_at) > $2
             UNION ALL
             SELECT sent.id, send_at, 'advice', version.id, question, answer
             FROM sent JOIN advice_versions version USING (item_id)

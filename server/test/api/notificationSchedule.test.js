@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import {beforeEach, describe, it} from 'node:test';
+import {
+  deleteContentItem,
+  unpublishContentItem,
+} from '../../src/resources/contentItems/repository.js';
+import {fetchNotificationTitles, registerDevice} from '../support/devices.js';
+import {createEvent, createNewsletter} from '../support/factories.js';
+import {setUpTestServer} from '../support/testServer.js';
+
+describe('a notification', () => {
+  const server = setUpTestServer();
+  const publishNewsletter = (title, time) =>
+    createNewsletter(server, {
+      title,
+      publishedAt: new Date(time),
+      notifyReaders: true,
+    });
+  const unpublishItem = ({id}) =>
+    unpublishContentItem(server.pool, {id, now: server.clock.now()});
+  const fetchTitlesAt = time => {
+    server.clock.setTime(time);
+    return fetchNotificationTitles(server);
+  };
+
+  beforeEach(() => {
+    server.clock.setTime('2027-06-08T12:00:00Z');
+    return registerDevice(server);
+  });
+
+  it('is still listed after it was fetched', async () => {
+    await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+    await fetchTitlesAt('2027-06-08T13:00:00Z');
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-08T14:00:00Z'), ['Harvest']);
+  });
+
+  it('is listed before a later one', async () => {
+    await publishNewsletter('Later', '2027-06-10T12:00:00Z');
+    await publishNewsletter('Earlier', '2027-06-09T12:00:00Z');
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-11T12:00:00Z'), [
+      'Earlier',
+      'Later',
+    ]);
+  });
+
+  it('of a scheduled item appears at its publication time', async () => {
+    await publishNewsletter('Harvest', '2027-06-20T08:00:00Z');
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-20T07:59:59Z'), []);
+    assert.deepEqual(await fetchTitlesAt('2027-06-20T08:00:00Z'), ['Harvest']);
+  });
+
+  it('of a backdated item appears at once', async () => {
+    await publishNewsletter('Harvest', '2027-06-07T08:00:00Z');
+
+    assert.deepEqual(await fetchNotificationTitles(server), ['Harvest']);
+  });
+
+  it('expires after 7 days', async () => {
+    await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-15T12:00:00Z'), ['Harvest']);
+    assert.deepEqual(await fetchTitlesAt('2027-06-15T12:00:01Z'), []);
+  });
+
+  it('of an event expires when the event ends', async () => {
+    await createEvent(server, {
+      title: 'Picnic',
+      startsAt: new Date('2027-06-09T10:00:00Z'),
+      endsAt: new Date('2027-06-09T14:00:00Z'),
+      notifyReaders: true,
+    });
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-09T13:59:59Z'), ['Picnic']);
+    assert.deepEqual(await fetchTitlesAt('2027-06-09T14:00:00Z'), []);
+  });
+
+  it('does not exist for a draft', async () => {
+    await createNewsletter(server, {publishedAt: null, notifyReaders: true});
+
+    assert.deepEqual(await fetchNotificationTitles(server), []);
+  });
+
+  it('is withdrawn when its item is unpublished', async () => {
+    const item = await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+
+    await unpublishItem(item);
+
+    assert.deepEqual(await fetchNotificationTitles(server), []);
+  });
+
+  it('never appears when its scheduled item is unpublished', async () => {
+    const item = await publishNewsletter('Harvest', '2027-06-20T08:00:00Z');
+
+    await unpublishItem(item);
+
+    assert.deepEqual(await fetchTitlesAt('2027-06-20T09:00:00Z'), []);
+  });
+
+  it('is withdrawn when its item is deleted', async () => {
+    const {id} = await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+
+    await deleteContentItem(server.pool, id);
+
+    assert.deepEqual(await fetchNotificationTitles(server), []);
+  });
+});
