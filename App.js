@@ -7,7 +7,6 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import AppThemeProvider from './src/components/AppThemeProvider';
-import ErrorBoundary from './src/components/ErrorBoundary';
 import {RuntimeContext} from './src/context/RuntimeContext';
 import ToastHost from './src/feedback/ToastHost';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -39,9 +38,7 @@ const App = ({runtime}) => {
           <GestureHandlerRootView>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <AppThemeProvider>
-                <ErrorBoundary>
-                  <RootNavigator />
-                </ErrorBoundary>
+                <RootNavigator />
                 <ToastHost />
               </AppThemeProvider>
             </SafeAreaProvider>

@@ -3,32 +3,41 @@ import App from './App';
 import {name as appName} from './app.json';
 import {buildConfig} from './src/config/buildConfig';
 import {createRuntime} from './src/createRuntime';
+import {createBackgroundFetch} from './src/services/native/backgroundFetch';
 import {browser} from './src/services/native/browser';
 import {createCrashReporter} from './src/services/native/crashReporter';
 import {deviceInfo} from './src/services/native/deviceInfo';
 import {fileStorage} from './src/services/native/fileStorage';
 import {keyValueStorage} from './src/services/native/keyValueStorage';
+import {localNotifications} from './src/services/native/localNotifications';
 import {network} from './src/services/native/network';
+import {notificationPermission} from './src/services/native/notificationPermission';
 import {phoneLocale} from './src/services/native/phoneLocale';
 import {shareSheet} from './src/services/native/shareSheet';
 import {splashScreen} from './src/services/native/splashScreen';
+import TimePicker from './src/services/native/TimePicker';
 import VideoPlayer from './src/services/native/VideoPlayer';
+import {createPollingPushService} from './src/services/notifications/createPollingPushService';
 
-const runtime = createRuntime({
-  config: buildConfig,
-  adapters: {
-    browser,
-    crashReporter: createCrashReporter(),
-    deviceInfo,
-    fileStorage,
-    keyValueStorage,
-    network,
-    phoneLocale,
-    shareSheet,
-    splashScreen,
-    VideoPlayer,
-  },
-});
+const adapters = {
+  backgroundFetch: createBackgroundFetch(),
+  browser,
+  crashReporter: createCrashReporter(),
+  createPushService: context => createPollingPushService(adapters, context),
+  deviceInfo,
+  fileStorage,
+  keyValueStorage,
+  localNotifications,
+  network,
+  notificationPermission,
+  phoneLocale,
+  shareSheet,
+  splashScreen,
+  TimePicker,
+  VideoPlayer,
+};
+
+const runtime = createRuntime({config: buildConfig, adapters});
 
 const Root = () => <App runtime={runtime} />;
 

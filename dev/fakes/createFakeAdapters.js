@@ -1,4 +1,10 @@
 import {View} from 'react-native';
+import {
+  createFakeBackgroundFetch,
+  createFakeLocalNotifications,
+  createFakeNotificationPermission,
+} from './fakeNotificationAdapters';
+import {createFakePushService} from './fakePushService';
 import {createFakeFileStorage, createFakeKeyValueStorage} from './fakeStorage';
 import {createFakeStudioAdapters} from './fakeStudioAdapters';
 import FakeWebView from './FakeWebView';
@@ -31,12 +37,16 @@ const createFakePhoneLocale = () => {
   };
 };
 
+const FakeTimePicker = props => <View testID="time-picker" {...props} />;
+
 const FakeVideoPlayer = props => <View testID="video-player" {...props} />;
 
 /** In-memory adapters. Each has its native twin's interface, and records its effects. */
 export const createFakeAdapters = () => {
   const openedUrls = [];
   const errors = [];
+  const notificationPermission = createFakeNotificationPermission();
+  const pushService = createFakePushService(notificationPermission);
   const splashScreen = {
     isVisible: true,
     hide: () => {
@@ -46,17 +56,23 @@ export const createFakeAdapters = () => {
 
   return {
     ...createFakeStudioAdapters(),
+    backgroundFetch: createFakeBackgroundFetch(),
     browser: {openedUrls, openUrl: async url => openedUrls.push(url)},
     crashReporter: {errors, recordError: error => errors.push(error)},
+    createPushService: () => pushService,
     deviceInfo: {
       getAppVersion: () => '1.2.3',
       getDeviceId: async () => 'device-0001',
     },
     fileStorage: createFakeFileStorage(),
     keyValueStorage: createFakeKeyValueStorage(),
+    localNotifications: createFakeLocalNotifications(),
     network: createFakeNetwork(),
+    notificationPermission,
     phoneLocale: createFakePhoneLocale(),
+    pushService,
     splashScreen,
+    TimePicker: FakeTimePicker,
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,
   };

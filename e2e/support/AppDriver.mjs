@@ -24,6 +24,7 @@ export class AppDriver {
   async launch() {
     await this.page.goto('/');
     await this.pressButton(this.strings.disclaimer.accept);
+    await this.pressButton(this.strings.notifications.consent.decline);
   }
 
   /** Finds `text` on the current screen; the screens below it stay in the document. */

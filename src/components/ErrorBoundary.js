@@ -16,6 +16,7 @@ const CrashScreen = ({onRetry}) => {
   );
 };
 
+/** Must be inside the NavigationContainer: its screen uses navigation hooks. */
 class ErrorBoundary extends Component {
   static contextType = RuntimeContext;
 

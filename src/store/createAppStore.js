@@ -4,6 +4,7 @@ import {
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
 import {showErrorToast} from '../feedback/toast';
+import {createSerialRunner} from '../utils/createSerialRunner';
 import {contentApi} from './api/contentApi';
 import {listCacheListener, listCacheSlice} from './api/listCacheSlice';
 import {requestFailureListener} from './api/requestFailureListener';
@@ -13,6 +14,8 @@ import {openedSlice} from './articles/openedSlice';
 import {savedSlice} from './articles/savedSlice';
 import {deviceSlice} from './deviceSlice';
 import {languageListener} from './languageListener';
+import {notificationListeners} from './notifications/notificationListeners';
+import {notificationsSlice} from './notifications/notificationsSlice';
 import {createSliceStorage} from './persistence/createSliceStorage';
 import {persistSlice} from './persistence/persistSlice';
 import {settingsSlice} from './settingsSlice';
@@ -23,6 +26,7 @@ const PERSISTED_SLICES = [
   savedSlice,
   downloadsSlice,
   openedSlice,
+  notificationsSlice,
   studioDraftSlice,
 ];
 
@@ -31,9 +35,10 @@ const LISTENERS = [
   requestFailureListener,
   listCacheListener,
   ...downloadListeners,
+  ...notificationListeners,
 ];
 
-/** Thunks and listeners receive `dependencies` and `sliceStorage` as their extra argument. */
+/** The extra argument of thunks and listeners adds `sliceStorage` and `syncRunners` to `dependencies`. */
 export const createAppStore = dependencies => {
   const {adapters, i18n} = dependencies;
   const recordError = error => adapters.crashReporter.recordError(error);
@@ -43,7 +48,11 @@ export const createAppStore = dependencies => {
       showErrorToast(i18n.t('errors.storage'));
     },
   });
-  const extra = {...dependencies, sliceStorage};
+  const syncRunners = {
+    runPushServiceTask: createSerialRunner(),
+    runServerTask: createSerialRunner(),
+  };
+  const extra = {...dependencies, sliceStorage, syncRunners};
 
   const listenerMiddleware = createListenerMiddleware({
     extra,

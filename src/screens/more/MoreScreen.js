@@ -9,6 +9,7 @@ import {ROUTES} from '../../constants/routes';
 import {useConfig} from '../../context/RuntimeContext';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import {useUnexpiredDownloads} from '../../hooks/useUnexpiredDownloads';
+import {selectAreNotificationsOn} from '../../store/notifications/notificationsSlice';
 import {selectLanguage} from '../../store/settingsSlice';
 import VersionFooter from './components/VersionFooter';
 
@@ -17,6 +18,7 @@ const MoreScreen = ({navigation}) => {
   const config = useConfig();
   const openLink = useOpenLink();
   const language = useSelector(selectLanguage);
+  const areNotificationsOn = useSelector(selectAreNotificationsOn);
   const downloadCount = useUnexpiredDownloads().length;
 
   return (
@@ -28,6 +30,12 @@ const MoreScreen = ({navigation}) => {
             label={t('language.title')}
             value={LANGUAGE_DETAILS[language].nativeName}
             onPress={() => navigation.navigate(ROUTES.language)}
+          />
+          <MenuRow
+            icon="bell-outline"
+            label={t('more.notifications')}
+            value={areNotificationsOn ? t('more.on') : t('more.off')}
+            onPress={() => navigation.navigate(ROUTES.notifications)}
           />
           <MenuRow
             icon="tray-arrow-down"
