@@ -18,5 +18,9 @@ export const createCrashReporter = () => {
   } = require('@react-native-firebase/crashlytics');
   // This call installs the handlers for uncaught errors.
   const crashlytics = getCrashlytics();
-  return {recordError: error => recordError(crashlytics, error)};
+  return {
+    /** Crashlytics groups errors by stack. `groupName` becomes the top frame. */
+    recordError: (error, groupName) =>
+      recordError(crashlytics, error, groupName),
+  };
 };

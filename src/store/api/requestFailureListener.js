@@ -19,9 +19,9 @@ export const requestFailureListener = {
       return;
     }
     const {method, route, status, kind, isSilent} = failure;
-    adapters.crashReporter.recordError(
-      new Error(`${method} ${route} failed: ${status ?? kind}`),
-    );
+    const message = `${method} ${route} failed: ${status ?? kind}`;
+    // These errors all have the same stack, so the message is their group name.
+    adapters.crashReporter.recordError(new Error(message), message);
     // An unreachable server shows as the offline banner instead.
     if (kind === 'rejected' && !isSilent) {
       showErrorToast(i18n.t('errors.request'));
