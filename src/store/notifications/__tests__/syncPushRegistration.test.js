@@ -177,7 +177,9 @@ describe('after a failed read of the stored preferences', () => {
     await findText('No newsletters yet');
   });
 
-  it('leaves the PushService and the server unchanged', () => {
+  it('leaves the PushService and the server unchanged', async () => {
+    await app.returnToForeground();
+
     expect(app.adapters.pushService.calls).toEqual([]);
     expect(app.listDeviceRequests()).toEqual([]);
   });
