@@ -1,3 +1,9 @@
-const OfficeScreen = () => null;
+import {useConfig} from '../../context/RuntimeContext';
+import EmbeddedWeb from './components/EmbeddedWeb';
+
+const OfficeScreen = () => {
+  const {officeUrl} = useConfig();
+  return <EmbeddedWeb homeUrl={officeUrl} />;
+};
 
 export default OfficeScreen;
