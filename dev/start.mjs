@@ -29,6 +29,11 @@ const {result} = concurrently(
       command: 'node --watch server/src/server.js',
       env: SERVER_ENVIRONMENT,
     },
+    {
+      name: 'site',
+      command: 'node --watch dev/companySite/main.mjs',
+      env: {PORT: new URL(SITE_URL).port},
+    },
     {name: 'metro', command: 'react-native start --no-interactive'},
     {name: 'preview', command: 'vite dev/preview'},
   ],
