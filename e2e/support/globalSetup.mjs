@@ -2,6 +2,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {build, loadEnv} from 'vite';
+import {startCompanySite} from '../../dev/companySite/startCompanySite.mjs';
 import {seedDatabase} from '../../dev/seed/seedDatabase.mjs';
 import {
   createTemporaryDatabase,
@@ -21,7 +22,7 @@ const buildPreview = (outDir, siteUrl) => {
 
 /** Prepares what all tests share. Workers find it through the E2E_ variables. */
 const setUpSharedResources = async () => {
-  const siteUrl = DEVELOPMENT_SITE_URL;
+  const {url: siteUrl, stop: stopSite} = await startCompanySite(0);
   const directory = await mkdtemp(path.join(tmpdir(), 'tilia-e2e-'));
   const databaseUrl = await createTemporaryDatabase();
   await seedDatabase(
@@ -36,6 +37,7 @@ const setUpSharedResources = async () => {
   });
 
   return async () => {
+    stopSite();
     await dropDatabase(databaseUrl);
     await rm(directory, {recursive: true});
   };

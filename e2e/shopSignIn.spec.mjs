@@ -1,0 +1,84 @@
+import {AppDriver} from './support/AppDriver.mjs';
+import {
+  getSite,
+  getSiteHeading,
+  pressSiteButton,
+  pressSiteLink,
+  SIGNED_IN_TEXT,
+  signIn,
+  submitSignIn,
+} from './support/companySite.mjs';
+import {expect, test} from './support/fixtures.mjs';
+
+const signInOnShopTab = async app => {
+  await app.launch();
+  await app.openTab('Shop');
+  await pressSiteLink(app.page, 'Account');
+  await signIn(app.page);
+};
+
+test('acceptance check 11: the Shop tab is still signed in after a restart', async ({
+  playwright,
+  launchOptions,
+  baseURL,
+  locale,
+}, testInfo) => {
+  // Each call is a new browser process on the same profile directory.
+  const runBrowser = async performSteps => {
+    const context = await playwright.chromium.launchPersistentContext(
+      testInfo.outputPath('profile'),
+      {...launchOptions, baseURL, locale},
+    );
+    try {
+      await performSteps(new AppDriver(await context.newPage(), locale));
+    } finally {
+      await context.close();
+    }
+  };
+  await runBrowser(signInOnShopTab);
+
+  await runBrowser(async app => {
+    await app.page.goto('/');
+    await app.openTab('Shop');
+
+    await expect(getSite(app.page).getByText(SIGNED_IN_TEXT)).toBeVisible();
+  });
+});
+
+test('Office shares the sign-in of the Shop', async ({app, page}) => {
+  await signInOnShopTab(app);
+
+  await app.openTab('Office');
+
+  await expect(getSiteHeading(page, 'Your Office')).toBeVisible();
+});
+
+test('account deletion shares the sign-in of the Shop', async ({app, page}) => {
+  await signInOnShopTab(app);
+
+  await app.openMoreEntry('Profile management');
+  await app.pressRow('Delete account');
+
+  await expect(getSiteHeading(page, 'Delete your account')).toBeVisible();
+});
+
+test('Office asks for sign-in after a sign-out', async ({app, page}) => {
+  await signInOnShopTab(app);
+  await pressSiteButton(page, 'Sign out');
+  await getSiteHeading(page, 'The summer range').waitFor();
+
+  await app.openTab('Office');
+
+  await expect(getSiteHeading(page, 'Sign in')).toBeVisible();
+});
+
+test('the site explains a wrong password', async ({app, page}) => {
+  await app.launch();
+  await app.openTab('Office');
+
+  await submitSignIn(page, 'incorrect');
+
+  await expect(getSite(page).getByRole('alert')).toHaveText(
+    'The email or the password is incorrect.',
+  );
+});
