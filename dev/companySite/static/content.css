@@ -112,6 +112,10 @@ dl div + div {
   border-top: 1px solid var(--border);
 }
 
+dd {
+  flex-shrink: 0;
+}
+
 form {
   display: grid;
   gap: 14px;
