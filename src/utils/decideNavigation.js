@@ -39,7 +39,7 @@ const isAppUrl = url => {
 
 // iOS loads a `source` without a host as a file, and throws when it is none.
 const isHttpsUrl = url =>
-  /^https:\/\/[^/]/i.test(url) && parseWebUrl(url).hostname !== '';
+  getScheme(url) === 'https' && parseWebUrl(url).hostname !== '';
 
 // 3-D Secure passes through arbitrary hosts, so HTTPS has no allowlist.
 const isPageUrl = (url, configuredOrigins) =>
