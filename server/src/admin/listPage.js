@@ -66,3 +66,12 @@ export const loadListPage = async (
     },
   };
 };
+
+/** The filtered list that a confirmation form came from, or else the section's whole list. */
+export const resolveListUrl = (request, section) => {
+  const {returnTo} = readFormValues(
+    z.object({returnTo: z.string()}),
+    request.body,
+  );
+  return returnTo.startsWith(`${section.url}?`) ? returnTo : section.url;
+};

@@ -12,6 +12,7 @@ import {
   createMedia,
   createNewsletter,
   createProduct,
+  createProfile,
   createTestimonial,
 } from '../support/factories.js';
 import {listMediaEntries} from '../support/mediaDirectory.js';
@@ -112,12 +113,17 @@ describe('the media library', () => {
       bodyMarkdown: `![](${path})`,
       publishedAt: null,
     });
+    await createProfile(server, {
+      displayName: 'Anna',
+      photoUrl: `https://tilia.example${path}`,
+    });
     await createProduct(server, {name: 'Tea', imagePath: path});
     await createTestimonial(server, {text: 'Lovely', photoPaths: [path]});
 
     const page = await browser.submitForm(`/admin${path}/delete`);
 
     assert.deepEqual(listTexts(page, '.usage-list li'), [
+      'Anna Member',
       'As cover Newsletter',
       'In a draft Newsletter',
       'Tea Product',

@@ -1,17 +1,8 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
-import {ADMIN_ROUTES} from '../support/adminRoutes.js';
+import {ADMIN_ROUTES, createRecordUrls} from '../support/adminRoutes.js';
 import {setUpSignedInBrowser} from '../support/backOffice.js';
-import {
-  createAdvice,
-  createEvent,
-  createMedia,
-  createNewsletter,
-  createProduct,
-  createProfile,
-  createTestimonial,
-} from '../support/factories.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 const MARKUP = `"'></textarea></title><x-injected>`;
@@ -76,56 +67,13 @@ describe('untrusted input', () => {
   const server = setUpTestServer();
   const browser = setUpSignedInBrowser(server);
 
-  /** Stores `text` in one record of each section, and lists the URLs of `method` on them. */
-  const listUrlsOfRecords = async (method, text) => {
-    const media = await createMedia(server, {originalName: text});
-    const product = await createProduct(server, {
-      name: text,
-      shopPath: `/${text}`,
-      imagePath: media.path,
-    });
-    await createProfile(server, {
-      memberId: 'AB01',
-      displayName: text,
-      referralUrl: text,
-    });
-    const recordsBySlug = {
-      newsletters: await createNewsletter(server, {
-        title: text,
-        topic: text,
-        excerpt: text,
-        bodyMarkdown: text,
-        coverPath: media.path,
-        notifyReaders: true,
-      }),
-      testimonials: await createTestimonial(server, {
-        text,
-        productIds: [product.id],
-        photoPaths: [media.path],
-      }),
-      events: await createEvent(server, {
-        title: text,
-        location: text,
-        description: text,
-        registrationLinks: [{label: text, url: text}],
-      }),
-      advice: await createAdvice(server, {question: text, answer: text}),
-      products: product,
-      media: {id: media.path.replace('/media/', '')},
-      members: {id: 'AB01'},
-    };
-    return ADMIN_ROUTES.filter(route => route.method === method).map(({path}) =>
-      path.replace(':id', recordsBySlug[path.split('/')[2]]?.id),
-    );
-  };
-
-  const listFormUrls = async text =>
-    (await listUrlsOfRecords('post', text)).filter(
+  const createFormUrls = async text =>
+    (await createRecordUrls(server, 'post', text)).filter(
       url => !/(delete|sign-out)$/.test(url),
     );
 
   it('stays text on every page that shows it', async () => {
-    for (const url of await listUrlsOfRecords('get', MARKUP)) {
+    for (const url of await createRecordUrls(server, 'get', MARKUP)) {
       const {$, status} = await browser.openPage(
         `${url}?q=${encodeURIComponent(MARKUP)}`,
       );
@@ -140,7 +88,7 @@ describe('untrusted input', () => {
       Object.keys(VALID_FIELDS).map(name => [name, MARKUP]),
     );
 
-    for (const url of await listFormUrls(MARKUP)) {
+    for (const url of await createFormUrls(MARKUP)) {
       const {$, status} = await browser.submitForm(url, fields);
 
       assert.ok(status < 500, url);
@@ -149,7 +97,7 @@ describe('untrusted input', () => {
   });
 
   it('never causes a server error in a form', async () => {
-    const urls = fc.constantFrom(...(await listFormUrls('Text')));
+    const urls = fc.constantFrom(...(await createFormUrls('Text')));
 
     await fc.assert(
       fc.asyncProperty(
@@ -168,7 +116,9 @@ describe('untrusted input', () => {
   });
 
   it('never causes a server error in a query', async () => {
-    const urls = fc.constantFrom(...(await listUrlsOfRecords('get', 'Text')));
+    const urls = fc.constantFrom(
+      ...(await createRecordUrls(server, 'get', 'Text')),
+    );
     const queries = createFieldArbitrary([
       'q',
       'page',
@@ -213,7 +163,7 @@ describe('untrusted input', () => {
     'multipart/form-data; boundary=x',
   ]) {
     it(`never causes a server error as a malformed ${contentType} body`, async () => {
-      for (const url of await listFormUrls('Text')) {
+      for (const url of await createFormUrls('Text')) {
         const {status} = await browser.agent
           .post(url)
           .set('X-CSRF-Token', browser.csrfToken)

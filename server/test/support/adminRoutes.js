@@ -1,5 +1,14 @@
 import {createAdminRouter} from '../../src/admin/createAdminRouter.js';
 import {parseConfig} from '../../src/config.js';
+import {
+  createAdvice,
+  createEvent,
+  createMedia,
+  createNewsletter,
+  createProduct,
+  createProfile,
+  createTestimonial,
+} from './factories.js';
 import {buildEnvironment} from './testServer.js';
 
 const listRoutes = router =>
@@ -19,3 +28,46 @@ const listRoutes = router =>
 export const ADMIN_ROUTES = listRoutes(
   createAdminRouter({config: parseConfig(buildEnvironment()), pool: {}}),
 );
+
+/** Stores `text` in one record of each section, and lists the URLs of `method` on them. */
+export const createRecordUrls = async (server, method, text) => {
+  const media = await createMedia(server, {originalName: text});
+  const product = await createProduct(server, {
+    name: text,
+    shopPath: `/${text}`,
+    imagePath: media.path,
+  });
+  await createProfile(server, {
+    memberId: 'AB01',
+    displayName: text,
+    referralUrl: text,
+  });
+  const recordsBySlug = {
+    newsletters: await createNewsletter(server, {
+      title: text,
+      topic: text,
+      excerpt: text,
+      bodyMarkdown: text,
+      coverPath: media.path,
+      notifyReaders: true,
+    }),
+    testimonials: await createTestimonial(server, {
+      text,
+      productIds: [product.id],
+      photoPaths: [media.path],
+    }),
+    events: await createEvent(server, {
+      title: text,
+      location: text,
+      description: text,
+      registrationLinks: [{label: text, url: text}],
+    }),
+    advice: await createAdvice(server, {question: text, answer: text}),
+    products: product,
+    media: {id: media.path.replace('/media/', '')},
+    members: {id: 'AB01'},
+  };
+  return ADMIN_ROUTES.filter(route => route.method === method).map(({path}) =>
+    path.replace(':id', recordsBySlug[path.split('/')[2]]?.id),
+  );
+};

@@ -8,7 +8,7 @@ import {requireRecord} from '../errorPages.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {addEditingRoutes} from '../forms/addEditingRoutes.js';
 import {parseLocalTime} from '../forms/localTime.js';
-import {createFilterRule, loadListPage} from '../listPage.js';
+import {createFilterRule, loadListPage, resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendPage, sendView} from '../rendering.js';
 import {createContentForm, parseContentFields} from './createContentForm.js';
 
@@ -85,7 +85,11 @@ export const createContentRouter = (dependencies, contentType) => {
     .post(async (request, response) => {
       const {id} = await loadItem(request);
       await unpublishContentItem(pool, {id, now: clock.now()});
-      await redirectWithToast(response, section.url, 'Moved to drafts');
+      await redirectWithToast(
+        response,
+        resolveListUrl(request, section),
+        'Moved to drafts',
+      );
     });
 
   return router;

@@ -1,4 +1,5 @@
 import {requireRecord} from '../errorPages.js';
+import {resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendView} from '../rendering.js';
 
 /**
@@ -41,6 +42,10 @@ export const addDeletionRoutes = (
       }
       await deleteRecord(context.record);
       const toast = `The ${section.noun} was removed`;
-      return redirectWithToast(response, section.url, toast);
+      return redirectWithToast(
+        response,
+        resolveListUrl(request, section),
+        toast,
+      );
     });
 };

@@ -2,7 +2,7 @@ import {fork} from 'node:child_process';
 import {deserializeError} from './jobErrors.js';
 
 // Without limits, V8 lets the garbage of a long import grow past 150 MB.
-const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=96'];
+const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=256'];
 
 /**
  * Runs a job in a short-lived process, so that decoding a photo or parsing a
@@ -21,9 +21,14 @@ export const runJob = ({config, clock}, {name, options, signal}) =>
       serialization: 'advanced',
       signal,
     });
-    child.on('message', ({result, error}) =>
-      error ? reject(deserializeError(error)) : resolve(result),
-    );
+    // Under `node --watch`, Node also sends messages of its own.
+    child.on('message', ({result, error}) => {
+      if (error) {
+        reject(deserializeError(error));
+      } else if (result) {
+        resolve(result);
+      }
+    });
     child.on('error', error => reject(signal?.reason ?? error));
     child.on('close', (exitCode, signalName) =>
       reject(

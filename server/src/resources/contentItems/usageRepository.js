@@ -6,17 +6,18 @@
  * @property {number} totalCount
  */
 
-/** `referenceSql` selects the type and id of each record that refers to $1. */
+/**
+ * `referenceSql` selects the type, id and name of each record that refers to $1.
+ * The name of a content item is NULL.
+ */
 const findUsage = async (pool, referenceSql, key) => {
   const {rows} = await pool.query(
-    `SELECT type, id, "totalCount",
-       coalesce(products.name, get_content_title(id)) AS title
+    `SELECT type, id, coalesce(name, get_content_title(id::uuid)) AS title, "totalCount"
      FROM (
-       SELECT type, id, count(*) OVER ()::integer AS "totalCount"
-       FROM (${referenceSql}) reference
+       SELECT *, count(*) OVER ()::integer AS "totalCount"
+       FROM (${referenceSql}) reference (type, id, name)
        ORDER BY type, id LIMIT 8
      ) first_references
-     LEFT JOIN products USING (id)
      ORDER BY type, title`,
     [key],
   );
@@ -27,10 +28,12 @@ const findUsage = async (pool, referenceSql, key) => {
 export const findMediaUsage = (pool, mediaPath) =>
   findUsage(
     pool,
-    `SELECT type, id FROM content_media JOIN content_items ON id = item_id
+    `SELECT type, id::text, NULL FROM content_media JOIN content_items ON id = item_id
      WHERE media_path = $1
      UNION ALL
-     SELECT 'product', id FROM products WHERE image_path = $1`,
+     SELECT 'product', id::text, name FROM products WHERE image_path = $1
+     UNION ALL
+     SELECT 'member', member_id, display_name FROM profiles WHERE photo_url LIKE '%' || $1`,
     mediaPath,
   );
 
@@ -38,7 +41,6 @@ export const findMediaUsage = (pool, mediaPath) =>
 export const findProductUsage = (pool, productId) =>
   findUsage(
     pool,
-    `SELECT 'testimonial' AS type, item_id AS id FROM testimonial_products
-     WHERE product_id = $1`,
+    `SELECT 'testimonial', item_id, NULL FROM testimonial_products WHERE product_id = $1`,
     productId,
   );

@@ -18,6 +18,7 @@ export const setUpDialogLink = link =>
       form
         .querySelector('[data-unsaved-warning]')
         ?.toggleAttribute('hidden', !hasUnsavedChanges());
+      form.elements.returnTo.value = location.pathname + location.search;
       setUpAsyncForm(form);
       openDialog(form);
     });

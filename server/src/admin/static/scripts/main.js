@@ -33,14 +33,7 @@ const setUpPage = () => {
   }
 };
 
-// On a narrow screen the sections are a row that scrolls.
-const revealCurrentSection = () => {
-  const link = document.querySelector('.sidebar [aria-current]');
-  link?.parentElement.scrollTo({left: link.offsetLeft - link.offsetWidth / 2});
-};
-
 setUpPage();
 document.addEventListener('pagereplace', setUpPage);
 closeMenusOnDismissal();
 guardUnsavedChanges();
-revealCurrentSection();

@@ -14,17 +14,19 @@ const SIGN_IN_URL = '/admin/sign-in?returnTo=/admin/account';
 export const setUpSignInForm = form => {
   form.elements.timeZone.value =
     Intl.DateTimeFormat().resolvedOptions().timeZone;
-  return form;
+  // After a failed attempt, the server fills in the email address.
+  const {email, password} = form.elements;
+  if (!form.contains(document.activeElement)) {
+    (email.defaultValue ? password : email).focus();
+  }
 };
-
-const extractSignInForm = response =>
-  setUpSignInForm(selectFromResponse(response, DIALOG_CONTENT));
 
 const isSignedIn = ({page}) => page.querySelector('.account') !== null;
 
 /** Resolves with the new session's CSRF token, or with '' if the editor cancels. */
 const promptForSignIn = signInResponse => {
-  const dialog = openDialog(extractSignInForm(signInResponse));
+  const dialog = openDialog(selectFromResponse(signInResponse, DIALOG_CONTENT));
+  setUpSignInForm(dialog.firstElementChild);
   dialog.addEventListener('submit', event => {
     event.preventDefault();
     const form = event.target;
@@ -36,8 +38,8 @@ const promptForSignIn = signInResponse => {
       if (isSignedIn(response)) {
         dialog.close(readCsrfToken(response.page));
       } else {
-        form.replaceWith(extractSignInForm(response));
-        dialog.querySelector('[type="password"]').focus();
+        form.replaceWith(selectFromResponse(response, DIALOG_CONTENT));
+        setUpSignInForm(dialog.firstElementChild);
       }
     });
   });

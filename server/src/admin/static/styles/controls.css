@@ -11,7 +11,6 @@
   font: var(--label-medium);
   text-decoration: none;
   cursor: pointer;
-  transition: background-color 100ms ease-out;
 }
 
 .button {

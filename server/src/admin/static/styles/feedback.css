@@ -36,6 +36,7 @@
 
 .banner {
   display: flex;
+  flex: none;
   flex-wrap: wrap;
   align-items: center;
   gap: 8px 12px;

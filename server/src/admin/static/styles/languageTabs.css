@@ -1,7 +1,7 @@
 .language-bar {
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
+  align-items: start;
   gap: 4px;
   padding-bottom: 16px;
   border-bottom: var(--border);
@@ -9,6 +9,10 @@
 
 .language-bar > .chips {
   flex: 1 1 24rem;
+}
+
+.language-bar > .muted {
+  line-height: var(--compact-control-size);
 }
 
 .language-bar > .icon-button {

@@ -95,14 +95,21 @@
 
   .sidebar nav {
     grid-area: 2 / span 2;
-    flex-direction: row;
-    padding: 0 12px 10px;
-    overflow-x: auto;
-    scrollbar-width: thin;
+    flex-flow: row wrap;
+    gap: 0;
+    padding: 0 8px 8px;
+    font: var(--body-medium);
   }
 
   .sidebar nav a {
-    gap: 8px;
+    flex: 1 0 auto;
+    justify-content: center;
+    min-width: 4.5rem;
+    padding-inline: 8px;
+  }
+
+  .sidebar nav .icon {
+    display: none;
   }
 
   .account {

@@ -73,6 +73,18 @@
     border: 0;
   }
 
+  .table td:has(.badge) {
+    min-width: 6rem;
+  }
+
+  .table td:has(.coverage) {
+    order: 1;
+  }
+
+  .table td:has(.coverage) + td {
+    flex: 1 0 8rem;
+  }
+
   .table td:first-child {
     width: 100%;
     padding-right: 36px;
