@@ -1,0 +1,36 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect, test} from './fixtures.mjs';
+import {SCENARIOS} from './scenarios.mjs';
+
+const DISPLAYS = [
+  {width: 1280, height: 832, colorScheme: 'light'},
+  {width: 768, height: 1024, colorScheme: 'dark'},
+  {width: 360, height: 780, colorScheme: 'light'},
+];
+
+const listSeriousViolations = async page => {
+  const {violations} = await new AxeBuilder({page}).analyze();
+  return violations
+    .filter(({impact}) => ['serious', 'critical'].includes(impact))
+    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
+};
+
+for (const [name, showScenario] of Object.entries(SCENARIOS)) {
+  test(`${name} is accessible on a desktop, a tablet and a phone`, async ({
+    office,
+    server,
+  }) => {
+    const {page} = office;
+    await showScenario({office, server});
+    await page.waitForLoadState();
+    await expect(page.locator('.preview-screen:empty')).toHaveCount(0);
+
+    for (const {width, height, colorScheme} of DISPLAYS) {
+      await page.setViewportSize({width, height});
+      await page.emulateMedia({colorScheme});
+
+      expect(await listSeriousViolations(page), `at ${width} px`).toEqual([]);
+      await expect(page.locator('html')).toHaveJSProperty('scrollWidth', width);
+    }
+  });
+}

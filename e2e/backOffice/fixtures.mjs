@@ -1,0 +1,71 @@
+import {seedEditor} from '../../dev/seed/seedEditor.mjs';
+import {buildImage} from '../../server/test/support/factories.js';
+import {buildFileTypeBox} from '../../server/test/support/mp4.js';
+import {test as baseTest, expect} from '../support/fixtures.mjs';
+import {BackOfficeDriver} from './BackOfficeDriver.mjs';
+
+export {expect};
+
+export const PHOTO_FILE = {
+  name: 'meadow.jpg',
+  mimeType: 'image/jpeg',
+  buffer: await buildImage({width: 800, height: 450}).jpeg().toBuffer(),
+};
+
+export const HEIC_FILE = {
+  name: 'IMG_0042.heic',
+  mimeType: 'image/heic',
+  buffer: buildFileTypeBox('heic'),
+};
+
+export const test = baseTest.extend({
+  /** A signed-in editor at a desktop computer, beside the phone of `app`. */
+  office: async ({browser, server}, use) => {
+    await seedEditor(server);
+    const context = await browser.newContext({
+      viewport: {width: 1280, height: 832},
+      isMobile: false,
+      hasTouch: false,
+    });
+    const page = await context.newPage();
+    const scriptErrors = [];
+    page.on('pageerror', error => scriptErrors.push(error.message));
+    page.on('console', message => {
+      if (message.text().includes('Content Security Policy')) {
+        scriptErrors.push(message.text());
+      }
+    });
+
+    const office = new BackOfficeDriver(page);
+    await office.openPage('');
+    await office.submitSignIn();
+    await page.waitForURL('/admin/newsletters');
+    await use(office);
+
+    await context.close();
+    expect(scriptErrors).toEqual([]);
+  },
+
+  /** A German phone that has subscribed to every notification topic. */
+  device: async ({request}, use) => {
+    const url = '/devices/subscribed-phone';
+    await request.put(`${url}/prefs`, {
+      failOnStatusCode: true,
+      data: {
+        consent: true,
+        topics: {news: true, events: true, advice: true},
+        quietEnabled: false,
+        quietStart: '22:00',
+        quietEnd: '07:00',
+        lang: 'de',
+        timeZone: 'Europe/Berlin',
+      },
+    });
+    await use({
+      fetchNotificationTitles: async () => {
+        const response = await request.get(`${url}/notifications`);
+        return (await response.json()).items.map(({title}) => title);
+      },
+    });
+  },
+});
