@@ -1,3 +1,4 @@
+import {acceptConsent} from '../screens/notificationScenarios.mjs';
 import {expect, PHOTO_FILE, test} from './fixtures.mjs';
 
 test.use({locale: 'de-DE'});
@@ -138,4 +139,24 @@ test('a new product is a testimonial filter in the app', async ({
   await TESTIMONIAL.openScreen(app);
 
   await expect(page.getByRole('checkbox', {name: 'Bath Salt'})).toBeVisible();
+});
+
+test('a phone that gave consent displays the newsletter’s notification', async ({
+  office,
+  app,
+  page,
+}) => {
+  const registration = page.waitForResponse('**/devices/*/prefs');
+  await acceptConsent({app, page});
+  await registration;
+  await NEWSLETTER.fillForm(office);
+  await office.publishItem();
+
+  await page.evaluate(() => window.phone.backgroundFetch.runScheduledTask());
+
+  expect(
+    await page.evaluate(
+      () => window.phone.localNotifications.displayedNotifications,
+    ),
+  ).toMatchObject([{title: NEWSLETTER.germanText}]);
 });

@@ -4,14 +4,12 @@ import {readdir} from 'node:fs/promises';
 import http from 'node:http';
 import {text} from 'node:stream/consumers';
 import {afterEach, beforeEach, describe, it} from 'node:test';
-import {setTimeout} from 'node:timers/promises';
 import noop from 'lodash-es/noop.js';
-import {withTransaction} from '../../src/db/withTransaction.js';
 import {setUpSignedInBrowser} from '../support/backOffice.js';
+import {interruptAtTable} from '../support/locks.js';
 import {listMediaEntries} from '../support/mediaDirectory.js';
 import {setUpTestServer} from '../support/testServer.js';
-
-const POLL_INTERVAL_MS = 10;
+import {waitUntil} from '../support/waitUntil.js';
 
 const FILE_PART = [
   '--boundary',
@@ -23,12 +21,6 @@ const FILE_PART = [
 ].join('\r\n');
 
 const COMPLETE_BODY = `${FILE_PART}--boundary--\r\n`;
-
-const waitUntil = async isSatisfied => {
-  while (!(await isSatisfied())) {
-    await setTimeout(POLL_INTERVAL_MS, undefined, {ref: false});
-  }
-};
 
 describe('an upload', {timeout: 120_000}, () => {
   const server = setUpTestServer();
@@ -72,20 +64,15 @@ describe('an upload', {timeout: 120_000}, () => {
   };
 
   /** Runs `interrupt` while an import waits to write its rows. */
-  const interruptImport = interrupt =>
-    withTransaction(server.pool, async client => {
-      await client.query('LOCK TABLE profiles');
-      const request = startUpload('/admin/members/import').end(COMPLETE_BODY);
-      let backendPid;
-      await waitUntil(async () => {
-        const {rows} = await client.query(
-          'SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-        );
-        backendPid = rows[0]?.pid;
-        return backendPid;
-      });
-      return interrupt({request, backendPid});
+  const interruptImport = interrupt => {
+    const request = startUpload('/admin/members/import');
+    return interruptAtTable(server.config.databaseUrl, {
+      table: 'profiles',
+      startOperation: () =>
+        once(request.end(COMPLETE_BODY), 'response').catch(noop),
+      interruptOperation: () => interrupt(request),
     });
+  };
 
   for (const [path, megabytes] of [
     ['/admin/media', 500],
@@ -118,7 +105,7 @@ describe('an upload', {timeout: 120_000}, () => {
   }
 
   it('is not imported when the browser leaves during the import', async () => {
-    await interruptImport(({request}) => {
+    await interruptImport(request => {
       request.destroy();
       return waitUntil(() =>
         server.logEntries.some(({msg}) => msg === 'request aborted'),
@@ -129,11 +116,12 @@ describe('an upload', {timeout: 120_000}, () => {
   });
 
   it('is not imported when the database connection drops', async () => {
-    const [response] = await interruptImport(async ({request, backendPid}) => {
-      const responseEvent = once(request, 'response');
-      await server.pool.query('SELECT pg_terminate_backend($1)', [backendPid]);
-      return responseEvent;
-    });
+    const [response] = await interruptImport(() =>
+      server.pool.query(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0`,
+      ),
+    );
 
     assert.equal(response.statusCode, 503);
     await assertNothingIsLeft();

@@ -5,6 +5,7 @@ import {
   listTexts,
   setUpSignedInBrowser,
 } from '../support/backOffice.js';
+import {NOTIFICATIONS_PATH, registerDevice} from '../support/devices.js';
 import {
   createAdvice,
   createEvent,
@@ -23,22 +24,9 @@ describe('"Notify readers"', () => {
       ...fields,
     });
   const fetchNotifications = field =>
-    fetchFieldValues(server, '/devices/phone-0001/notifications', field);
+    fetchFieldValues(server, NOTIFICATIONS_PATH, field);
 
-  beforeEach(() =>
-    server.client
-      .put('/devices/phone-0001/prefs')
-      .send({
-        consent: true,
-        topics: {news: true, events: true, advice: true},
-        quietEnabled: false,
-        quietStart: '22:00',
-        quietEnd: '07:00',
-        lang: 'en',
-        timeZone: 'UTC',
-      })
-      .expect(204),
-  );
+  beforeEach(() => registerDevice(server));
 
   it('notifies a subscribed device', async () => {
     await publishNewsletter({notifyReaders: 'on'});
