@@ -1,7 +1,7 @@
 import Share from 'react-native-share';
 
+/** Each function resolves also when the user cancels. */
 export const shareSheet = {
-  /** Resolves also when the user cancels. */
   shareLink: ({title, url}) =>
     Share.open({
       title,
@@ -10,4 +10,8 @@ export const shareSheet = {
       url,
       failOnCancel: false,
     }),
+
+  /** Sends the PNG at `uri` alone: with accompanying text, some apps drop it. */
+  shareImage: uri =>
+    Share.open({url: uri, type: 'image/png', failOnCancel: false}),
 };
