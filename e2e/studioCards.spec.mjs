@@ -1,0 +1,122 @@
+// Each exported card is also written to build/cards, to be looked at.
+import {mkdir, writeFile} from 'node:fs/promises';
+import kebabCase from 'lodash-es/kebabCase.js';
+import {compressImage, readCard} from './support/cardImages.mjs';
+import {buildSiteUrl, expect, test} from './support/studioFixtures.mjs';
+
+const OUTPUT_DIRECTORY = 'build/cards';
+const HEIGHTS_BY_FORMAT = {square: 1080, portrait: 1920};
+const PRODUCTS = ['Linden Drops', 'Evening Tea', 'Hand Balm'];
+const LONGEST_MESSAGE =
+  'Come over on Saturday morning, meet my wonderful team and taste what’s new here.';
+
+test.use({deviceScaleFactor: 2.625, reducedMotion: 'reduce'});
+
+/** Exports the draft in both formats, and checks each at full size and compressed. */
+const expectCardsToOpen = async (studio, link) => {
+  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
+  for (const [format, height] of Object.entries(HEIGHTS_BY_FORMAT)) {
+    await studio.fillSteps({format});
+    const png = await studio.exportCard();
+    await writeFile(
+      `${OUTPUT_DIRECTORY}/${format}-${kebabCase(test.info().title)}.png`,
+      png,
+    );
+
+    expect(await readCard(png)).toEqual({width: 1080, height, link});
+    expect(await readCard(await compressImage(png))).toMatchObject({link});
+    await studio.app.pressButton('Close');
+  }
+};
+
+for (const style of ['dark', 'light']) {
+  test(`a ${style} invitation opens the verified subdomain`, async ({
+    studio,
+  }) => {
+    await studio.open({
+      memberId: 'TL48201',
+      subdomain: 'clara',
+      message: 'Join me for a cup of tea and a look at the things I love.',
+      style,
+    });
+    await studio.verifySubdomain();
+
+    await expectCardsToOpen(studio, 'https://clara.example.com');
+  });
+
+  test(`a ${style} product card opens its first product`, async ({studio}) => {
+    await studio.open({
+      type: 'product',
+      memberId: 'TL48201',
+      message: 'Always on my shelf, and the first things I give to friends.',
+      products: PRODUCTS,
+      style,
+    });
+
+    await expectCardsToOpen(studio, buildSiteUrl('/p/linden-drops'));
+  });
+
+  test(`a ${style} business card opens the referral link`, async ({studio}) => {
+    await studio.open({
+      type: 'business',
+      memberId: 'TL73055',
+      message: 'Questions about Tilia? I’m always glad to help.',
+      style,
+    });
+
+    await expectCardsToOpen(studio, buildSiteUrl('/r/TL73055'));
+  });
+}
+
+test('a card with one product opens it', async ({studio}) => {
+  await studio.open({
+    type: 'product',
+    memberId: 'TL48201',
+    products: ['Evening Tea'],
+  });
+
+  await expectCardsToOpen(studio, buildSiteUrl('/p/evening-tea'));
+});
+
+for (const type of ['invitation', 'product', 'business']) {
+  test(`without a profile, the ${type} design opens the catalog`, async ({
+    page,
+    studio,
+  }) => {
+    await page.route('**/profiles/*', route => route.abort());
+    await studio.open({
+      type,
+      memberId: 'TL48201',
+      message: LONGEST_MESSAGE,
+      products: ['Green Blend', 'Linden Honey'],
+    });
+
+    await expectCardsToOpen(studio, buildSiteUrl('/catalog'));
+  });
+}
+
+for (const type of ['invitation', 'business']) {
+  test(`with long texts, the ${type} design opens a 120-character link`, async ({
+    server,
+    studio,
+  }) => {
+    const link =
+      'https://example.com/r/TL48201?utm_source=studio&signature='.padEnd(
+        120,
+        'k7Qx2mZp9',
+      );
+    await server.pool.query(
+      'UPDATE profiles SET display_name = $1, referral_url = $2',
+      ['Alexandra Wiśniewska-Berg', link],
+    );
+    await studio.open({
+      type,
+      memberId: 'TL48201',
+      message: LONGEST_MESSAGE,
+      products: PRODUCTS,
+      style: 'dark',
+    });
+
+    await expectCardsToOpen(studio, link);
+  });
+}
