@@ -1,4 +1,3 @@
-import {seedEditor} from '../../dev/seed/seedEditor.mjs';
 import {buildImage} from '../../server/test/support/factories.js';
 import {buildFileTypeBox} from '../../server/test/support/mp4.js';
 import {test as baseTest, expect} from '../support/fixtures.mjs';
@@ -20,8 +19,7 @@ export const HEIC_FILE = {
 
 export const test = baseTest.extend({
   /** A signed-in editor at a desktop computer, beside the phone of `app`. */
-  office: async ({browser, server}, use) => {
-    await seedEditor(server);
+  office: async ({browser}, use) => {
     const context = await browser.newContext({
       viewport: {width: 1280, height: 832},
       isMobile: false,

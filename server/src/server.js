@@ -7,6 +7,8 @@ import {parseConfig} from './config.js';
 import {createApp} from './createApp.js';
 import {createPool} from './db/createPool.js';
 
+// Node's default of 5 minutes would cut off a 500 MB video on a slow uplink.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 
@@ -35,6 +37,7 @@ await runCommand(async () => {
     once(process, 'SIGINT'),
   ]);
   const server = app.listen(config.port);
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
   await once(server, 'listening');
   logger.info({port: server.address().port}, 'server listening');
 
