@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import {listSeriousViolations} from '../support/listSeriousViolations.mjs';
 import {expect, test} from './fixtures.mjs';
 import {SCENARIOS} from './scenarios.mjs';
 
@@ -7,13 +7,6 @@ const DISPLAYS = [
   {width: 768, height: 1024, colorScheme: 'dark'},
   {width: 360, height: 780, colorScheme: 'light'},
 ];
-
-const listSeriousViolations = async page => {
-  const {violations} = await new AxeBuilder({page}).analyze();
-  return violations
-    .filter(({impact}) => ['serious', 'critical'].includes(impact))
-    .map(({id, nodes}) => `${id}: ${nodes[0].html}`);
-};
 
 for (const [name, showScenario] of Object.entries(SCENARIOS)) {
   test(`${name} is accessible on a desktop, a tablet and a phone`, async ({
