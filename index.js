@@ -15,8 +15,10 @@ import {notificationPermission} from './src/services/native/notificationPermissi
 import {phoneLocale} from './src/services/native/phoneLocale';
 import {shareSheet} from './src/services/native/shareSheet';
 import {splashScreen} from './src/services/native/splashScreen';
+import {systemAppearance} from './src/services/native/systemAppearance';
 import TimePicker from './src/services/native/TimePicker';
 import VideoPlayer from './src/services/native/VideoPlayer';
+import WebView from './src/services/native/WebView';
 import {createPollingPushService} from './src/services/notifications/createPollingPushService';
 
 const adapters = {
@@ -33,8 +35,10 @@ const adapters = {
   phoneLocale,
   shareSheet,
   splashScreen,
+  systemAppearance,
   TimePicker,
   VideoPlayer,
+  WebView,
 };
 
 const runtime = createRuntime({config: buildConfig, adapters});

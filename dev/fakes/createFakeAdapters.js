@@ -47,6 +47,11 @@ export const createFakeAdapters = () => {
   const errors = [];
   const notificationPermission = createFakeNotificationPermission();
   const pushService = createFakePushService(notificationPermission);
+  const systemAppearance = {
+    setTheme: themeName => {
+      systemAppearance.themeName = themeName;
+    },
+  };
   const splashScreen = {
     isVisible: true,
     hide: () => {
@@ -72,6 +77,7 @@ export const createFakeAdapters = () => {
     phoneLocale: createFakePhoneLocale(),
     pushService,
     splashScreen,
+    systemAppearance,
     TimePicker: FakeTimePicker,
     VideoPlayer: FakeVideoPlayer,
     WebView: FakeWebView,

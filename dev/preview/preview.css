@@ -33,6 +33,8 @@ textarea {
   body {
     /* Paint containment also confines modals, which have a fixed position. */
     contain: paint;
+    /* On a touch screen, React Navigation sets the window's height here. */
+    height: 100% !important;
     border-radius: 24px;
   }
 }

@@ -59,3 +59,11 @@ it('starts in the light theme once it is chosen', async () => {
     color: PALETTES.light.onSurface,
   });
 });
+
+it("applies the theme to the system's own controls", async () => {
+  await app.launch();
+
+  await pressButton('Switch to light theme');
+
+  expect(app.adapters.systemAppearance.themeName).toBe('light');
+});

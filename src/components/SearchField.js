@@ -17,7 +17,7 @@ import Touchable from './Touchable';
 /** @param {{label: string, search: ReturnType<typeof import('../hooks/useSearch').useSearch>}} props */
 const SearchField = ({label, search, style}) => {
   const {t} = useTranslation();
-  const {colors, dark} = useTheme();
+  const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const errorMessage = search.isTooLong ? t('search.tooLong') : null;
@@ -44,7 +44,6 @@ const SearchField = ({label, search, style}) => {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
-          keyboardAppearance={dark ? 'dark' : 'light'}
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.input}
         />

@@ -42,3 +42,9 @@ export const crashReporter = {
 };
 
 export const splashScreen = {hide: () => {}};
+
+export const systemAppearance = {
+  setTheme: themeName => {
+    document.body.style.colorScheme = themeName;
+  },
+};
