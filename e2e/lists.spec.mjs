@@ -48,3 +48,19 @@ test('acceptance check 12: Calendar shows the two nearest future events', async 
     'First steps: an evening for new members',
   ]);
 });
+
+test('transfers under 300 KB for the first News screen', async ({page}) => {
+  await expect(page.getByTestId('content-list').locator('img')).toHaveCount(8);
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete),
+  );
+
+  const byteCount = await page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .filter(({name}) => /\/(newsletters|media)\b/.test(name))
+      .reduce((sum, entry) => sum + entry.transferSize, 0),
+  );
+
+  expect(byteCount).toBeLessThan(300_000);
+});

@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'tests', testMatch: '*.spec.mjs'},
-    {name: 'screenshots', testMatch: 'screens/capture.mjs'},
+    {name: 'benchmark', testMatch: 'benchmark/measureApp.mjs'},
+    {name: 'screenshots', testMatch: 'capture.mjs'},
   ],
 });
