@@ -29,6 +29,7 @@ export const createApiRouter = dependencies => {
     OpenApiValidator.middleware({
       apiSpec: API_SPEC_PATH,
       fileUploader: false,
+      validateSecurity: false,
     }),
   );
   router.use(requireRevalidation);

@@ -5,10 +5,9 @@ import {systemClock} from './clock.js';
 import {runCommand} from './commands/runCommand.js';
 import {parseConfig} from './config.js';
 import {createApp} from './createApp.js';
+import {createHttpServer} from './createHttpServer.js';
 import {createPool} from './db/createPool.js';
 
-// Node's default of 5 minutes would cut off a 500 MB video on a slow uplink.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 
@@ -36,8 +35,7 @@ await runCommand(async () => {
     once(process, 'SIGTERM'),
     once(process, 'SIGINT'),
   ]);
-  const server = app.listen(config.port);
-  server.requestTimeout = REQUEST_TIMEOUT_MS;
+  const server = createHttpServer(app).listen(config.port);
   await once(server, 'listening');
   logger.info({port: server.address().port}, 'server listening');
 

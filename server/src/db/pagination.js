@@ -11,7 +11,7 @@ const MAX_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const CURSOR_PATTERN = /^(?<milliseconds>-?\d{1,14})_(?<id>.+)$/;
 
 export const encodeCursor = ({publishedAt, id}) =>
-  `${publishedAt.getTime()}_${id}`;
+  `${new Date(publishedAt).getTime()}_${id}`;
 
 /**
  * Returns the key after which the page at `cursor` starts. The key is never
@@ -36,7 +36,14 @@ export const parseCursor = (cursor, now) => {
   return publishedAt > now ? firstPageKey : {publishedAt, id};
 };
 
-/** `rows` comes from a query for `limit + 1` rows: an extra row means a next page. */
+/**
+ * Selects one row more than the page size in `placeholder`. The subquery hides the
+ * size from the planner, which would otherwise plan every execution again.
+ */
+export const buildPageLimit = placeholder =>
+  `LIMIT (SELECT ${placeholder}::integer + 1)`;
+
+/** `rows` comes from a query with `buildPageLimit`: an extra row means a next page. */
 export const buildPage = (rows, limit) => ({
   items: rows.slice(0, limit),
   nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]) : null,

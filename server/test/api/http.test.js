@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
+import {createAdvice} from '../support/factories.js';
 import {assertProblem} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
@@ -78,6 +79,21 @@ describe('HTTP behavior', () => {
 
     assert.equal(response.status, 304);
   });
+
+  for (const [acceptEncoding, expected] of [
+    ['gzip, br', 'gzip'],
+    ['identity', undefined],
+  ]) {
+    it(`has Content-Encoding ${expected} for Accept-Encoding "${acceptEncoding}"`, async () => {
+      await createAdvice(server, {answer: 'linden '.repeat(200)});
+
+      const response = await server.client
+        .get('/advice?lang=en')
+        .set('Accept-Encoding', acceptEncoding);
+
+      assert.equal(response.get('Content-Encoding'), expected);
+    });
+  }
 
   it('logs the route pattern and the status', async () => {
     await server.client.get('/devices/device-0001/notifications');

@@ -31,7 +31,7 @@ export const createArticlePageRouter = ({config, pool, clock}) => {
         ...newsletter,
         publicUrl: config.publicUrl,
         bodyHtml: renderMarkdown(newsletter.bodyMarkdown),
-        formattedDate: newsletter.publishedAt.toLocaleDateString(
+        formattedDate: new Date(newsletter.publishedAt).toLocaleDateString(
           newsletter.lang,
           {dateStyle: 'long', timeZone: 'UTC'},
         ),

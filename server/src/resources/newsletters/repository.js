@@ -1,9 +1,10 @@
 import {ID_PATTERN} from '../../apiSpec.js';
-import {buildPage} from '../../db/pagination.js';
-import {buildLikePatterns} from '../../text/search.js';
+import {buildPage, buildPageLimit} from '../../db/pagination.js';
+import {selectIsoTime} from '../../db/selectIsoTime.js';
 
 const SUMMARY_COLUMNS = `
-  version.id, lang, title, excerpt, topic, published_at AS "publishedAt",
+  version.id, lang, title, excerpt, topic,
+  ${selectIsoTime('published_at')} AS "publishedAt",
   cover.path AS "coverUrl", cover.thumbnail_path AS "thumbnailUrl"`;
 
 const VERSIONS_WITH_COVER = `
@@ -22,16 +23,12 @@ export const listPublishedNewsletters = async (
       FROM ${VERSIONS_WITH_COVER}
       WHERE lang = $1
         AND (published_at, version.id) < ($2, $3)
-        AND search_text LIKE ALL ($4)
+        AND NOT EXISTS (
+          SELECT FROM unnest($4::text[]) term WHERE strpos(search_text, term) = 0
+        )
       ORDER BY published_at DESC, version.id DESC
-      LIMIT $5`,
-    values: [
-      lang,
-      pageKey.publishedAt,
-      pageKey.id,
-      buildLikePatterns(searchTerms),
-      limit + 1,
-    ],
+      ${buildPageLimit('$5')}`,
+    values: [lang, pageKey.publishedAt, pageKey.id, searchTerms, limit],
   });
   return buildPage(rows, limit);
 };

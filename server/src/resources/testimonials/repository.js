@@ -1,22 +1,24 @@
-import {buildPage} from '../../db/pagination.js';
-import {buildLikePatterns} from '../../text/search.js';
+import {buildPage, buildPageLimit} from '../../db/pagination.js';
+import {selectIsoTime} from '../../db/selectIsoTime.js';
 
 /** With `productIds`, lists the testimonials that have any of those products. */
 export const listPublishedTestimonials = async (
   pool,
   {lang, productIds, searchTerms, pageKey, limit},
 ) => {
+  // pg parses JSON much faster than it parses PostgreSQL arrays.
   const {rows} = await pool.query({
     name: 'listPublishedTestimonials',
     text: `
       SELECT version.id, version.lang, version.text,
         original.text AS "originalText", original.lang AS "originalLang",
-        ARRAY(
+        to_json(ARRAY(
           SELECT product_id FROM testimonial_products
           WHERE item_id = version.item_id ORDER BY position
-        ) AS "productIds",
-        photo_paths AS "photoUrls", first_photo.thumbnail_path AS "thumbnailUrl",
-        version.published_at AS "publishedAt"
+        )) AS "productIds",
+        to_json(photo_paths) AS "photoUrls",
+        first_photo.thumbnail_path AS "thumbnailUrl",
+        ${selectIsoTime('version.published_at')} AS "publishedAt"
       FROM testimonial_versions version
       JOIN testimonials ON testimonials.item_id = version.item_id
       JOIN testimonial_versions original
@@ -24,20 +26,22 @@ export const listPublishedTestimonials = async (
       LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
       WHERE version.lang = $1
         AND (version.published_at, version.id) < ($2, $3)
-        AND version.search_text LIKE ALL ($4)
+        AND NOT EXISTS (
+          SELECT FROM unnest($4::text[]) term WHERE strpos(version.search_text, term) = 0
+        )
         AND ($5::uuid[] IS NULL OR EXISTS (
           SELECT FROM testimonial_products
           WHERE item_id = version.item_id AND product_id = ANY ($5)
         ))
       ORDER BY version.published_at DESC, version.id DESC
-      LIMIT $6`,
+      ${buildPageLimit('$6')}`,
     values: [
       lang,
       pageKey.publishedAt,
       pageKey.id,
-      buildLikePatterns(searchTerms),
+      searchTerms,
       productIds,
-      limit + 1,
+      limit,
     ],
   });
   return buildPage(rows, limit);
