@@ -13,11 +13,14 @@ import {localNotifications} from './src/services/native/localNotifications';
 import {network} from './src/services/native/network';
 import {notificationPermission} from './src/services/native/notificationPermission';
 import {phoneLocale} from './src/services/native/phoneLocale';
+import {photoLibrary} from './src/services/native/photoLibrary';
+import {photoPicker} from './src/services/native/photoPicker';
 import {shareSheet} from './src/services/native/shareSheet';
 import {splashScreen} from './src/services/native/splashScreen';
 import {systemAppearance} from './src/services/native/systemAppearance';
 import TimePicker from './src/services/native/TimePicker';
 import VideoPlayer from './src/services/native/VideoPlayer';
+import {viewCapture} from './src/services/native/viewCapture';
 import WebView from './src/services/native/WebView';
 import {createPollingPushService} from './src/services/notifications/createPollingPushService';
 
@@ -33,11 +36,14 @@ const adapters = {
   network,
   notificationPermission,
   phoneLocale,
+  photoLibrary,
+  photoPicker,
   shareSheet,
   splashScreen,
   systemAppearance,
   TimePicker,
   VideoPlayer,
+  viewCapture,
   WebView,
 };
 
