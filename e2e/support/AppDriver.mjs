@@ -1,23 +1,18 @@
-import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 
-const readStrings = language =>
-  Object.assign(
-    {},
-    ...readdirSync('src/i18n/locales')
-      .filter(fileName => fileName.startsWith(`${language}.`))
-      .map(fileName =>
-        JSON.parse(readFileSync(`src/i18n/locales/${fileName}`)),
-      ),
-  );
+const readStrings = language => {
+  const filePath = `src/i18n/locales/${language}.json`;
+  return existsSync(filePath)
+    ? JSON.parse(readFileSync(filePath))
+    : readStrings('en');
+};
 
 /** Operates the app in the preview as a user would, in the browser's language. */
 export class AppDriver {
   constructor(page, locale) {
     const [language] = locale.split('-');
     this.page = page;
-    this.strings = readStrings(
-      existsSync(`src/i18n/locales/${language}.json`) ? language : 'en',
-    );
+    this.strings = readStrings(language);
   }
 
   /** Opens a fresh install and passes its first-launch screens. */

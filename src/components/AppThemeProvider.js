@@ -1,15 +1,27 @@
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import {StatusBar} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import {THEMES} from '../constants/themes';
 import {useAdapters} from '../context/RuntimeContext';
-import {selectThemeName} from '../store/settingsSlice';
+import {selectLanguage, selectThemeName} from '../store/settingsSlice';
+
+// Greek capitals take no accents, but `textTransform` keeps them on phones.
+const localizeTheme = (theme, language) => {
+  const labelSmall = {...theme.fonts.labelSmall, textTransform: 'none'};
+  return language === 'el'
+    ? {...theme, fonts: {...theme.fonts, labelSmall}}
+    : theme;
+};
 
 const AppThemeProvider = ({children}) => {
   const {systemAppearance} = useAdapters();
   const themeName = useSelector(selectThemeName);
-  const theme = THEMES[themeName].paper;
+  const language = useSelector(selectLanguage);
+  const theme = useMemo(
+    () => localizeTheme(THEMES[themeName].paper, language),
+    [themeName, language],
+  );
 
   useEffect(() => {
     systemAppearance.setTheme(themeName);

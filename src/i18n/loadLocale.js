@@ -6,6 +6,7 @@ const LOCALE_LOADERS = {
   da: () => [require('./locales/da.json'), require('moment/locale/da')],
   de: () => [require('./locales/de.json'), require('moment/locale/de')],
   el: () => [require('./locales/el.json'), require('moment/locale/el')],
+  en: () => [require('./locales/en.json')],
   es: () => [require('./locales/es.json'), require('moment/locale/es')],
   et: () => [require('./locales/et.json'), require('moment/locale/et')],
   fi: () => [require('./locales/fi.json'), require('moment/locale/fi')],
@@ -25,14 +26,6 @@ const LOCALE_LOADERS = {
   sl: () => [require('./locales/sl.json'), require('moment/locale/sl')],
   sv: () => [require('./locales/sv.json'), require('moment/locale/sv')],
   uk: () => [require('./locales/uk.json'), require('moment/locale/uk')],
-  en: () => [
-    {
-      ...require('./locales/en.json'),
-      ...require('./locales/en.notifications.json'),
-      ...require('./locales/en.studio.json'),
-      ...require('./locales/en.web.json'),
-    },
-  ],
 };
 
 /** Registers the moment locale of `language`, and returns its strings. */
