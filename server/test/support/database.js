@@ -29,11 +29,20 @@ export const createDatabase = databaseUrl =>
     `CREATE DATABASE ${getQuotedName(databaseUrl)} ENCODING 'UTF8' TEMPLATE template0`,
   );
 
-export const dropDatabase = databaseUrl =>
-  runMaintenanceStatement(
-    databaseUrl,
-    `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`,
+// WITH (FORCE) would fail for an ordinary role while autovacuum is connected.
+export const dropDatabase = async databaseUrl => {
+  await withClient(databaseUrl, client =>
+    client.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND usename = current_user
+         AND pid <> pg_backend_pid()`,
+    ),
   );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE ${getQuotedName(databaseUrl)}`,
+  );
+};
 
 const generateTemporaryUrl = () =>
   replaceDatabaseName(

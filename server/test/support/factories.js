@@ -46,7 +46,7 @@ export const createMedia = async (
   }
 };
 
-export const buildNewsletterVersion = ({
+const buildNewsletterVersion = ({
   lang = 'en',
   title = 'Harvest',
   excerpt = '',
