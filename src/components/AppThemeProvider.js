@@ -8,7 +8,11 @@ import {selectLanguage, selectThemeName} from '../store/settingsSlice';
 
 // Greek capitals take no accents, but `textTransform` keeps them on phones.
 const localizeTheme = (theme, language) => {
-  const labelSmall = {...theme.fonts.labelSmall, textTransform: 'none'};
+  const labelSmall = {
+    ...theme.fonts.labelSmall,
+    textTransform: 'none',
+    letterSpacing: 0.3,
+  };
   return language === 'el'
     ? {...theme, fonts: {...theme.fonts, labelSmall}}
     : theme;

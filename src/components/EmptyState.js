@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {CORNER, SPACE} from '../constants/tokens';
 import {useAnnouncement} from '../hooks/useAnnouncement';
@@ -9,23 +10,31 @@ import Button from './Button';
 import Icon from './Icon';
 import LeafMark from './LeafMark';
 
+// In less height, the artwork would push the button out of view.
+const ARTWORK_MIN_HEIGHT = 370;
+
 /** Fills its parent. `action` holds the props of its one Button. */
 const EmptyState = ({icon, title, text, action}) => {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
+  const {fontScale} = useWindowDimensions();
+  const [height, setHeight] = useState(Infinity);
   useAnnouncement(title);
 
   return (
     <ScrollView
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}>
-      <View style={styles.outline}>
-        <View style={styles.arch}>
-          <Icon name={icon} size={40} color="primary" />
+      {height >= ARTWORK_MIN_HEIGHT * fontScale && (
+        <View style={styles.outline}>
+          <View style={styles.arch}>
+            <Icon name={icon} size={40} color="primary" />
+          </View>
+          <LeafMark size={36} fill={colors.secondary} style={styles.leaf} />
         </View>
-        <LeafMark size={36} fill={colors.secondary} style={styles.leaf} />
-      </View>
+      )}
       <AppText role="heading" variant="headlineMedium" style={styles.title}>
         {title}
       </AppText>

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../constants/tokens';
 import AppText from './AppText';
-import IconBadge from './IconBadge';
 import MenuGroup from './MenuGroup';
+import RowBadge from './RowBadge';
 
 const Statement = ({icon, title, text}) => (
   <View accessible style={styles.statement}>
-    <IconBadge name={icon} />
+    <RowBadge name={icon} />
     <View style={styles.texts}>
       <AppText variant="titleMedium">{title}</AppText>
       <AppText variant="bodyMedium" color="onSurfaceVariant">

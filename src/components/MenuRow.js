@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../constants/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
-import IconBadge from './IconBadge';
+import RowBadge from './RowBadge';
 import Touchable from './Touchable';
 
 /**
@@ -20,7 +20,7 @@ const MenuRow = ({
   ...touchableProps
 }) => (
   <Touchable role={role} hitSlop={0} style={styles.row} {...touchableProps}>
-    {icon ? <IconBadge name={icon} /> : leading}
+    {icon ? <RowBadge name={icon} /> : leading}
     <View style={styles.texts}>
       <View style={styles.labels}>
         <AppText variant="titleMedium">{label}</AppText>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import AppText from './AppText';
+import Icon from './Icon';
 
 const APPEARANCE_BY_SEVERITY = {
   info: {color: 'onSurfaceVariant', defaultIcon: 'information-outline'},

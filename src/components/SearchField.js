@@ -8,10 +8,9 @@ import {
   SPACE,
   TYPE_SCALE,
 } from '../constants/tokens';
-import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useThemedStyles} from '../hooks/useThemedStyles';
-import AppText from './AppText';
 import Icon from './Icon';
+import Notice from './Notice';
 import Touchable from './Touchable';
 
 /** @param {{label: string, search: ReturnType<typeof import('../hooks/useSearch').useSearch>}} props */
@@ -20,16 +19,14 @@ const SearchField = ({label, search, style}) => {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const errorMessage = search.isTooLong ? t('search.tooLong') : null;
-  useAnnouncement(errorMessage);
 
   return (
-    <View style={style}>
+    <View style={[styles.container, style]}>
       <View
         style={[
           styles.field,
           isFocused && styles.focused,
-          errorMessage && styles.invalid,
+          search.isTooLong && styles.invalid,
         ]}>
         <Icon name="magnify" size={20} color="onSurfaceVariant" />
         <TextInput
@@ -56,14 +53,8 @@ const SearchField = ({label, search, style}) => {
           </Touchable>
         )}
       </View>
-      {errorMessage && (
-        <AppText
-          role="alert"
-          variant="bodyMedium"
-          color="error"
-          style={styles.error}>
-          {errorMessage}
-        </AppText>
+      {search.isTooLong && (
+        <Notice severity="error" text={t('search.tooLong')} />
       )}
     </View>
   );
@@ -71,6 +62,7 @@ const SearchField = ({label, search, style}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
+    container: {gap: SPACE.xs},
     field: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -94,7 +86,6 @@ const createStyles = colors =>
       color: colors.onSurface,
     },
     clearButton: {padding: 9},
-    error: {marginTop: SPACE.xs, marginHorizontal: SPACE.lg},
   });
 
 export default SearchField;

@@ -12,16 +12,11 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import AppText from '../../../components/AppText';
-import RoundButton from '../../../components/RoundButton';
-import {
-  BAR_MAX_FONT_SCALE,
-  CORNER,
-  MOTION,
-  SPACE,
-} from '../../../constants/tokens';
-import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {selectIsReduceMotionEnabled} from '../../../store/deviceSlice';
+import {BAR_MAX_FONT_SCALE, CORNER, MOTION, SPACE} from '../constants/tokens';
+import {useThemedStyles} from '../hooks/useThemedStyles';
+import {selectIsReduceMotionEnabled} from '../store/deviceSlice';
+import AppText from './AppText';
+import RoundButton from './RoundButton';
 
 const DRAG_CLOSE_DISTANCE = 100;
 const BACKDROP_HEIGHT_RATIO = 0.05;
@@ -60,7 +55,14 @@ const useSheetOffset = ({isVisible, onClose}) => {
   return {translateY, panHandlers};
 };
 
-const SheetContent = ({isVisible, title, subtitle, onClose, children}) => {
+const SheetContent = ({
+  isVisible,
+  isTall,
+  title,
+  subtitle,
+  onClose,
+  children,
+}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -73,12 +75,17 @@ const SheetContent = ({isVisible, title, subtitle, onClose, children}) => {
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        style={{height: insets.top + height * BACKDROP_HEIGHT_RATIO}}
+        style={
+          isTall
+            ? {height: insets.top + height * BACKDROP_HEIGHT_RATIO}
+            : styles.fill
+        }
       />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
+          isTall && styles.fill,
           {
             paddingBottom: Math.max(insets.bottom, SPACE.md),
             transform: [{translateY}],
@@ -114,7 +121,7 @@ const SheetContent = ({isVisible, title, subtitle, onClose, children}) => {
   );
 };
 
-/** A modal sheet of nearly full height. Its children are mounted while it is shown. */
+/** A modal bottom sheet: as high as its children, or nearly full height when `isTall`. */
 const Sheet = props => (
   <Modal
     visible={props.isVisible}
@@ -131,8 +138,8 @@ const Sheet = props => (
 const createStyles = colors =>
   StyleSheet.create({
     backdrop: {flex: 1, backgroundColor: colors.backdrop},
+    fill: {flex: 1},
     sheet: {
-      flex: 1,
       borderTopLeftRadius: CORNER.xl,
       borderTopRightRadius: CORNER.xl,
       backgroundColor: colors.elevation.level2,

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import {createPollingPushService} from '../../src/services/notifications/createPollingPushService';
 import {selectArePrefsConfirmed} from '../../src/store/notifications/notificationsSlice';
 import {setUpTestApp} from './testApp';
-import {waitUntil} from './time';
+import {waitForPromise, waitUntil} from './time';
 import {openMoreEntry, pressButton, pressRole} from './user';
 
 export const DEVICE_ID = 'device-0001';
@@ -16,14 +16,6 @@ export const buildNotification = fields => ({
   body: '',
   ...fields,
 });
-
-/** Advances time until `promise` settles, and returns its result. */
-export const waitForPromise = async promise => {
-  const handleSettled = jest.fn();
-  promise.then(handleSettled, handleSettled);
-  await waitUntil(() => expect(handleSettled).toHaveBeenCalled());
-  return promise;
-};
 
 export const openNotificationSettings = () => openMoreEntry(/^Notifications/);
 

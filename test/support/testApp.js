@@ -7,7 +7,7 @@ import {createRuntime} from '../../src/createRuntime';
 import {FIRST_LAUNCH_ACTIONS} from './firstLaunch';
 import {advanceTime} from './time';
 
-export const TEST_CONFIG = {
+const TEST_CONFIG = {
   shopUrl: 'https://shop.example',
   officeUrl: 'https://office.example',
   registrationUrl: 'https://www.example/register',

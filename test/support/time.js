@@ -27,3 +27,11 @@ export const waitUntil = async callback => {
   }
   return callback();
 };
+
+/** Advances time until `promise` settles, and returns its result. */
+export const waitForPromise = async promise => {
+  const handleSettled = jest.fn();
+  promise.then(handleSettled, handleSettled);
+  await waitUntil(() => expect(handleSettled).toHaveBeenCalled());
+  return promise;
+};

@@ -37,7 +37,7 @@ const TopBar = ({title}) => {
 };
 
 const styles = StyleSheet.create({
-  moreButton: {minHeight: 40},
+  moreButton: {height: 40},
 });
 
 export default TopBar;

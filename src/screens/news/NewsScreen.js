@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   searchField: {flex: 1},
-  savedChip: {minHeight: 44},
+  savedChip: {height: 44},
 });
 
 export default NewsScreen;

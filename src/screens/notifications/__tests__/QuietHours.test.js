@@ -26,7 +26,7 @@ const pickTime = async (fieldName, time) => {
 const cancelPicker = async () => {
   if (Platform.OS === 'ios') {
     await firePickerEvent('change', '03:00');
-    await pressButton('Cancel');
+    await pressButton('Close');
   } else {
     await firePickerEvent('dismiss');
   }

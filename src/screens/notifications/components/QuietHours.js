@@ -2,10 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
+import Notice from '../../../components/Notice';
 import {SPACE} from '../../../constants/tokens';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {
   quietHoursToggled,
   quietTimesChanged,
@@ -13,23 +11,6 @@ import {
 } from '../../../store/notifications/notificationsSlice';
 import SwitchRow from './SwitchRow';
 import TimeField from './TimeField';
-
-const EqualTimesError = () => {
-  const {t} = useTranslation();
-  useAnnouncement(t('notifications.equalTimes'));
-  return (
-    <View style={styles.error}>
-      <Icon name="alert-circle-outline" size={18} color="error" />
-      <AppText
-        role="alert"
-        variant="bodyMedium"
-        color="error"
-        style={styles.errorText}>
-        {t('notifications.equalTimes')}
-      </AppText>
-    </View>
-  );
-};
 
 const QuietTimes = ({quietStart, quietEnd}) => {
   const {t} = useTranslation();
@@ -48,7 +29,13 @@ const QuietTimes = ({quietStart, quietEnd}) => {
 
   return (
     <View style={styles.times}>
-      {rejectionCount > 0 && <EqualTimesError key={rejectionCount} />}
+      {rejectionCount > 0 && (
+        <Notice
+          key={rejectionCount}
+          severity="error"
+          text={t('notifications.equalTimes')}
+        />
+      )}
       <View style={styles.fields}>
         <TimeField
           label={t('notifications.quietStart')}
@@ -91,8 +78,6 @@ const QuietHours = () => {
 const styles = StyleSheet.create({
   times: {gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs},
   fields: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm},
-  error: {flexDirection: 'row', gap: SPACE.sm},
-  errorText: {flex: 1},
 });
 
 export default QuietHours;

@@ -1,17 +1,14 @@
-import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import MenuRow from '../../../components/MenuRow';
 import {CORNER} from '../../../constants/tokens';
 import {useAnimatedNumber} from '../../../hooks/useAnimatedNumber';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const THUMB_TRAVEL = 20;
-// Above this font scale, a label needs the badge's width to keep its words whole.
-const MAX_BADGE_FONT_SCALE = 1.5;
 
 /** A MenuRow that is a switch as a whole. */
-const SwitchRow = ({icon, isOn, isDisabled = false, ...rowProps}) => {
+const SwitchRow = ({isOn, isDisabled = false, ...rowProps}) => {
   const styles = useThemedStyles(createStyles);
-  const {fontScale} = useWindowDimensions();
   const translateX = useAnimatedNumber(isOn ? THUMB_TRAVEL : 0);
 
   return (
@@ -20,7 +17,6 @@ const SwitchRow = ({icon, isOn, isDisabled = false, ...rowProps}) => {
         role="switch"
         aria-checked={isOn}
         disabled={isDisabled}
-        icon={fontScale > MAX_BADGE_FONT_SCALE ? null : icon}
         trailing={
           <View style={[styles.track, isOn && styles.trackOn]}>
             <Animated.View

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
   bar: {gap: SPACE.md, paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg},
   buttons: {gap: SPACE.md},
   row: {flexDirection: 'row'},
-  rowButton: {flex: 1},
+  rowButton: {flex: 1, paddingHorizontal: SPACE.sm},
 });
 
 export default ActionBar;

@@ -4,6 +4,7 @@ import {Image, ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import FadeIn from '../../../components/FadeIn';
+import Notice from '../../../components/Notice';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useAdapters} from '../../../context/RuntimeContext';
@@ -11,7 +12,6 @@ import {showErrorToast} from '../../../feedback/toast';
 import {formatLink} from '../../../utils/cardLink';
 import {CARD_HEIGHTS, CARD_WIDTH} from '../card/cardTokens';
 import {useCardOptions} from '../useCardOptions';
-import Notice from './Notice';
 
 // The link and its button, at the default font scale.
 const CAPTION_HEIGHT = 104;

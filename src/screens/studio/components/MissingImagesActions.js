@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import Notice from '../../../components/Notice';
 import {BAR_MAX_FONT_SCALE} from '../../../constants/tokens';
 import ActionBar from './ActionBar';
-import Notice from './Notice';
 
 const MissingImagesActions = ({onRetry, onAccept}) => {
   const {t} = useTranslation();

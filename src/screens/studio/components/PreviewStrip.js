@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import FadeIn from '../../../components/FadeIn';
 import {BAR_MAX_FONT_SCALE, CORNER, SPACE} from '../../../constants/tokens';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useCardOptions} from '../useCardOptions';
 import CardPreview from './CardPreview';
@@ -32,7 +33,7 @@ const PreviewStrip = ({editor, onOpen}) => {
   const {card, canExport} = editor;
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow(LABELED_BUTTON_MIN_WIDTH);
   const {getLabel} = useCardOptions();
   const statusText = useStatusText(editor);
 
@@ -57,7 +58,9 @@ const PreviewStrip = ({editor, onOpen}) => {
             {statusText}
           </AppText>
         </View>
-        {width >= LABELED_BUTTON_MIN_WIDTH * fontScale ? (
+        {isNarrow ? (
+          <ExpandButton isDisabled={!canExport} onPress={onOpen} />
+        ) : (
           <Button
             label={t('studio.preview.open')}
             isCompact
@@ -65,8 +68,6 @@ const PreviewStrip = ({editor, onOpen}) => {
             onPress={onOpen}
             style={styles.button}
           />
-        ) : (
-          <ExpandButton isDisabled={!canExport} onPress={onOpen} />
         )}
       </View>
     </FadeIn>

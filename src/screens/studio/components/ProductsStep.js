@@ -4,6 +4,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
+import Sheet from '../../../components/Sheet';
 import Touchable from '../../../components/Touchable';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
@@ -13,7 +14,6 @@ import {
 } from '../../../store/studio/studioDraftSlice';
 import ProductPicker from './ProductPicker';
 import SelectedProduct from './SelectedProduct';
-import Sheet from './Sheet';
 import Step from './Step';
 
 const useProductsNotice = ({card, isProductMissing}) => {
@@ -83,6 +83,7 @@ const ProductsStep = ({editor}) => {
       )}
       <Sheet
         isVisible={isPickerVisible}
+        isTall
         title={t('studio.picker.title')}
         subtitle={
           type === 'product'

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import Notice from '../../../components/Notice';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import Notice from './Notice';
 
 /** A numbered part of the editor. `notice` holds the props of the Notice below it. */
 const Step = ({ref, number, title, note, notice, children}) => {

@@ -3,9 +3,8 @@ import {
   openNotificationSettings,
   setUpPollingTestApp,
   toggleSwitch,
-  waitForPromise,
 } from '../../../../test/support/notifications';
-import {waitUntil} from '../../../../test/support/time';
+import {waitForPromise, waitUntil} from '../../../../test/support/time';
 import {createRuntime} from '../../../createRuntime';
 
 const app = setUpPollingTestApp();

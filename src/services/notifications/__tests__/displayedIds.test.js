@@ -1,7 +1,5 @@
-import {
-  setUpPollingTestApp,
-  waitForPromise,
-} from '../../../../test/support/notifications';
+import {setUpPollingTestApp} from '../../../../test/support/notifications';
+import {waitForPromise} from '../../../../test/support/time';
 
 const app = setUpPollingTestApp();
 

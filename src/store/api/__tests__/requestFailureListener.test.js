@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {waitForPromise} from '../../../../test/support/notifications';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {advanceTime, waitUntil} from '../../../../test/support/time';
+import {
+  advanceTime,
+  waitForPromise,
+  waitUntil,
+} from '../../../../test/support/time';
 import {findText, openTab, typeSearch} from '../../../../test/support/user';
 import {sendRequest} from '../sendRequest';
 
