@@ -4,6 +4,7 @@ import {runMigrations} from '../server/src/db/runMigrations.js';
 import {withClient} from '../server/src/db/withClient.js';
 import {createDatabase} from '../server/test/support/database.js';
 import {seedDatabase} from './seed/seedDatabase.mjs';
+import {DEMO_EDITOR} from './seed/seedEditor.mjs';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
@@ -37,4 +38,7 @@ export const prepareDatabase = (environment, siteUrl) =>
       console.log('Seeding the empty database with demo content.');
       await seedDatabase(config, siteUrl);
     }
+    console.log(
+      `Back office login: ${DEMO_EDITOR.email} / ${DEMO_EDITOR.password}`,
+    );
   });

@@ -44,6 +44,16 @@ export const showScenario = async (name, {theme, ...fixtures}) => {
     JSON.stringify({theme: JSON.stringify(theme)}),
   );
 
+  // The seed has these lists in four languages only, so every variant shows the English ones.
+  await page.route(/\/(testimonials|advice)\?/, route =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/lang=\w+/, 'lang=en'),
+    }),
+  );
+
   await SCENARIOS[name](fixtures);
   await waitForIdleDocument(page);
 };

@@ -33,7 +33,7 @@ export class AppDriver {
     return this.page.getByRole('button', {name, exact: true}).click();
   }
 
-  /** Presses the row or card whose text starts with or contains `text`. */
+  /** Presses the row or card whose text contains `text`. */
   pressRow(text) {
     return this.page.getByRole('button', {name: text}).click();
   }

@@ -3,6 +3,7 @@ if (window.parent !== window) {
   const postToPreview = message => window.parent.postMessage(message, '*');
 
   postToPreview({type: 'visit', url: window.location.href});
+  window.addEventListener('load', () => postToPreview({type: 'load'}));
 
   window.addEventListener('click', event => {
     const link = event.target.closest('a');

@@ -44,6 +44,9 @@ const WebView = ({ref, source, onRequest, onNavigate, onProgress, onError}) => {
     const {type, url, isNewWindow} = event.data;
     if (type === 'visit') {
       recordVisit(url);
+    } else if (type === 'load') {
+      // The frame's own load event can precede the site's messages.
+      onProgress(1);
     } else if (type === 'request' && onRequest({url, isNewWindow})) {
       loadUrl(url);
     }
