@@ -2,11 +2,22 @@ import {
   respondNever,
   respondWithEmptyList,
   respondWithServerError,
+  serveArticleBody,
 } from '../support/routeHandlers.mjs';
 
 const LIST_URL = '**/newsletters?*';
 const ARTICLE_URL = '**/newsletters/*';
 const DAY_MS = 86_400_000;
+const TABLE_MARKDOWN = `
+| Tea | Water | Time |
+| - | - | - |
+| Evening Tea | 95 °C | 7 minutes |
+| Green Blend | 75 °C | 2 minutes |
+
+1. Warm the pot.
+2. Add the leaves.
+
+[Brewing card](https://example.com)`;
 
 const launchWithRoute =
   (url, handler) =>
@@ -74,6 +85,11 @@ export const NEWS_SCENARIOS = {
     await page.getByRole('separator').nth(1).scrollIntoViewIfNeeded();
     await app.pressButton(app.strings.fontSize.label);
     await app.pressButton(app.strings.fontSize.label);
+  },
+  'article-table': async ({app, page}) => {
+    await serveArticleBody(page, TABLE_MARKDOWN);
+    await openArticle({app});
+    await app.getText('Brewing card').scrollIntoViewIfNeeded();
   },
   'article-photo-viewer': async ({app, page}) => {
     await openArticle({app});

@@ -7,3 +7,10 @@ export const respondWithEmptyList = route =>
 
 export const respondWithServerError = route =>
   route.fulfill({status: 500, json: {code: 'internal_error'}});
+
+/** Replaces the body of every article that the page requests. */
+export const serveArticleBody = (page, bodyMarkdown) =>
+  page.route('**/newsletters/*', async route => {
+    const newsletter = await (await route.fetch()).json();
+    await route.fulfill({json: {...newsletter, bodyMarkdown, videoUrls: []}});
+  });

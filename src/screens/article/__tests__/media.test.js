@@ -95,6 +95,16 @@ describe('a video', () => {
     expect(getPlayer()).toHaveProp('isPaused', true);
   });
 
+  it('keeps playing when the font size changes', async () => {
+    await launchOnArticle(app, {bodyMarkdown: '![](/media/a.mp4)'});
+    await pressButton('Play video');
+
+    await pressButton('Text size');
+    await pressButton('Text size');
+
+    expect(getPlayer()).toHaveProp('isPaused', false);
+  });
+
   it('offers a retry when it fails', async () => {
     await launchOnArticle(app, {bodyMarkdown: '![](/media/a.mp4)'});
     await pressButton('Play video');

@@ -1,4 +1,4 @@
-import {ScrollView, Text, View} from 'react-native';
+import {PixelRatio, ScrollView, Text, View} from 'react-native';
 import {isVideoUrl} from '../../../utils/articleBody';
 import ArticlePhoto from './ArticlePhoto';
 import ArticleVideo from './ArticleVideo';
@@ -14,6 +14,11 @@ const renderHeading = (node, children, parents, styles) => (
 
 /** The render rules that replace the defaults of react-native-markdown-display. */
 export const MARKDOWN_RULES = {
+  // The default rule's new key on each render would remount photos and videos.
+  body: (node, children, parents, styles) => (
+    <View style={styles.bodyBlock}>{children}</View>
+  ),
+
   heading1: renderHeading,
   heading2: renderHeading,
   heading3: renderHeading,
@@ -84,8 +89,8 @@ export const MARKDOWN_RULES = {
 
   table: (node, children, parents, styles) => {
     const headerRow = node.children[0].children[0];
-    const width =
-      headerRow.children.length * MIN_COLUMN_WIDTH_EM * styles.table.fontSize;
+    const fontSize = styles.table.fontSize * PixelRatio.getFontScale();
+    const width = headerRow.children.length * MIN_COLUMN_WIDTH_EM * fontSize;
     return (
       <ScrollView
         key={node.key}

@@ -30,7 +30,8 @@ export const createMarkdownStyles = (colors, fontSize) => {
   const cell = {flex: 1, paddingHorizontal: SPACE.sm, paddingVertical: 10};
 
   return {
-    body: {...body, color: colors.onSurface, paddingHorizontal: SPACE.xl},
+    body: {...body, color: colors.onSurface},
+    bodyBlock: {paddingHorizontal: SPACE.xl},
     paragraph: {marginVertical: SPACE.sm},
     hr: {marginVertical: SPACE.sm},
 
