@@ -11,6 +11,10 @@ import {createPool} from './db/createPool.js';
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 
+// The listeners stay, because npm repeats a signal that the whole process group received.
+const waitForShutdownSignal = () =>
+  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+
 /** Resolves once the running requests have finished. */
 const closeServer = async server => {
   server.close();
@@ -31,15 +35,12 @@ await runCommand(async () => {
   const logger = pino();
   const pool = createPool({databaseUrl: config.databaseUrl, logger});
   const app = createApp({config, pool, clock: systemClock, logger});
-  const shutdownSignal = Promise.race([
-    once(process, 'SIGTERM'),
-    once(process, 'SIGINT'),
-  ]);
+  const shutdownSignal = waitForShutdownSignal();
   const server = createHttpServer(app).listen(config.port);
   await once(server, 'listening');
   logger.info({port: server.address().port}, 'server listening');
 
-  const [signal] = await shutdownSignal;
+  const signal = await shutdownSignal;
   logger.info({signal}, 'server shutting down');
   await closeServer(server);
   await pool.end();

@@ -22,8 +22,8 @@ describe('the server process', {timeout: 120_000}, () => {
   });
 
   const startProcess = async testContext => {
-    const child = spawn(process.execPath, ['src/server.js'], buildOptions());
-    testContext.after(() => child.kill('SIGKILL'));
+    const child = spawn('npm', ['start', '--silent'], buildOptions());
+    testContext.after(() => child.kill());
     const logLines = createInterface(child.stdout);
     const [firstLine] = await once(logLines, 'line');
     return {
@@ -33,15 +33,16 @@ describe('the server process', {timeout: 120_000}, () => {
     };
   };
 
-  it('finishes a running request on SIGTERM', async testContext => {
+  it('finishes a running request on a repeated SIGTERM', async testContext => {
     const {child, logLines, url} = await startProcess(testContext);
 
     const response = await interruptAtTable(server.config.databaseUrl, {
       table: 'products',
       startOperation: () => fetch(`${url}/products`),
-      interruptOperation: () => {
+      interruptOperation: async () => {
         child.kill('SIGTERM');
-        return once(logLines, 'line');
+        const [line] = await once(logLines, 'line');
+        process.kill(JSON.parse(line).pid, 'SIGTERM');
       },
     });
 
