@@ -19,25 +19,13 @@ const createDatabaseIfAbsent = async databaseUrl => {
   }
 };
 
-const isDatabaseEmpty = async databaseUrl => {
-  const {rowCount} = await withClient(databaseUrl, client =>
-    client.query(
-      'SELECT id FROM content_items UNION ALL SELECT id FROM products LIMIT 1',
-    ),
-  );
-  return rowCount === 0;
-};
-
 /** Exits with a short message when DATABASE_URL is unset or unreachable. */
 export const prepareDatabase = (environment, siteUrl) =>
   runCommand(async () => {
     const config = parseConfig(environment);
     await createDatabaseIfAbsent(config.databaseUrl);
     await runMigrations(config.databaseUrl);
-    if (await isDatabaseEmpty(config.databaseUrl)) {
-      console.log('Seeding the empty database with demo content.');
-      await seedDatabase(config, siteUrl);
-    }
+    await seedDatabase(config, siteUrl);
     console.log(
       `Back office login: ${DEMO_EDITOR.email} / ${DEMO_EDITOR.password}`,
     );
