@@ -38,6 +38,7 @@ const SearchField = ({label, search, style}) => {
           onChangeText={search.setText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
+          hitSlop={SPACE.xs}
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"

@@ -32,6 +32,7 @@ const TopTabBar = ({state, descriptors, navigation}) => {
           key={route.key}
           role="tab"
           aria-selected={index === state.index}
+          hitSlop={SPACE.md}
           onPress={() => navigation.navigate(route.name)}
           onLayout={({nativeEvent: {layout}}) =>
             setLayoutsByIndex(layouts => ({...layouts, [index]: layout}))
