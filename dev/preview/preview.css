@@ -11,8 +11,9 @@ body,
   background: #0b1511;
 }
 
-/* A phone draws neither scroll bars that take space nor a focus ring on fields. */
+/* A phone has no page zoom, no scroll bars that take space and no focus ring on fields. */
 * {
+  touch-action: pan-x pan-y;
   scrollbar-width: none;
 }
 
