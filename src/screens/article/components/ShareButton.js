@@ -1,21 +1,19 @@
 import {useTranslation} from 'react-i18next';
 import RoundButton from '../../../components/RoundButton';
-import {useAdapters, useConfig} from '../../../context/RuntimeContext';
-import {showErrorToast} from '../../../feedback/toast';
+import {useConfig} from '../../../context/RuntimeContext';
+import {useShareSheet} from '../../../hooks/useShareSheet';
 import {joinUrl} from '../../../utils/urls';
 
 const ShareButton = ({summary, variant}) => {
   const {t} = useTranslation();
   const {apiUrl} = useConfig();
-  const {shareSheet} = useAdapters();
+  const shareSheet = useShareSheet();
 
   const shareArticle = () =>
-    shareSheet
-      .shareLink({
-        title: summary.title,
-        url: joinUrl(apiUrl, `/articles/${summary.id}`),
-      })
-      .catch(() => showErrorToast(t('errors.share')));
+    shareSheet.shareLink({
+      title: summary.title,
+      url: joinUrl(apiUrl, `/articles/${summary.id}`),
+    });
 
   return (
     <RoundButton

@@ -6,12 +6,14 @@ import {BAR_MAX_FONT_SCALE} from '../../../constants/tokens';
 import {useAdapters} from '../../../context/RuntimeContext';
 import {showErrorToast, showSuccessToast} from '../../../feedback/toast';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useShareSheet} from '../../../hooks/useShareSheet';
 import ActionBar from './ActionBar';
 
 /** Saves and shares the image at `uri`. Both are disabled until it exists. */
 const ExportActions = ({uri}) => {
   const {t} = useTranslation();
-  const {photoLibrary, shareSheet, crashReporter} = useAdapters();
+  const {photoLibrary, crashReporter} = useAdapters();
+  const shareSheet = useShareSheet();
   const [isSaveDenied, setIsSaveDenied] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   useAnnouncement(isSaveDenied ? t('studio.export.saveDenied') : null);
@@ -49,8 +51,7 @@ const ExportActions = ({uri}) => {
     label: t('common.share'),
     icon: 'share-variant-outline',
     isDisabled: !uri,
-    onPress: () =>
-      shareSheet.shareImage(uri).catch(() => showErrorToast(t('errors.share'))),
+    onPress: () => shareSheet.shareImage(uri),
   };
 
   return isSaveDenied ? (

@@ -7,8 +7,7 @@ import FadeIn from '../../../components/FadeIn';
 import Notice from '../../../components/Notice';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {CORNER, SPACE} from '../../../constants/tokens';
-import {useAdapters} from '../../../context/RuntimeContext';
-import {showErrorToast} from '../../../feedback/toast';
+import {useShareSheet} from '../../../hooks/useShareSheet';
 import {formatLink} from '../../../utils/cardLink';
 import {CARD_HEIGHTS, CARD_WIDTH} from '../card/cardTokens';
 import {useCardOptions} from '../useCardOptions';
@@ -20,7 +19,7 @@ const MIN_IMAGE_WIDTH = 110;
 /** The captured file at `uri`, or a skeleton until it exists, above the card's link. */
 const ExportedCard = ({card, uri}) => {
   const {t} = useTranslation();
-  const {shareSheet} = useAdapters();
+  const shareSheet = useShareSheet();
   const {getLabel} = useCardOptions();
   const {fontScale} = useWindowDimensions();
   const [viewport, setViewport] = useState({width: 0, height: 0});
@@ -36,9 +35,10 @@ const ExportedCard = ({card, uri}) => {
   const size = {width, height: width / aspectRatio};
 
   const shareLink = () =>
-    shareSheet
-      .shareLink({title: t('studio.export.linkMessage'), url: card.link})
-      .catch(() => showErrorToast(t('errors.share')));
+    shareSheet.shareLink({
+      title: t('studio.export.linkMessage'),
+      url: card.link,
+    });
 
   return (
     <ScrollView
