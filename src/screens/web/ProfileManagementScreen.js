@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AccentHeadline from '../../components/AccentHeadline';
 import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
 import MenuGroup from '../../components/MenuGroup';
 import MenuRow from '../../components/MenuRow';
+import Notice from '../../components/Notice';
 import ScrollContent from '../../components/ScrollContent';
 import StackScreen from '../../components/StackScreen';
 import {ROUTES} from '../../constants/routes';
@@ -33,15 +33,7 @@ const ProfileManagementScreen = ({navigation}) => {
             />
           ))}
         </MenuGroup>
-        <View style={styles.note}>
-          <Icon name="lock-outline" size={16} color="onSurfaceVariant" />
-          <AppText
-            variant="bodyMedium"
-            color="onSurfaceVariant"
-            style={styles.noteText}>
-            {t('web.account.passwordNote')}
-          </AppText>
-        </View>
+        <Notice icon="lock-outline" text={t('web.account.passwordNote')} />
       </ScrollContent>
     </StackScreen>
   );
@@ -49,13 +41,6 @@ const ProfileManagementScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
   introduction: {gap: SPACE.sm},
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    marginHorizontal: SPACE.xs,
-  },
-  noteText: {flex: 1},
 });
 
 export default ProfileManagementScreen;
