@@ -25,7 +25,7 @@ const FieldStep = ({
   style,
   ...inputProps
 }) => {
-  const {colors, dark} = useTheme();
+  const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const stepRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -68,7 +68,6 @@ const FieldStep = ({
             aria-label={title}
             accessibilityHint={notice?.text}
             placeholderTextColor={colors.onSurfaceVariant}
-            keyboardAppearance={dark ? 'dark' : 'light'}
             enterKeyHint="done"
             submitBehavior="blurAndSubmit"
             onFocus={() => changeFocus(true)}
