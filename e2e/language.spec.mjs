@@ -3,7 +3,7 @@ import {expect, test} from './support/fixtures.mjs';
 test.describe('a German phone', () => {
   test.use({locale: 'de-DE'});
 
-  test('acceptance check 1: shows a German interface and German newsletters', async ({
+  test('shows a German interface and German newsletters', async ({
     app,
     page,
   }) => {
@@ -19,14 +19,14 @@ test.describe('a German phone', () => {
 test.describe('a Japanese phone', () => {
   test.use({locale: 'ja-JP'});
 
-  test('acceptance check 2: falls back to English', async ({app, page}) => {
+  test('falls back to English', async ({app, page}) => {
     await app.launch();
 
     await expect(page.getByPlaceholder('Search articles')).toBeVisible();
   });
 });
 
-test("acceptance check 3: a manual choice outlasts a change of the phone's language", async ({
+test("a manual choice outlasts a change of the phone's language", async ({
   app,
   page,
 }) => {

@@ -10,10 +10,7 @@ test('finds a newsletter by a word in its body', async ({page}) => {
   );
 });
 
-test('acceptance check 7: a product filter lists only its testimonials', async ({
-  app,
-  page,
-}) => {
+test('a product filter lists only its testimonials', async ({app, page}) => {
   await app.openTab('Testimonials');
 
   await page.getByRole('checkbox', {name: 'Room Mist'}).click();
@@ -23,10 +20,7 @@ test('acceptance check 7: a product filter lists only its testimonials', async (
   );
 });
 
-test('acceptance check 7: "Original" shows the source text', async ({
-  app,
-  page,
-}) => {
+test('"Original" shows the source text', async ({app, page}) => {
   await app.openTab('Testimonials');
   await app.pressRow('One cup by the window');
 
@@ -35,10 +29,7 @@ test('acceptance check 7: "Original" shows the source text', async ({
   await expect(app.getText('Eine Tasse am Fenster')).toBeVisible();
 });
 
-test('acceptance check 12: Calendar shows the two nearest future events', async ({
-  app,
-  page,
-}) => {
+test('Calendar shows the two nearest future events', async ({app, page}) => {
   await app.openTab('Calendar');
 
   await expect(

@@ -6,7 +6,7 @@ const listDevices = async server => {
   return rows;
 };
 
-test('acceptance check 8: accepting the prompt turns all topics on and quiet hours off', async ({
+test('accepting the prompt turns all topics on and quiet hours off', async ({
   app,
   page,
 }) => {
@@ -22,7 +22,7 @@ test('acceptance check 8: accepting the prompt turns all topics on and quiet hou
   ).not.toBeChecked();
 });
 
-test('acceptance check 9: a denied permission shows a banner with "Open settings"', async ({
+test('a denied permission shows a banner with "Open settings"', async ({
   app,
   page,
 }) => {

@@ -29,9 +29,7 @@ test.describe('a downloaded article in airplane mode', () => {
     await app.setAirplaneMode(true);
   });
 
-  test('acceptance check 4: opens its text with image placeholders', async ({
-    app,
-  }) => {
+  test('opens its text with image placeholders', async ({app}) => {
     await app.pressRow(ARTICLE_TITLE);
 
     await expect(app.getText(ARTICLE_TEXT)).toBeVisible();
@@ -40,10 +38,7 @@ test.describe('a downloaded article in airplane mode', () => {
     ).toBeVisible();
   });
 
-  test('acceptance check 4: shows "Connect to read" 31 days later', async ({
-    app,
-    page,
-  }) => {
+  test('shows "Connect to read" 31 days later', async ({app, page}) => {
     await page.clock.setSystemTime(Date.now() + 31 * DAY_MS);
 
     await app.pressRow(ARTICLE_TITLE);
@@ -58,13 +53,11 @@ test.describe('after two presses on "Aa"', () => {
     await app.pressButton('Text size');
   });
 
-  test('acceptance check 5: the article has the large font', async ({app}) => {
+  test('the article has the large font', async ({app}) => {
     await expect(app.getText(ARTICLE_TEXT)).toHaveCSS('font-size', '21.25px');
   });
 
-  test('acceptance check 5: an advice answer has the large font', async ({
-    app,
-  }) => {
+  test('an advice answer has the large font', async ({app}) => {
     await app.goBack();
     await app.openMoreEntry('Advice');
 
@@ -83,7 +76,7 @@ test.describe('the photo viewer', () => {
     await app.getText('Pinch to zoom').waitFor();
   });
 
-  test('acceptance check 6: zooms on a pinch', async ({page}) => {
+  test('zooms on a pinch', async ({page}) => {
     const getPhotoWidth = async () =>
       (await page.getByTestId('zoomable-photo').first().boundingBox()).width;
     await expect.poll(getPhotoWidth).toBe(390);

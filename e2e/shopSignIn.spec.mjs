@@ -17,7 +17,7 @@ const signInOnShopTab = async app => {
   await signIn(app.page);
 };
 
-test('acceptance check 11: the Shop tab is still signed in after a restart', async ({
+test('the Shop tab is still signed in after a restart', async ({
   playwright,
   launchOptions,
   baseURL,

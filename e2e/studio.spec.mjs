@@ -5,7 +5,7 @@ import {buildSiteUrl, expect, test} from './support/studioFixtures.mjs';
 const DARK_BACKGROUND = '#10241A';
 const PHOTO_COLOR = '#808080';
 
-test('acceptance check 10: a dark portrait card with an unverified subdomain is saved with the referral link', async ({
+test('a dark portrait card with an unverified subdomain is saved with the referral link', async ({
   app,
   studio,
 }) => {

@@ -10,11 +10,11 @@ const DISPLAYS = [
 
 for (const [name, showScenario] of Object.entries(SCENARIOS)) {
   test(`${name} is accessible on a desktop, a tablet and a phone`, async ({
-    office,
+    backOffice,
     server,
   }) => {
-    const {page} = office;
-    await showScenario({office, server});
+    const {page} = backOffice;
+    await showScenario({backOffice, server});
     await page.waitForLoadState();
     await expect(page.locator('.preview-screen:empty')).toHaveCount(0);
 

@@ -1,7 +1,7 @@
 import {expect, test} from './fixtures.mjs';
 
 test.describe('the newsletter editor', () => {
-  test.beforeEach(({office}) => office.openPage('newsletters/new'));
+  test.beforeEach(({backOffice}) => backOffice.openPage('newsletters/new'));
 
   for (const [button, text, expectedText] of [
     ['Bold', 'pale wing ', '**pale wing** '],
@@ -10,90 +10,99 @@ test.describe('the newsletter editor', () => {
     ['Link', 'shop', '[shop](https://)'],
     ['Divider', 'Dusk', 'Dusk\n\n---\n\n'],
   ]) {
-    test(`applies ${button} to the selection`, async ({office}) => {
-      await office.fillFields({Text: text});
-      await office.getField('Text').selectText();
+    test(`applies ${button} to the selection`, async ({backOffice}) => {
+      await backOffice.fillFields({Text: text});
+      await backOffice.getField('Text').selectText();
 
-      await office.pressButton(button);
+      await backOffice.pressButton(button);
 
-      await expect(office.getField('Text')).toHaveValue(expectedText);
+      await expect(backOffice.getField('Text')).toHaveValue(expectedText);
     });
   }
 
-  test('previews an inserted video', async ({office}) => {
-    await office.chooseInPicker('Insert video', '.mp4');
+  test('previews an inserted video', async ({backOffice}) => {
+    await backOffice.chooseInPicker('Insert video', '.mp4');
 
-    await expect(office.preview.locator('video')).toBeVisible();
+    await expect(backOffice.preview.locator('video')).toBeVisible();
   });
 
-  test('previews the language of the open tab', async ({office}) => {
-    await office.fillFields({Title: 'Harvest'});
-    await office.pressButton('19 more');
-    await office.openLanguageTab('Svenska');
+  test('previews the language of the open tab', async ({backOffice}) => {
+    await backOffice.fillFields({Title: 'Harvest'});
+    await backOffice.pressButton('19 more');
+    await backOffice.openLanguageTab('Svenska');
 
-    await office.fillFields({Title: 'Skörd'});
+    await backOffice.fillFields({Title: 'Skörd'});
 
-    await expect(office.preview.getByRole('heading')).toHaveText('Skörd');
+    await expect(backOffice.preview.getByRole('heading')).toHaveText('Skörd');
   });
 
-  test('removes a language after confirmation', async ({office}) => {
-    await office.fillFields({Title: 'Harvest', Text: 'Dew.'});
+  test('removes a language after confirmation', async ({backOffice}) => {
+    await backOffice.fillFields({Title: 'Harvest', Text: 'Dew.'});
 
-    await office.pressButton('Remove this language');
-    await office.pressButton('Remove');
+    await backOffice.pressButton('Remove this language');
+    await backOffice.pressButton('Remove');
 
-    await expect(office.page.getByText('0 of 25 languages')).toBeVisible();
+    await expect(backOffice.page.getByText('0 of 25 languages')).toBeVisible();
   });
 
-  test('schedules when the time is in the future', async ({office}) => {
-    await office.fillFields({
+  test('schedules when the time is in the future', async ({backOffice}) => {
+    await backOffice.fillFields({
       Title: 'Harvest',
       Text: 'Dew.',
       'Publish on': '2090-06-08T09:00',
     });
-    await office.getField('Time zone').selectOption('Europe/Lisbon');
+    await backOffice.getField('Time zone').selectOption('Europe/Lisbon');
 
-    await office.pressButton('Schedule');
+    await backOffice.pressButton('Schedule');
 
-    await expect(office.toast).toHaveText(
+    await expect(backOffice.toast).toHaveText(
       'Scheduled for 8 Jun 2090, 09:00 (Europe/Lisbon)',
     );
   });
 
-  test('keeps the caret when saving with the keyboard', async ({office}) => {
-    const {keyboard} = office.page;
-    await office.fillFields({Title: 'Harvest', Text: 'Dew.'});
+  test('keeps the caret when saving with the keyboard', async ({
+    backOffice,
+  }) => {
+    const {keyboard} = backOffice.page;
+    await backOffice.fillFields({Title: 'Harvest', Text: 'Dew.'});
     await keyboard.press('ArrowLeft');
 
     await keyboard.press('ControlOrMeta+s');
-    await expect(office.toast).toHaveText('Draft saved');
+    await expect(backOffice.toast).toHaveText('Draft saved');
     await keyboard.type('drops');
 
-    await expect(office.getField('Text')).toHaveValue('Dewdrops.');
+    await expect(backOffice.getField('Text')).toHaveValue('Dewdrops.');
   });
 });
 
-test('a testimonial keeps the chosen order of its photos', async ({office}) => {
-  await office.openPage('testimonials/new');
-  await office.fillFields({'Original text': 'Lovely'});
-  await office.chooseInPicker('Add photo', 'cover-moon-lake');
-  await office.chooseInPicker('Add photo', 'cover-tea-table');
+test('a testimonial keeps the chosen order of its photos', async ({
+  backOffice,
+}) => {
+  await backOffice.openPage('testimonials/new');
+  await backOffice.fillFields({'Original text': 'Lovely'});
+  await backOffice.chooseInPicker('Add photo', 'cover-moon-lake');
+  await backOffice.chooseInPicker('Add photo', 'cover-tea-table');
 
-  await office.pressButton('Move photo forward');
-  await office.publishItem();
+  await backOffice.pressButton('Move photo forward');
+  await backOffice.publishItem();
 
   await expect(
-    office.page.getByRole('group', {name: 'Photos'}).getByRole('img').first(),
+    backOffice.page
+      .getByRole('group', {name: 'Photos'})
+      .getByRole('img')
+      .first(),
   ).toHaveAccessibleName('cover-tea-table.jpg');
 });
 
-test('deleting from a filtered list returns to that list', async ({office}) => {
-  await office.followLink('Drafts');
+test('deleting from a filtered list returns to that list', async ({
+  backOffice,
+}) => {
+  await backOffice.followLink('Drafts');
 
-  await office.page.getByLabel('Actions for').first().click();
-  await office.followLink('Delete');
-  await office.pressButton('Delete');
+  await backOffice.page.getByLabel('Actions for').first().click();
+  await backOffice.followLink('Delete');
+  await backOffice.pressButton('Delete');
 
-  await expect(office.toast).toHaveText('The newsletter was removed');
-  await expect(office.page).toHaveURL('/admin/newsletters?state=draft');
+  await expect(backOffice.toast).toHaveText('The newsletter was removed');
+  await expect(backOffice.page).toHaveURL('/admin/newsletters?state=draft');
 });

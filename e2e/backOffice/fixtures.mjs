@@ -19,7 +19,7 @@ export const HEIC_FILE = {
 
 export const test = baseTest.extend({
   /** A signed-in editor at a desktop computer, beside the phone of `app`. */
-  office: async ({browser}, use) => {
+  backOffice: async ({browser}, use) => {
     const context = await browser.newContext({
       viewport: {width: 1280, height: 832},
       isMobile: false,
@@ -34,11 +34,11 @@ export const test = baseTest.extend({
       }
     });
 
-    const office = new BackOfficeDriver(page);
-    await office.openPage('');
-    await office.submitSignIn();
+    const backOffice = new BackOfficeDriver(page);
+    await backOffice.openPage('');
+    await backOffice.submitSignIn();
     await page.waitForURL('/admin/newsletters');
-    await use(office);
+    await use(backOffice);
 
     await context.close();
     expect(scriptErrors).toEqual([]);

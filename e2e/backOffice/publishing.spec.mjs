@@ -3,20 +3,26 @@ import {expect, PHOTO_FILE, test} from './fixtures.mjs';
 
 test.use({locale: 'de-DE'});
 
-const tickNotifyReaders = office =>
-  office.getField('Notify readers when published').check();
+const tickNotifyReaders = backOffice =>
+  backOffice.getField('Notify readers when published').check();
 
 const NEWSLETTER = {
   name: 'a newsletter',
   germanText: 'Ein Morgen auf der Wiese',
-  fillForm: async office => {
-    await office.openPage('newsletters/new');
-    await office.fillFields({Title: 'A morning in the meadow', Text: 'Dew.'});
-    await office.uploadInPicker('Insert image', PHOTO_FILE);
-    await office.openLanguageTab('Deutsch');
-    await office.fillFields({Title: 'Ein Morgen auf der Wiese', Text: 'Tau.'});
-    await office.chooseInPicker('Insert image', PHOTO_FILE.name);
-    await tickNotifyReaders(office);
+  fillForm: async backOffice => {
+    await backOffice.openPage('newsletters/new');
+    await backOffice.fillFields({
+      Title: 'A morning in the meadow',
+      Text: 'Dew.',
+    });
+    await backOffice.uploadInPicker('Insert image', PHOTO_FILE);
+    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.fillFields({
+      Title: 'Ein Morgen auf der Wiese',
+      Text: 'Tau.',
+    });
+    await backOffice.chooseInPicker('Insert image', PHOTO_FILE.name);
+    await tickNotifyReaders(backOffice);
   },
   openScreen: () => {},
 };
@@ -24,14 +30,18 @@ const NEWSLETTER = {
 const TESTIMONIAL = {
   name: 'a testimonial',
   germanText: 'Der Duft erinnert mich an Juni.',
-  fillForm: async office => {
-    await office.openPage('testimonials/new');
-    await office.getField('Original language').selectOption('Swedish');
-    await office.fillFields({'Original text': 'Doften påminner mig om juni.'});
-    await office.openLanguageTab('Deutsch');
-    await office.fillFields({Translation: 'Der Duft erinnert mich an Juni.'});
-    await office.getField('Room Mist').check();
-    await office.uploadInPicker('Add photo', PHOTO_FILE);
+  fillForm: async backOffice => {
+    await backOffice.openPage('testimonials/new');
+    await backOffice.getField('Original language').selectOption('Swedish');
+    await backOffice.fillFields({
+      'Original text': 'Doften påminner mig om juni.',
+    });
+    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.fillFields({
+      Translation: 'Der Duft erinnert mich an Juni.',
+    });
+    await backOffice.getField('Room Mist').check();
+    await backOffice.uploadInPicker('Add photo', PHOTO_FILE);
   },
   openScreen: app => app.openTab(app.strings.tabs.testimonials),
 };
@@ -39,16 +49,16 @@ const TESTIMONIAL = {
 const EVENT = {
   name: 'an event',
   germanText: 'Picknick unter der Linde',
-  fillForm: async office => {
-    await office.openPage('events/new');
-    await office.pressButton('Add registration link');
-    await office.fillFields({
+  fillForm: async backOffice => {
+    await backOffice.openPage('events/new');
+    await backOffice.pressButton('Add registration link');
+    await backOffice.fillFields({
       Title: 'Picknick unter der Linde',
       Starts: new Date(Date.now() + 86_400_000).toISOString().slice(0, 16),
       'Button text': 'Anmelden',
       Link: 'https://example.com/picnic',
     });
-    await tickNotifyReaders(office);
+    await tickNotifyReaders(backOffice);
   },
   openScreen: app => app.openTab(app.strings.tabs.calendar),
 };
@@ -56,31 +66,31 @@ const EVENT = {
 const ADVICE = {
   name: 'advice',
   germanText: 'Darf der Tee kalt ziehen?',
-  fillForm: async office => {
-    await office.openPage('advice/new');
-    await office.openLanguageTab('Deutsch');
-    await office.fillFields({
+  fillForm: async backOffice => {
+    await backOffice.openPage('advice/new');
+    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.fillFields({
       Question: 'Darf der Tee kalt ziehen?',
       Answer: 'Ja.',
     });
-    await tickNotifyReaders(office);
+    await tickNotifyReaders(backOffice);
   },
   openScreen: app => app.openMoreEntry(app.strings.advice.title),
 };
 
 for (const content of [NEWSLETTER, TESTIMONIAL, EVENT, ADVICE]) {
   test(`${content.name} is in the app from publishing until unpublishing`, async ({
-    office,
+    backOffice,
     app,
     page,
   }) => {
-    await content.fillForm(office);
-    await office.publishItem();
+    await content.fillForm(backOffice);
+    await backOffice.publishItem();
     await app.launch();
     await content.openScreen(app);
     await expect(app.getText(content.germanText)).toBeVisible();
 
-    await office.unpublishItem();
+    await backOffice.unpublishItem();
     await page.reload();
     await content.openScreen(app);
 
@@ -91,29 +101,29 @@ for (const content of [NEWSLETTER, TESTIMONIAL, EVENT, ADVICE]) {
 
 for (const content of [NEWSLETTER, EVENT, ADVICE]) {
   test(`${content.name} is among a device's notifications until unpublishing`, async ({
-    office,
+    backOffice,
     device,
   }) => {
-    await content.fillForm(office);
-    await office.publishItem();
+    await content.fillForm(backOffice);
+    await backOffice.publishItem();
     expect(await device.fetchNotificationTitles()).toEqual([
       content.germanText,
     ]);
 
-    await office.unpublishItem();
+    await backOffice.unpublishItem();
 
     expect(await device.fetchNotificationTitles()).toEqual([]);
   });
 }
 
 test('an uploaded photo appears in the article in the app', async ({
-  office,
+  backOffice,
   app,
   page,
 }) => {
-  await NEWSLETTER.fillForm(office);
-  await office.publishItem();
-  const photoPath = await office.preview.locator('img').getAttribute('src');
+  await NEWSLETTER.fillForm(backOffice);
+  await backOffice.publishItem();
+  const photoPath = await backOffice.preview.locator('img').getAttribute('src');
 
   await app.launch();
   await app.pressRow(NEWSLETTER.germanText);
@@ -125,15 +135,15 @@ test('an uploaded photo appears in the article in the app', async ({
 });
 
 test('a new product is a testimonial filter in the app', async ({
-  office,
+  backOffice,
   app,
   page,
 }) => {
-  await office.openPage('products/new');
-  await office.fillFields({Name: 'Bath Salt', 'Shop path': '/p/bath-salt'});
-  await office.uploadInPicker('Choose image', PHOTO_FILE);
-  await office.pressButton('Save product');
-  await expect(office.toast).toHaveText('Product saved');
+  await backOffice.openPage('products/new');
+  await backOffice.fillFields({Name: 'Bath Salt', 'Shop path': '/p/bath-salt'});
+  await backOffice.uploadInPicker('Choose image', PHOTO_FILE);
+  await backOffice.pressButton('Save product');
+  await expect(backOffice.toast).toHaveText('Product saved');
 
   await app.launch();
   await TESTIMONIAL.openScreen(app);
@@ -142,15 +152,15 @@ test('a new product is a testimonial filter in the app', async ({
 });
 
 test('a phone that gave consent displays the newsletter’s notification', async ({
-  office,
+  backOffice,
   app,
   page,
 }) => {
   const registration = page.waitForResponse('**/devices/*/prefs');
   await acceptConsent({app, page});
   await registration;
-  await NEWSLETTER.fillForm(office);
-  await office.publishItem();
+  await NEWSLETTER.fillForm(backOffice);
+  await backOffice.publishItem();
 
   await page.evaluate(() => window.phone.backgroundFetch.runScheduledTask());
 

@@ -20,61 +20,61 @@ const OTHER_PAGES = [
 
 const openPage =
   path =>
-  ({office}) =>
-    office.openPage(path);
+  ({backOffice}) =>
+    backOffice.openPage(path);
 
 const openFirstRecord =
   path =>
-  async ({office}) => {
-    await office.openPage(path);
-    await office.page.locator('.summary, .media-tile').first().click();
-    await office.page.waitForURL(`/admin/${path.split('?')[0]}/*`);
+  async ({backOffice}) => {
+    await backOffice.openPage(path);
+    await backOffice.page.locator('.summary, .media-tile').first().click();
+    await backOffice.page.waitForURL(`/admin/${path.split('?')[0]}/*`);
   };
 
 const openEmptyList =
   path =>
-  async ({office, server}) => {
+  async ({backOffice, server}) => {
     await server.pool.query('TRUNCATE content_items, media, profiles CASCADE');
-    await office.openPage(path);
+    await backOffice.openPage(path);
   };
 
 const submitEmptyForm =
   path =>
-  async ({office}) => {
-    await office.openPage(`${path}/new`);
-    await office.pressButton('Publish');
-    await office.alert.waitFor();
+  async ({backOffice}) => {
+    await backOffice.openPage(`${path}/new`);
+    await backOffice.pressButton('Publish');
+    await backOffice.alert.waitFor();
   };
 
 const submitForgedToken =
   characterCount =>
-  async ({office}) => {
-    await office.openPage('account');
-    await office.page
+  async ({backOffice}) => {
+    await backOffice.openPage('account');
+    await backOffice.page
       .locator('main [name="csrfToken"]')
       .evaluate((input, count) => {
         input.value = 'x'.repeat(count);
       }, characterCount);
-    await office.pressButton('Change password');
-    await office.page.locator('.error-page').waitFor();
+    await backOffice.pressButton('Change password');
+    await backOffice.page.locator('.error-page').waitFor();
   };
 
 /** Shows the second response of an instance whose dependencies `buildOverrides` changes. */
 const openOnFaultyServer =
   buildOverrides =>
-  async ({office, server}) => {
+  async ({backOffice, server}) => {
     const app = createApp({...server, ...buildOverrides(server)});
     const listener = app.listen(0, 'localhost');
     await once(listener, 'listening');
     const url = `http://localhost:${listener.address().port}/admin/events`;
-    await office.page.request.get(url);
-    const response = await office.page.request.get(url);
+    await backOffice.page.request.get(url);
+    const response = await backOffice.page.request.get(url);
     listener.close();
-    await office.page.route('/admin/events', route =>
+    await backOffice.page.route('/admin/events', route =>
       route.fulfill({response}),
     );
-    await office.openPage('events');
-    await office.page.locator('.error-page').waitFor();
+    await backOffice.openPage('events');
+    await backOffice.page.locator('.error-page').waitFor();
   };
 
 const buildScenarios = (suffix, paths, createScenario) =>
@@ -94,52 +94,52 @@ export const SCENARIOS = {
 
   'search without results': openPage('newsletters?q=liquorice'),
 
-  'unpublish confirmation': async ({office}) => {
-    await openFirstRecord('newsletters?state=published')({office});
-    await office.chooseAction('Unpublish');
+  'unpublish confirmation': async ({backOffice}) => {
+    await openFirstRecord('newsletters?state=published')({backOffice});
+    await backOffice.chooseAction('Unpublish');
   },
 
-  'product in use': async ({office}) => {
-    await openFirstRecord('products')({office});
-    await office.chooseAction('Delete');
+  'product in use': async ({backOffice}) => {
+    await openFirstRecord('products')({backOffice});
+    await backOffice.chooseAction('Delete');
   },
 
-  'media picker with a refused file': async ({office}) => {
-    await office.openPage('newsletters/new');
-    await office.pressButton('Choose image');
-    await office.getField('Upload image').setInputFiles(HEIC_FILE);
-    await office.alert.waitFor();
+  'media picker with a refused file': async ({backOffice}) => {
+    await backOffice.openPage('newsletters/new');
+    await backOffice.pressButton('Choose image');
+    await backOffice.getField('Upload image').setInputFiles(HEIC_FILE);
+    await backOffice.alert.waitFor();
   },
 
-  'edit conflict': async ({office, server}) => {
-    await openFirstRecord('advice')({office});
+  'edit conflict': async ({backOffice, server}) => {
+    await openFirstRecord('advice')({backOffice});
     await server.pool.query('UPDATE content_items SET revision = revision + 1');
-    await office.pressButton('Save changes');
-    await office.alert.waitFor();
-    await office.pressButton('19 more');
+    await backOffice.pressButton('Save changes');
+    await backOffice.alert.waitFor();
+    await backOffice.pressButton('19 more');
   },
 
-  'import problems': async ({office}) => {
-    await office.openPage('members/import');
-    await office.importMembers(
+  'import problems': async ({backOffice}) => {
+    await backOffice.openPage('members/import');
+    await backOffice.importMembers(
       'member_id,display_name,referral_url',
       '1.2E+11,Anna,example.com/r/anna',
       'AB02,,https://example.com',
     );
-    await office.alert.waitFor();
+    await backOffice.alert.waitFor();
   },
 
-  'failed sign-in': async ({office}) => {
-    await office.pressButton('Sign out');
-    await office.submitSignIn('mistyped');
-    await office.alert.waitFor();
+  'failed sign-in': async ({backOffice}) => {
+    await backOffice.pressButton('Sign out');
+    await backOffice.submitSignIn('mistyped');
+    await backOffice.alert.waitFor();
   },
 
-  'expired sign-in': async ({office}) => {
-    await office.openPage('products/new');
-    await office.page.context().clearCookies();
-    await office.pressButton('Save product');
-    await office.dialog.waitFor();
+  'expired sign-in': async ({backOffice}) => {
+    await backOffice.openPage('products/new');
+    await backOffice.page.context().clearCookies();
+    await backOffice.pressButton('Save product');
+    await backOffice.dialog.waitFor();
   },
 
   'error 403': submitForgedToken(1),

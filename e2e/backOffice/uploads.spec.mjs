@@ -26,16 +26,16 @@ const FILES_WITH_LOCATION = [
 
 for (const file of FILES_WITH_LOCATION) {
   test(`${file.name} is served without its location`, async ({
-    office,
+    backOffice,
     request,
   }) => {
-    await office.openPage('media');
+    await backOffice.openPage('media');
 
-    await office.getField('Upload files').setInputFiles(file);
-    await office.followLink(file.name);
+    await backOffice.getField('Upload files').setInputFiles(file);
+    await backOffice.followLink(file.name);
 
     const response = await request.get(
-      await office.page.locator('code').textContent(),
+      await backOffice.page.locator('code').textContent(),
       {failOnStatusCode: true},
     );
     expect(file.buffer.includes(LOCATION)).toBe(true);
@@ -44,47 +44,49 @@ for (const file of FILES_WITH_LOCATION) {
 }
 
 test('a refused file is named while the others are uploaded', async ({
-  office,
+  backOffice,
 }) => {
-  await office.openPage('media');
+  await backOffice.openPage('media');
 
-  await office.getField('Upload files').setInputFiles([HEIC_FILE, PHOTO_FILE]);
+  await backOffice
+    .getField('Upload files')
+    .setInputFiles([HEIC_FILE, PHOTO_FILE]);
 
-  await expect(office.alert).toContainText(
+  await expect(backOffice.alert).toContainText(
     'IMG_0042.heic: HEIC photos are not supported',
   );
   await expect(
-    office.page.getByRole('link', {name: PHOTO_FILE.name}),
+    backOffice.page.getByRole('link', {name: PHOTO_FILE.name}),
   ).toBeVisible();
 });
 
-test('the media picker searches by file name', async ({office}) => {
-  await office.openPage('products/new');
-  await office.pressButton('Choose image');
+test('the media picker searches by file name', async ({backOffice}) => {
+  await backOffice.openPage('products/new');
+  await backOffice.pressButton('Choose image');
 
-  await office.fillFields({'Search file names': 'honey'});
-  await office.page.keyboard.press('Enter');
+  await backOffice.fillFields({'Search file names': 'honey'});
+  await backOffice.page.keyboard.press('Enter');
 
-  await expect(office.dialog.getByRole('listitem')).toHaveText([
+  await expect(backOffice.dialog.getByRole('listitem')).toHaveText([
     /product-linden-honey/,
   ]);
 });
 
 test('an imported member has a public profile until removal', async ({
-  office,
+  backOffice,
   request,
 }) => {
-  await office.openPage('members/import');
-  await office.importMembers(
+  await backOffice.openPage('members/import');
+  await backOffice.importMembers(
     'Member ID;Display name;Referral URL',
     '004711;Zoë Berg;https://example.com/r/004711',
   );
-  await expect(office.toast).toContainText('1 added');
+  await expect(backOffice.toast).toContainText('1 added');
   await expect(await request.get('/profiles/004711')).toBeOK();
 
-  await office.followLink('Remove Zoë Berg');
-  await office.pressButton('Remove');
+  await backOffice.followLink('Remove Zoë Berg');
+  await backOffice.pressButton('Remove');
 
-  await expect(office.toast).toHaveText('The member was removed');
+  await expect(backOffice.toast).toHaveText('The member was removed');
   await expect(await request.get('/profiles/004711')).not.toBeOK();
 });

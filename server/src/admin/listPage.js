@@ -12,7 +12,7 @@ const commonQuerySchema = z.object({
 });
 
 /** A query parameter that narrows a list. An unknown value selects everything. */
-export const createFilterRule = values => z.enum(values).catch(undefined);
+export const createFilterSchema = values => z.enum(values).catch(undefined);
 
 /**
  * Loads the page of a list that the request's query selects, for the macros of

@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {z} from 'zod';
 import {changePassword} from '../../resources/editors/passwords.js';
 import {hasErrors, parseForm} from '../forms/formValues.js';
-import {createTextRule} from '../forms/rules.js';
+import {createTextSchema} from '../forms/schemas.js';
 import {redirectWithToast, sendPage} from '../rendering.js';
 import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
 import {resetSession, startSession} from './session.js';
@@ -12,7 +12,7 @@ const MIN_PASSWORD_LENGTH = 12;
 const passwordSchema = z
   .object({
     currentPassword: z.string(),
-    newPassword: createTextRule(200).min(
+    newPassword: createTextSchema(200).min(
       MIN_PASSWORD_LENGTH,
       `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
     ),

@@ -8,15 +8,15 @@ import {requireRecord} from '../errorPages.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {addEditingRoutes} from '../forms/addEditingRoutes.js';
 import {parseLocalTime} from '../forms/localTime.js';
-import {createFilterRule, loadListPage, resolveListUrl} from '../listPage.js';
+import {createFilterSchema, loadListPage, resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendPage, sendView} from '../rendering.js';
 import {createContentForm, parseContentFields} from './createContentForm.js';
 
 const MISSING_PREFIX = 'missing-';
 
 const filterFields = {
-  state: createFilterRule(['published', 'scheduled', 'draft']),
-  language: createFilterRule(
+  state: createFilterSchema(['published', 'scheduled', 'draft']),
+  language: createFilterSchema(
     LANGUAGE_CODES.flatMap(lang => [lang, MISSING_PREFIX + lang]),
   ),
 };

@@ -14,7 +14,10 @@ const parseVersion = (versionSchema, lang, body) => {
   const getFieldName = name => `${lang}.${name}`;
   const {values, errors} = parseForm(
     versionSchema,
-    mapValues(versionSchema.shape, (rule, name) => body[getFieldName(name)]),
+    mapValues(
+      versionSchema.shape,
+      (fieldSchema, name) => body[getFieldName(name)],
+    ),
   );
   return {
     version: {lang, ...values},

@@ -19,12 +19,12 @@ export const cleanText = text =>
  * for an array field, and one string for any other, whatever the request holds.
  */
 export const readFormValues = (schema, source = {}) =>
-  mapValues(schema.shape, (rule, name) => {
+  mapValues(schema.shape, (fieldSchema, name) => {
     const texts = [source[name]]
       .flat()
       .filter(value => typeof value === 'string')
       .map(cleanText);
-    return rule instanceof z.ZodArray ? texts : (texts[0] ?? '');
+    return fieldSchema instanceof z.ZodArray ? texts : (texts[0] ?? '');
   });
 
 /** @returns {Form} With the first error of each field. */

@@ -8,7 +8,7 @@ import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {cleanText} from '../forms/formValues.js';
 import {withUploadedFile} from '../forms/withUploadedFile.js';
 import {runJob} from '../jobs/runJob.js';
-import {createFilterRule, loadListPage} from '../listPage.js';
+import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage, sendView} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
 
@@ -17,7 +17,7 @@ const MAX_FILE_NAME_LENGTH = 255;
 const section = SECTIONS.media;
 
 const listOptions = {
-  filterFields: {kind: createFilterRule(['image', 'video'])},
+  filterFields: {kind: createFilterSchema(['image', 'video'])},
   pageSize: 30,
 };
 

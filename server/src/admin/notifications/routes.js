@@ -1,13 +1,13 @@
 import {Router} from 'express';
 import {listNotifications} from '../../resources/notifications/repository.js';
-import {createFilterRule, loadListPage} from '../listPage.js';
+import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
 
 const section = SECTIONS.notification;
 
 const filterFields = {
-  state: createFilterRule(['sent', 'planned', 'withdrawn']),
+  state: createFilterSchema(['sent', 'planned', 'withdrawn']),
 };
 
 export const createNotificationRouter = ({pool, clock}) =>

@@ -7,14 +7,14 @@ import {
 } from '../../resources/products/editingRepository.js';
 import {parseForm} from '../forms/formValues.js';
 import {revisionFields} from '../forms/revision.js';
-import {checkImagePaths, createTextRule} from '../forms/rules.js';
+import {checkImagePaths, createTextSchema} from '../forms/schemas.js';
 import {SECTIONS} from '../sections.js';
 
 const productSchema = z.object({
   ...revisionFields,
-  name: createTextRule(80).min(1, 'Enter a name.'),
+  name: createTextSchema(80).min(1, 'Enter a name.'),
   imagePath: z.string().min(1, 'Choose an image.'),
-  shopPath: createTextRule(300).regex(
+  shopPath: createTextSchema(300).regex(
     /^\/(?!\/)[^\s\p{C}\\]*$/u,
     'Enter only the part after the shop’s address, without spaces, such as /p/evening-tea.',
   ),

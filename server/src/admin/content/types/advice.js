@@ -4,15 +4,15 @@ import {
   listAdviceItems,
   saveAdvice,
 } from '../../../resources/advice/editingRepository.js';
-import {createTextRule} from '../../forms/rules.js';
+import {createTextSchema} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
 import {publicationSchema} from '../publication.js';
 
-const answerRule = createTextRule(10_000);
+const answerSchema = createTextSchema(10_000);
 
 const versionSchema = z.object({
-  question: createTextRule(300).min(1, 'Enter the question.'),
-  answer: answerRule,
+  question: createTextSchema(300).min(1, 'Enter the question.'),
+  answer: answerSchema,
 });
 
 /** @type {import('../contentTypes.js').ContentType} */
@@ -25,7 +25,7 @@ export const adviceType = {
   schema: publicationSchema,
   versionSchema,
   publishedVersionSchema: versionSchema.extend({
-    answer: answerRule.min(1, 'Write the answer before publishing.'),
+    answer: answerSchema.min(1, 'Write the answer before publishing.'),
   }),
 
   findItem: findAdviceItem,

@@ -11,7 +11,7 @@ permissiveParser.validateLink = () => true;
 export const isWithinBodyLimit = source =>
   Buffer.byteLength(source) <= MAX_BODY_KILOBYTES * 1024;
 
-export const articleBodyRule = z
+export const articleBodySchema = z
   .string()
   .refine(
     isWithinBodyLimit,

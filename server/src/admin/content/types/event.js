@@ -11,7 +11,7 @@ import {
   formatLocalTime,
   parseLocalTime,
 } from '../../forms/localTime.js';
-import {addFieldError, createTextRule} from '../../forms/rules.js';
+import {addFieldError, createTextSchema} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
 import {publicationSchema} from '../publication.js';
 
@@ -63,12 +63,12 @@ export const eventType = {
 
   schema: publicationSchema
     .extend({
-      title: createTextRule(200).min(1, 'Enter a title.'),
-      description: createTextRule(5000),
+      title: createTextSchema(200).min(1, 'Enter a title.'),
+      description: createTextSchema(5000),
       startsAt: z.string().min(1, 'Enter the start.'),
       endsAt: z.string(),
-      location: createTextRule(200),
-      linkLabels: z.array(createTextRule(60)),
+      location: createTextSchema(200),
+      linkLabels: z.array(createTextSchema(60)),
       linkUrls: z
         .array(z.string())
         .max(MAX_LINK_COUNT, `Use at most ${MAX_LINK_COUNT} links.`),

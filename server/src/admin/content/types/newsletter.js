@@ -7,21 +7,21 @@ import {
   saveNewsletter,
 } from '../../../resources/newsletters/editingRepository.js';
 import {renderMarkdown} from '../../../text/markdown.js';
-import {checkImagePaths, createTextRule} from '../../forms/rules.js';
+import {checkImagePaths, createTextSchema} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
 import {publicationSchema} from '../publication.js';
 import {
-  articleBodyRule,
+  articleBodySchema,
   checkBodyTargets,
   isWithinBodyLimit,
   listBodyTargets,
 } from './articleBody.js';
 
 const versionSchema = z.object({
-  title: createTextRule(200).min(1, 'Enter a title.'),
-  excerpt: createTextRule(500),
-  topic: createTextRule(40),
-  bodyMarkdown: articleBodyRule,
+  title: createTextSchema(200).min(1, 'Enter a title.'),
+  excerpt: createTextSchema(500),
+  topic: createTextSchema(40),
+  bodyMarkdown: articleBodySchema,
 });
 
 /** @type {import('../contentTypes.js').ContentType} */
@@ -34,7 +34,7 @@ export const newsletterType = {
   schema: publicationSchema.extend({coverPath: z.string()}),
   versionSchema,
   publishedVersionSchema: versionSchema.extend({
-    bodyMarkdown: articleBodyRule.min(1, 'Write the text before publishing.'),
+    bodyMarkdown: articleBodySchema.min(1, 'Write the text before publishing.'),
   }),
 
   findItem: findNewsletterItem,

@@ -7,7 +7,7 @@ import {
   listTestimonialItems,
   saveTestimonial,
 } from '../../../resources/testimonials/editingRepository.js';
-import {checkImagePaths, createTextRule} from '../../forms/rules.js';
+import {checkImagePaths, createTextSchema} from '../../forms/schemas.js';
 import {PRIMARY_LANGUAGE} from '../../languages.js';
 import {SECTIONS} from '../../sections.js';
 import {publicationSchema} from '../publication.js';
@@ -39,7 +39,7 @@ export const testimonialType = {
       .max(MAX_PHOTO_COUNT, `Use at most ${MAX_PHOTO_COUNT} photos.`),
   }),
   versionSchema: z.object({
-    text: createTextRule(5000).min(1, 'Enter the text.'),
+    text: createTextSchema(5000).min(1, 'Enter the text.'),
   }),
 
   findItem: findTestimonialItem,

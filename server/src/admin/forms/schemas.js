@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {formatNumber} from '../formatters.js';
 
-export const createTextRule = maxLength =>
+export const createTextSchema = maxLength =>
   z.string().max(maxLength, {
     error: ({input}) =>
       `Use at most ${formatNumber(maxLength)} characters. This has ${formatNumber(input.length)}.`,
