@@ -13,6 +13,15 @@ paths:
       summary: Published newsletters in one language, newest first, without bodies
       parameters:
         - $ref: '#/components/parameters/Language'
+        - $ref: '#/components/parameters/MissingLanguage'
+        - name: topic
+          in: query
+          description: Only newsletters with exactly this topic
+          allowReserved: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 100
         - $ref: '#/components/parameters/SearchQuery'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -30,7 +39,7 @@ paths:
       operationId: getNewsletter
       summary: One language version of a published newsletter
       parameters:
-        - $ref: '#/components/parameters/NewsletterId'
+        - $ref: '#/components/parameters/ContentId'
       responses:
         '200':
           description: The newsletter with its body
@@ -40,12 +49,56 @@ paths:
                 $ref: '#/components/schemas/Newsletter'
         default:
           $ref: '#/components/responses/Problem'
+  /newsletter-summaries:
+    get:
+      operationId: listNewsletterSummaries
+      summary: Those of the given newsletter versions that are published
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          description: Comma-separated
+          style: form
+          explode: false
+          allowReserved: true
+          schema:
+            type: array
+            minItems: 1
+            maxItems: 50
+            items:
+              $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/SearchQuery'
+      responses:
+        '200':
+          description: The summaries. Without q, an absent ID is withdrawn.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NewsletterSummaryList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /topics:
+    get:
+      operationId: listTopics
+      summary: The topics of the published newsletters in one language
+      parameters:
+        - $ref: '#/components/parameters/Language'
+      responses:
+        '200':
+          description: The topics, by their newest newsletter
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TopicList'
+        default:
+          $ref: '#/components/responses/Problem'
   /testimonials:
     get:
       operationId: listTestimonials
       summary: Published testimonials in one language, newest first
       parameters:
         - $ref: '#/components/parameters/Language'
+        - $ref: '#/components/parameters/MissingLanguage'
         - name: productIds
           in: query
           description: Comma-separated. A testimonial matches when it has any of them.
@@ -75,6 +128,8 @@ paths:
       summary: Published questions and answers in one language, newest first
       parameters:
         - $ref: '#/components/parameters/Language'
+        - $ref: '#/components/parameters/MissingLanguage'
+        - $ref: '#/components/parameters/SearchQuery'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -84,6 +139,21 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AdvicePage'
+        default:
+          $ref: '#/components/responses/Problem'
+  /advice/{id}:
+    get:
+      operationId: getAdviceEntry
+      summary: One language version of a published question and answer
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+      responses:
+        '200':
+          description: The advice entry
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdviceEntry'
         default:
           $ref: '#/components/responses/Problem'
   /products:
@@ -103,6 +173,8 @@ paths:
     get:
       operationId: listEvents
       summary: The next 50 published events that have not ended, by start time
+      parameters:
+        - $ref: '#/components/parameters/EventLanguage'
       responses:
         '200':
           description: The events
@@ -110,6 +182,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventList'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}:
+    get:
+      operationId: getEvent
+      summary: A published event, also after its end and outside its audience
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+        - $ref: '#/components/parameters/EventLanguage'
+      responses:
+        '200':
+          description: The event
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Event'
+        default:
+          $ref: '#/components/responses/Problem'
+  /events/{id}/calendar.ics:
+    get:
+      operationId: getEventCalendarFile
+      summary: A published event as an iCalendar file, with times in UTC
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+        - $ref: '#/components/parameters/EventLanguage'
+      responses:
+        '200':
+          description: The file. Its UID is the same for every language and correction.
+          content:
+            text/calendar: {}
+        default:
+          $ref: '#/components/responses/Problem'
+  /claim-terms:
+    get:
+      operationId: listClaimTerms
+      summary: The words and phrases of one language that suggest a health or income claim
+      parameters:
+        - $ref: '#/components/parameters/Language'
+      responses:
+        '200':
+          description: The terms
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClaimTermList'
         default:
           $ref: '#/components/responses/Problem'
   /profiles/{memberId}:
@@ -201,7 +318,7 @@ paths:
       operationId: getArticlePage
       summary: A published newsletter as a public web page with Open Graph tags
       parameters:
-        - $ref: '#/components/parameters/NewsletterId'
+        - $ref: '#/components/parameters/ContentId'
       responses:
         '200':
           description: The article page
@@ -232,6 +349,21 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/LanguageCode'
+    MissingLanguage:
+      name: missingLang
+      in: query
+      description: Only items that readers of this language do not see
+      schema:
+        $ref: '#/components/schemas/LanguageCode'
+    EventLanguage:
+      name: lang
+      in: query
+      description: >-
+        The reader's language. An event is in it, or else in English, or else in
+        its original, and a list holds only the events for that audience. Without
+        it, every event is in its original.
+      schema:
+        $ref: '#/components/schemas/LanguageCode'
     SearchQuery:
       name: q
       in: query
@@ -260,7 +392,7 @@ components:
         minimum: 1
         maximum: 50
         default: 20
-    NewsletterId:
+    ContentId:
       name: id
       in: path
       required: true
@@ -316,7 +448,15 @@ components:
           $ref: '#/components/schemas/LanguageCode'
         title: {type: string}
         publishedAt: {type: string, format: date-time}
+        updatedAt:
+          type: string
+          format: date-time
+          description: Changes whenever this version's text or its cover does
         coverUrl: {type: string, nullable: true}
+        coverDisplayUrl:
+          type: string
+          nullable: true
+          description: The cover at about a phone's width
         thumbnailUrl: {type: string, nullable: true}
         excerpt: {type: string}
         topic:
@@ -333,6 +473,52 @@ components:
               type: array
               description: The videos inside the body, then those that follow it
               items: {type: string}
+            media:
+              type: array
+              description: The photos and videos of the body
+              items:
+                $ref: '#/components/schemas/BodyMedia'
+    BodyMedia:
+      type: object
+      required: [url, displayUrl, width, height]
+      properties:
+        url:
+          type: string
+          description: The target in bodyMarkdown, which is the full size
+        displayUrl:
+          type: string
+          description: A photo at about a phone's width; equal to url for a video
+        width:
+          type: integer
+          nullable: true
+          description: In pixels, as displayed; null when unknown
+        height: {type: integer, nullable: true}
+    NewsletterSummaryList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewsletterSummary'
+    Topic:
+      type: object
+      required: [topic, articleCount, thumbnailUrl]
+      properties:
+        topic: {type: string}
+        articleCount: {type: integer}
+        thumbnailUrl:
+          type: string
+          nullable: true
+          description: The newest cover of the topic
+    TopicList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/Topic'
     NewsletterPage:
       type: object
       required: [items, nextCursor]
@@ -371,6 +557,10 @@ components:
             $ref: '#/components/schemas/Id'
         photoUrls:
           type: array
+          items: {type: string}
+        photoDisplayUrls:
+          type: array
+          description: Each of photoUrls at about a phone's width
           items: {type: string}
         thumbnailUrl:
           type: string
@@ -423,7 +613,30 @@ components:
         thumbnailUrl: {type: string}
         shopPath:
           type: string
-          description: Starts with "/" and is appended to the shop's address
+          description: Starts with "/" and is appended to the shop's URL
+        isArchived:
+          type: boolean
+          description: An archived product is only named on testimonials
+        imageGeometry:
+          $ref: '#/components/schemas/ImageGeometry'
+    ImageGeometry:
+      type: object
+      nullable: true
+      description: In pixels of the full-size image; null while it is not measured
+      required: [width, height, isOpaque, contentBox]
+      properties:
+        width: {type: integer}
+        height: {type: integer}
+        isOpaque: {type: boolean}
+        contentBox:
+          type: object
+          description: The image without its transparent margins
+          required: [left, top, width, height]
+          properties:
+            left: {type: integer}
+            top: {type: integer}
+            width: {type: integer}
+            height: {type: integer}
     ProductList:
       type: object
       required: [items]
@@ -440,7 +653,12 @@ components:
       properties:
         id:
           $ref: '#/components/schemas/Id'
+        lang:
+          $ref: '#/components/schemas/LanguageCode'
         title: {type: string}
+        timeZone:
+          type: string
+          description: The IANA time zone in which the event takes place
         startsAt: {type: string, format: date-time}
         endsAt: {type: string, format: date-time, nullable: true}
         location:
@@ -464,6 +682,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Event'
+    ClaimTermList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          description: A trailing "*" on a word matches any ending
+          items: {type: string}
     PublicProfile:
       type: object
       additionalProperties: false
@@ -545,6 +771,8 @@ components:
             - invalid_request
             - not_found
             - newsletter_not_found
+            - advice_not_found
+            - event_not_found
             - profile_not_found
             - device_not_found
             - method_not_allowed

@@ -20,6 +20,7 @@ const buildInitialState = () => ({
     events: [],
     profiles: [],
     notifications: [],
+    claimTermsByLang: {},
   },
   prefsByDeviceId: new Map(),
   /** Each request received, such as 'GET /products'. */
@@ -27,7 +28,7 @@ const buildInitialState = () => ({
 
   // Switches
   delayMs: 0,
-  /** Answers every request with this status, such as 500. */
+  /** Responds to every request with this status, such as 500. */
   failureStatus: null,
   /** Drops every connection. */
   isOffline: false,

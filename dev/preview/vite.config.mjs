@@ -2,7 +2,7 @@ import {defineConfig} from 'vite';
 import {rnw} from 'vite-plugin-rnw';
 
 const API_PATH_PATTERN =
-  '^/(newsletters|testimonials|advice|products|events|profiles|devices|media|articles)([/?]|$)';
+  '^/(newsletters|newsletter-summaries|topics|testimonials|advice|products|events|profiles|devices|media|claim-terms|articles|invitations)([/?]|$)';
 
 export default defineConfig({
   // The plugin's only alias is react-native to react-native-web.

@@ -10,10 +10,13 @@ export const buildNewsletter = fields => ({
   excerpt: '',
   topic: '',
   publishedAt: PUBLISHED_AT,
+  updatedAt: PUBLISHED_AT,
   coverUrl: null,
+  coverDisplayUrl: fields?.coverUrl ?? null,
   thumbnailUrl: null,
   bodyMarkdown: 'Body text',
   videoUrls: [],
+  media: [],
   ...fields,
 });
 
@@ -25,6 +28,7 @@ export const buildTestimonial = fields => ({
   originalText: 'Lovely',
   productIds: [],
   photoUrls: [],
+  photoDisplayUrls: fields?.photoUrls ?? [],
   thumbnailUrl: null,
   publishedAt: PUBLISHED_AT,
   ...fields,
@@ -45,12 +49,16 @@ export const buildProduct = fields => ({
   imageUrl: '/media/product.png',
   thumbnailUrl: '/media/product-thumbnail.png',
   shopPath: '/p/evening-tea',
+  isArchived: false,
+  imageGeometry: null,
   ...fields,
 });
 
 export const buildEvent = fields => ({
   id: randomUUID(),
+  lang: 'en',
   title: 'Gathering',
+  timeZone: 'Europe/Prague',
   startsAt: '2027-06-12T12:00:00.000Z',
   endsAt: null,
   location: null,
