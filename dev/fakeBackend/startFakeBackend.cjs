@@ -6,9 +6,15 @@ const OpenApiValidator = require('express-openapi-validator');
 const {parse} = require('yaml');
 const {createFakeRouter, sendProblem} = require('./createFakeRouter.cjs');
 
-const API_SPEC = parse(
-  readFileSync(path.join(__dirname, '../../server/openapi.yaml'), 'utf8'),
-);
+// All instances share it, because it compiles each operation's schemas on first use.
+const validator = OpenApiValidator.middleware({
+  apiSpec: parse(
+    readFileSync(path.join(__dirname, '../../server/openapi.yaml'), 'utf8'),
+  ),
+  validateApiSpec: false,
+  validateResponses: true,
+  fileUploader: false,
+});
 
 const buildInitialState = () => ({
   /** What the fake serves, in the order in which it lists it. */
@@ -60,14 +66,7 @@ const startFakeBackend = async () => {
   const server = express()
     .use(express.json())
     .use(createSwitchHandler(backend))
-    .use(
-      OpenApiValidator.middleware({
-        apiSpec: API_SPEC,
-        validateApiSpec: false,
-        validateResponses: true,
-        fileUploader: false,
-      }),
-    )
+    .use(validator)
     .use(createFakeRouter(backend))
     .use((error, request, response, next) => {
       console.error(

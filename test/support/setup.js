@@ -1,5 +1,6 @@
 import {format} from 'node:util';
 import {NativeModules, ReactNativeVersion} from 'react-native';
+import {fetchInFakeTime} from './network';
 import {INITIAL_TIME} from './time';
 
 jest.mock(
@@ -12,18 +13,10 @@ NativeModules.PlatformConstants.getConstants = () => ({
   reactNativeVersion: ReactNativeVersion,
 });
 
-// A response can arrive between two act() scopes. Releasing it through a fake
-// timer delivers it inside the scope of advanceTime.
-const nodeFetch = global.fetch;
-global.fetch = async (...args) => {
-  try {
-    const response = await nodeFetch(...args);
-    await response.clone().arrayBuffer();
-    return response;
-  } finally {
-    await new Promise(resolve => setTimeout(resolve));
-  }
-};
+global.fetch = fetchInFakeTime;
+
+// React's development build captures a stack for every element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 12;
 
 let loggedErrors;
 

@@ -1,21 +1,22 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {act} from '@testing-library/react-native';
+import {waitForResponses} from './network';
 
 export const INITIAL_TIME = '2027-06-08T10:00:00Z';
 
-const POLL_INTERVAL_MS = 10;
-const MAX_POLL_COUNT = 1000;
+const POLL_INTERVAL_MS = 50;
+const MAX_POLL_COUNT = 200;
 
-/** Runs the timers of the next `durationMs`, and lets pending I/O complete. */
+/** Runs the timers of the next `durationMs`, and lets pending requests complete. */
 export const advanceTime = durationMs =>
   act(async () => {
     await jest.advanceTimersByTimeAsync(durationMs);
-    await sleep(POLL_INTERVAL_MS);
+    await waitForResponses(POLL_INTERVAL_MS);
   });
 
 /**
- * Retries `callback` until it stops throwing, and returns its result. Fake time
- * advances in step with real time; `waitFor` would expire before an HTTP response.
+ * Retries `callback` until it stops throwing, and returns its result. While a
+ * request is pending, fake time advances in step with real time; `waitFor` would
+ * expire before the response.
  */
 export const waitUntil = async callback => {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {

@@ -1,11 +1,23 @@
 // What a user does and sees. Each function waits for its element to appear.
+import assert from 'node:assert';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {waitUntil} from './time';
 
-export const findText = text => waitUntil(() => screen.getByText(text));
+// A failing getBy query prints the whole tree, which is too slow for every poll.
+const findElement = (queryElement, getElement) =>
+  waitUntil(() => queryElement() ?? assert.fail()).catch(getElement);
+
+export const findText = text =>
+  findElement(
+    () => screen.queryByText(text),
+    () => screen.getByText(text),
+  );
 
 export const findRole = (role, name) =>
-  waitUntil(() => screen.getByRole(role, {name}));
+  findElement(
+    () => screen.queryByRole(role, {name}),
+    () => screen.getByRole(role, {name}),
+  );
 
 export const waitForTextRemoval = text =>
   waitUntil(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
