@@ -1,20 +1,19 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import ArticleRow from '../../components/article/ArticleRow';
 import Chip from '../../components/Chip';
 import ContentList from '../../components/list/ContentList';
 import ListOfflineBanner from '../../components/list/ListOfflineBanner';
 import SearchField from '../../components/SearchField';
-import {ROUTES} from '../../constants/routes';
 import {SPACE} from '../../constants/tokens';
 import {useSearch} from '../../hooks/useSearch';
-import ArticleRow from './components/ArticleRow';
 import LeadCard from './components/LeadCard';
 import NewsEmptyState from './components/NewsEmptyState';
 import NewsSkeleton from './components/NewsSkeleton';
 import {useNewsList} from './useNewsList';
 
-const NewsScreen = ({navigation}) => {
+const NewsScreen = () => {
   const {t} = useTranslation();
   const search = useSearch();
   const [isSavedOnly, setIsSavedOnly] = useState(false);
@@ -24,20 +23,11 @@ const NewsScreen = ({navigation}) => {
   const getItemType = (item, index) =>
     hasLeadCard && index === 0 && item.coverUrl ? 'lead' : 'row';
 
-  const openArticle = useCallback(
-    summary => navigation.navigate(ROUTES.article, {id: summary.id, summary}),
-    [navigation],
-  );
-
   const renderItem = ({item, index}) =>
     getItemType(item, index) === 'lead' ? (
-      <LeadCard newsletter={item} onOpen={openArticle} />
+      <LeadCard newsletter={item} />
     ) : (
-      <ArticleRow
-        newsletter={item}
-        isOffline={list.isOffline}
-        onOpen={openArticle}
-      />
+      <ArticleRow newsletter={item} isOffline={list.isOffline} />
     );
 
   return (

@@ -4,11 +4,13 @@ import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime} from '../../../../test/support/time';
 import {findText, typeSearch} from '../../../../test/support/user';
 import {toggleSaved} from '../../../store/articles/savedSlice';
-import ArticleMeta from '../components/ArticleMeta';
+import ArticleMeta from '../../../components/article/ArticleMeta';
 
 // Each row renders one ArticleMeta, so its calls count the rows' renders.
-jest.mock('../components/ArticleMeta', () =>
-  jest.fn(jest.requireActual('../components/ArticleMeta').default),
+jest.mock('../../../components/article/ArticleMeta', () =>
+  jest.fn(
+    jest.requireActual('../../../components/article/ArticleMeta').default,
+  ),
 );
 
 const app = setUpTestApp();

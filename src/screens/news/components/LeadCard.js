@@ -1,42 +1,50 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import ArticleMeta from '../../../components/article/ArticleMeta';
 import Card from '../../../components/Card';
 import RemoteImage from '../../../components/RemoteImage';
 import SaveButton from '../../../components/SaveButton';
 import Touchable from '../../../components/Touchable';
 import {SPACE} from '../../../constants/tokens';
-import ArticleMeta from './ArticleMeta';
+import {useArticleLink} from '../../../hooks/useArticleLink';
 
 export const COVER_HEIGHT = 184;
 
 /** @param {{newsletter: import('../../../services/api/types').NewsletterSummary}} props */
-const LeadCard = ({newsletter, onOpen}) => (
-  <View style={styles.container}>
-    <Touchable hitSlop={0} onPress={() => onOpen(newsletter)}>
-      <Card corner="xl">
-        <RemoteImage url={newsletter.coverUrl} style={styles.cover} />
-        <View style={styles.texts}>
-          <ArticleMeta newsletter={newsletter} />
-          <AppText variant="headlineMedium">{newsletter.title}</AppText>
-          {newsletter.excerpt !== '' && (
-            <AppText
-              variant="bodyMedium"
-              color="onSurfaceVariant"
-              numberOfLines={3}>
-              {newsletter.excerpt}
-            </AppText>
-          )}
-        </View>
-      </Card>
-    </Touchable>
-    <SaveButton
-      newsletter={newsletter}
-      variant="overlay"
-      style={styles.saveButton}
-    />
-  </View>
-);
+const LeadCard = ({newsletter}) => {
+  const linkProps = useArticleLink(newsletter);
+
+  return (
+    <View style={styles.container}>
+      <Touchable hitSlop={0} {...linkProps}>
+        <Card corner="xl">
+          <RemoteImage
+            url={newsletter.coverDisplayUrl ?? newsletter.coverUrl}
+            style={styles.cover}
+          />
+          <View style={styles.texts}>
+            <ArticleMeta newsletter={newsletter} />
+            <AppText variant="headlineMedium">{newsletter.title}</AppText>
+            {newsletter.excerpt !== '' && (
+              <AppText
+                variant="bodyMedium"
+                color="onSurfaceVariant"
+                numberOfLines={3}>
+                {newsletter.excerpt}
+              </AppText>
+            )}
+          </View>
+        </Card>
+      </Touchable>
+      <SaveButton
+        newsletter={newsletter}
+        variant="overlay"
+        style={styles.saveButton}
+      />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   container: {marginBottom: SPACE.xs},

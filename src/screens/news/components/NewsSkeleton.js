@@ -1,10 +1,10 @@
 import {Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {THUMBNAIL_SIZE} from '../../../components/article/ArticleRow';
 import Card from '../../../components/Card';
 import Separator from '../../../components/Separator';
 import Skeleton, {SkeletonBlock} from '../../../components/Skeleton';
 import {CORNER, SPACE} from '../../../constants/tokens';
-import {THUMBNAIL_SIZE} from './ArticleRow';
 import {COVER_HEIGHT} from './LeadCard';
 
 const ROW_COUNT = 5;

@@ -2,20 +2,22 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import AppText from '../../../components/AppText';
-import Icon from '../../../components/Icon';
-import RemoteImage from '../../../components/RemoteImage';
-import Separator from '../../../components/Separator';
-import Touchable from '../../../components/Touchable';
-import {CORNER, SPACE} from '../../../constants/tokens';
-import {selectUnexpiredDownload} from '../../../store/articles/downloadsSlice';
-import {selectIsSaved} from '../../../store/articles/savedSlice';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import RemoteImage from '../RemoteImage';
+import Separator from '../Separator';
+import Touchable from '../Touchable';
+import {CORNER, SPACE} from '../../constants/tokens';
+import {useArticleLink} from '../../hooks/useArticleLink';
+import {selectUnexpiredDownload} from '../../store/articles/downloadsSlice';
+import {selectIsSaved} from '../../store/articles/savedSlice';
 import ArticleMeta from './ArticleMeta';
 
 export const THUMBNAIL_SIZE = 88;
 
-/** @param {{newsletter: import('../../../services/api/types').NewsletterSummary}} props */
-const ArticleRow = ({newsletter, isOffline, onOpen}) => {
+/** @param {{newsletter: import('../../services/api/types').NewsletterSummary}} props */
+const ArticleRow = ({newsletter, isOffline}) => {
+  const linkProps = useArticleLink(newsletter);
   const {t} = useTranslation();
   const isSaved = useSelector(state => selectIsSaved(state, newsletter.id));
   const download = useSelector(state =>
@@ -24,10 +26,7 @@ const ArticleRow = ({newsletter, isOffline, onOpen}) => {
 
   return (
     <>
-      <Touchable
-        hitSlop={0}
-        onPress={() => onOpen(newsletter)}
-        style={styles.row}>
+      <Touchable hitSlop={0} {...linkProps} style={styles.row}>
         <View style={styles.texts}>
           <ArticleMeta newsletter={newsletter} hasBookmark={isSaved} />
           <AppText variant="titleLarge" numberOfLines={3}>

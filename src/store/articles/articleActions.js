@@ -1,0 +1,7 @@
+import {createAction} from '@reduxjs/toolkit';
+
+/** The payload is the current NewsletterSummary of one or more articles. */
+export const summariesReceived = createAction('articles/summariesReceived');
+
+/** The payload is the IDs of newsletters that our server reported as unpublished. */
+export const articlesWithdrawn = createAction('articles/articlesWithdrawn');
