@@ -2,22 +2,10 @@ import {
   respondNever,
   respondWithEmptyList,
   respondWithServerError,
-  serveArticleBody,
 } from '../support/routeHandlers.mjs';
+import {downloadArticle} from './readerScenarios.mjs';
 
 const LIST_URL = '**/newsletters?*';
-const ARTICLE_URL = '**/newsletters/*';
-const DAY_MS = 86_400_000;
-const TABLE_MARKDOWN = `
-| Tea | Water | Time |
-| - | - | - |
-| Evening Tea | 95 °C | 7 minutes |
-| Green Blend | 75 °C | 2 minutes |
-
-1. Warm the pot.
-2. Add the leaves.
-
-[Brewing card](https://example.com)`;
 
 const launchWithRoute =
   (url, handler) =>
@@ -25,29 +13,6 @@ const launchWithRoute =
     await page.route(url, handler);
     await app.launch();
   };
-
-const openArticle = async ({app}) => {
-  await app.launch();
-  await app.openListItem(0);
-};
-
-const openArticleWithRoute = handler => async fixtures => {
-  await fixtures.page.route(ARTICLE_URL, handler);
-  await openArticle(fixtures);
-};
-
-const downloadArticle = async ({app, page}) => {
-  await openArticle({app});
-  await app.pressButton(app.strings.article.download);
-  await page.getByRole('alert').waitFor();
-  await page.getByRole('alert').waitFor({state: 'detached'});
-  await app.goBack();
-};
-
-const openDownloads = async ({app, page}) => {
-  await downloadArticle({app, page});
-  await app.openMoreEntry(app.strings.downloads.title);
-};
 
 export const NEWS_SCENARIOS = {
   disclaimer: ({page}) => page.goto('/'),
@@ -73,56 +38,5 @@ export const NEWS_SCENARIOS = {
   'news-offline': async ({app, page}) => {
     await downloadArticle({app, page});
     await app.setAirplaneMode(true);
-  },
-
-  article: openArticle,
-  'article-loading': openArticleWithRoute(respondNever),
-  'article-withdrawn': openArticleWithRoute(route =>
-    route.fulfill({status: 404, json: {code: 'newsletter_not_found'}}),
-  ),
-  'article-size-bar': async ({app, page}) => {
-    await openArticle({app});
-    await page.getByRole('separator').nth(1).scrollIntoViewIfNeeded();
-    await app.pressButton(app.strings.fontSize.label);
-    await app.pressButton(app.strings.fontSize.label);
-  },
-  'article-table': async ({app, page}) => {
-    await serveArticleBody(page, TABLE_MARKDOWN);
-    await openArticle({app});
-    await app.getText('Brewing card').scrollIntoViewIfNeeded();
-  },
-  'article-photo-viewer': async ({app, page}) => {
-    await openArticle({app});
-    await page
-      .getByRole('button', {name: app.strings.media.enlargePhoto})
-      .nth(1)
-      .click();
-  },
-  'article-offline': async ({app, page}) => {
-    await downloadArticle({app, page});
-    await app.setAirplaneMode(true);
-    await app.openListItem(0);
-  },
-  'article-not-downloaded': async ({app, page}) => {
-    await app.launch();
-    await page.getByTestId('content-list').waitFor();
-    await app.setAirplaneMode(true);
-    await app.openListItem(0);
-  },
-
-  downloads: openDownloads,
-  'downloads-expiring': async ({app, page}) => {
-    await downloadArticle({app, page});
-    await page.clock.setSystemTime(Date.now() + 28 * DAY_MS);
-    await page.reload();
-    await app.openMoreEntry(app.strings.downloads.title);
-  },
-  'downloads-confirmation': async ({app, page}) => {
-    await openDownloads({app, page});
-    await app.pressButton(app.strings.downloads.deleteAll);
-  },
-  'downloads-empty': async ({app}) => {
-    await app.launch();
-    await app.openMoreEntry(app.strings.downloads.title);
   },
 };

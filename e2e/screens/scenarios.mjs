@@ -1,12 +1,14 @@
 import {CONTENT_SCENARIOS} from './contentScenarios.mjs';
 import {NEWS_SCENARIOS} from './newsScenarios.mjs';
 import {NOTIFICATION_SCENARIOS} from './notificationScenarios.mjs';
+import {READER_SCENARIOS} from './readerScenarios.mjs';
 import {STUDIO_SCENARIOS} from './studioScenarios.mjs';
 import {WEB_SCENARIOS} from './webScenarios.mjs';
 
 /** Each scenario takes a fresh install to one screen or state. */
 export const SCENARIOS = {
   ...NEWS_SCENARIOS,
+  ...READER_SCENARIOS,
   ...CONTENT_SCENARIOS,
   ...STUDIO_SCENARIOS,
   ...WEB_SCENARIOS,
