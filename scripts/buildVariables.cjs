@@ -6,13 +6,16 @@ const RULES_BY_SUFFIX = {
   URL: {pattern: /^https:\/\/[^\s/?#]+\S*$/, expected: 'an https:// URL'},
   DOMAIN: {
     pattern: /^[a-z0-9-]+(\.[a-z0-9-]+)+$/,
-    expected: 'a lower-case domain name, such as example.com',
+    expected: 'a lower-case domain name, without https://',
   },
   PARAMETER: {
     pattern: /^[\w.-]*$/,
     expected: 'a query parameter name, or empty',
   },
 };
+
+// The domain of .env.example, and its subdomains.
+const PLACEHOLDER_PATTERN = /^(https:\/\/)?([\w-]+\.)*example\.com([:/?#]|$)/i;
 
 const readEnvFile = fileName => {
   const filePath = path.join(__dirname, '..', fileName);
@@ -41,6 +44,9 @@ const readBuildVariables = mode => {
 
 const assertReleaseVariables = variables => {
   const messages = Object.entries(variables).flatMap(([name, value]) => {
+    if (PLACEHOLDER_PATTERN.test(value)) {
+      return `${name} still has the placeholder "${value}".`;
+    }
     const {pattern, expected} = RULES_BY_SUFFIX[name.split('_').at(-1)];
     return pattern.test(value)
       ? []
