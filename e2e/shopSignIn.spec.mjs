@@ -9,6 +9,7 @@ import {
   submitSignIn,
 } from './support/companySite.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {recordPageErrors} from './support/pageErrors.mjs';
 
 const signInOnShopTab = async app => {
   await app.launch();
@@ -22,6 +23,7 @@ test('the Shop tab is still signed in after a restart', async ({
   launchOptions,
   baseURL,
   locale,
+  pageErrors,
 }, testInfo) => {
   // Each call is a new browser process on the same profile directory.
   const runBrowser = async performSteps => {
@@ -29,6 +31,7 @@ test('the Shop tab is still signed in after a restart', async ({
       testInfo.outputPath('profile'),
       {...launchOptions, baseURL, locale},
     );
+    recordPageErrors(context, pageErrors);
     try {
       await performSteps(new AppDriver(await context.newPage(), locale));
     } finally {

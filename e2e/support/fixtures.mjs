@@ -1,10 +1,23 @@
-import {test as baseTest} from '@playwright/test';
+import {test as baseTest, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver.mjs';
+import {recordPageErrors} from './pageErrors.mjs';
 import {startServer} from './startServer.mjs';
 
-export {expect} from '@playwright/test';
+export {expect};
 
 export const test = baseTest.extend({
+  /** Fails every test in which a page has an uncaught error. */
+  pageErrors: [
+    async ({browser}, use) => {
+      const messages = [];
+      const handleContext = context => recordPageErrors(context, messages);
+      browser.on('context', handleContext);
+      await use(messages);
+      browser.off('context', handleContext);
+      expect(messages).toEqual([]);
+    },
+    {auto: true},
+  ],
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   server: async ({}, use) => {
     const server = await startServer();
