@@ -5,14 +5,14 @@ const {
 
 module.exports = api => {
   // Every release bundle passes through Babel, also when Gradle or Xcode builds it.
-  const isRelease = api.env('production');
-  if (isRelease) {
+  if (api.env('production')) {
     assertReleaseVariables(readBuildVariables('production'));
   }
 
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: isRelease ? ['react-native-paper/babel'] : [],
+    // Imports each part of Paper from its own module.
+    plugins: ['react-native-paper/babel'],
     overrides: [
       {
         // Metro also loads this file without a file name, which a string pattern rejects.

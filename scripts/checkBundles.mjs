@@ -6,6 +6,10 @@ import {fileURLToPath} from 'node:url';
 
 const MAX_BUNDLE_BYTES = 4_400_000;
 const FORBIDDEN_DIRECTORIES = ['dev', 'server', 'test'];
+// The index of Paper adds 264 KB. Its icons add a second copy of the icon font,
+// which the native projects already contain.
+const OVERWEIGHT_SOURCE_PATTERN =
+  /react-native-paper\/(src|lib\/\w+)\/index\.|MaterialDesignIcons\.ttf$/;
 const HERMESC_BY_HOST = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -29,9 +33,13 @@ const findSizeErrors = bundlePath => {
 const findSourceErrors = bundlePath => {
   const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   return sources
-    .map(source => path.relative('.', source))
-    .filter(source => FORBIDDEN_DIRECTORIES.includes(source.split(path.sep)[0]))
-    .map(source => `contains ${source}, which is not production code.`);
+    .map(source => path.relative('.', source).replaceAll(path.sep, '/'))
+    .filter(
+      source =>
+        FORBIDDEN_DIRECTORIES.includes(source.split('/')[0]) ||
+        OVERWEIGHT_SOURCE_PATTERN.test(source),
+    )
+    .map(source => `contains ${source}, which a release must not include.`);
 };
 
 const findCompilerErrors = bundlePath => {

@@ -1,6 +1,6 @@
 import {useEffect, useMemo} from 'react';
 import {StatusBar} from 'react-native';
-import {PaperProvider} from 'react-native-paper';
+import {ThemeProvider} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import {THEMES} from '../constants/themes';
 import {useAdapters} from '../context/RuntimeContext';
@@ -31,11 +31,12 @@ const AppThemeProvider = ({children}) => {
     systemAppearance.setTheme(themeName);
   }, [systemAppearance, themeName]);
 
+  // PaperProvider would add Paper's icons, and with them a second copy of the icon font.
   return (
-    <PaperProvider theme={theme}>
+    <ThemeProvider theme={theme}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {children}
-    </PaperProvider>
+    </ThemeProvider>
   );
 };
 

@@ -1,12 +1,14 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {DefaultTheme as PaperDefaultTheme} from 'react-native-paper';
 import {FIXED_COLORS, PALETTES, TYPE_SCALE} from './tokens';
 
-const buildTheme = (palette, paperBase, navigationBase) => ({
+const buildTheme = (palette, navigationBase) => ({
   paper: {
-    ...paperBase,
+    // Importing MD3DarkTheme or MD3LightTheme would bundle all of Paper.
+    ...PaperDefaultTheme,
+    dark: navigationBase.dark,
     colors: {...palette, ...FIXED_COLORS},
-    fonts: {...paperBase.fonts, ...TYPE_SCALE},
+    fonts: {...PaperDefaultTheme.fonts, ...TYPE_SCALE},
   },
   navigation: {
     ...navigationBase,
@@ -23,6 +25,6 @@ const buildTheme = (palette, paperBase, navigationBase) => ({
 
 /** The Paper and navigation themes, by the `theme` setting. */
 export const THEMES = {
-  dark: buildTheme(PALETTES.dark, MD3DarkTheme, DarkTheme),
-  light: buildTheme(PALETTES.light, MD3LightTheme, DefaultTheme),
+  dark: buildTheme(PALETTES.dark, DarkTheme),
+  light: buildTheme(PALETTES.light, DefaultTheme),
 };

@@ -44,6 +44,8 @@ describe('checkBundles', () => {
     'dev/fakes/fakeStorage.js',
     'server/src/server.js',
     'test/support/builders.js',
+    'node_modules/react-native-paper/lib/module/index.js',
+    'node_modules/icons/fonts/MaterialDesignIcons.ttf',
   ]) {
     it(`rejects a bundle that contains ${source}`, t => {
       assertFailure(checkBundles(t, {source}), `contains ${source}`);
