@@ -1,6 +1,7 @@
 import express from 'express';
 import {createAccountRouter} from './access/accountRoutes.js';
 import {requireCsrfToken} from './access/csrf.js';
+import {createRouteGuard} from './access/routeGuard.js';
 import {createSessionMiddleware, requireEditor} from './access/session.js';
 import {createSignInRouter} from './access/signInRoutes.js';
 import {CONTENT_TYPES} from './content/contentTypes.js';
@@ -33,6 +34,7 @@ export const createAdminRouter = dependencies => {
 
   router.use(
     requireEditor,
+    createRouteGuard(),
     express.urlencoded({limit: FORM_BODY_LIMIT}),
     requireCsrfToken,
   );

@@ -62,6 +62,16 @@ export class PageError extends Error {
   }
 }
 
+export class AccessDeniedError extends PageError {
+  title = 'Your role does not allow this';
+
+  constructor(
+    message = 'Nothing was changed. An administrator can change your role and your languages.',
+  ) {
+    super(403, message);
+  }
+}
+
 /** Returns `record`, or throws the 404 page when it does not exist. */
 export const requireRecord = record => {
   if (!record) {
@@ -106,14 +116,18 @@ export const createErrorPageHandler =
       next(error);
       return;
     }
-    const {status, message} = convertToPageError(error);
+    const {status, title, message} = convertToPageError(error);
     if (status >= 500) {
       logRequestError(logger, error);
     }
     const page = PAGES_BY_STATUS[status] ?? PAGES_BY_STATUS[400];
     response.status(status).set('Cache-Control', 'no-store');
     sendView(response, 'error', {
-      error: {...page, message: message || page.message},
+      error: {
+        icon: page.icon,
+        title: title ?? page.title,
+        message: message || page.message,
+      },
       canRetry: request.method === 'GET' && status >= 429,
     });
   };

@@ -4,9 +4,10 @@ import memoize from 'lodash-es/memoize.js';
 import nunjucks from 'nunjucks';
 import {LANGUAGE_CODES, SEARCH_MAX_LENGTH} from '../apiSpec.js';
 import {MAX_MEGABYTES_BY_KIND} from '../resources/media/limits.js';
+import {hasRole, ROLES} from './access/roles.js';
 import * as formatters from './formatters.js';
 import {LANGUAGE_OPTIONS, LANGUAGES} from './languages.js';
-import {SECTIONS} from './sections.js';
+import {groupSidebarSections, SECTIONS} from './sections.js';
 import {
   resolveAdminPath,
   resolvePackageFile,
@@ -31,11 +32,14 @@ const templates = new nunjucks.Environment(
 );
 
 const globals = {
+  groupSidebarSections,
+  hasRole,
   icon: renderIcon,
   LANGUAGE_CODES,
   LANGUAGE_OPTIONS,
   LANGUAGES,
   MAX_MEGABYTES_BY_KIND,
+  ROLES,
   SEARCH_MAX_LENGTH,
   SECTIONS,
   STATIC_URL,

@@ -66,11 +66,14 @@ export const createBrowser = app => {
   return browser;
 };
 
-/** Call it after setUpTestServer. Each test gets a browser that is signed in as EDITOR. */
-export const setUpSignedInBrowser = server => {
+/**
+ * Call it after setUpTestServer. Each test gets a browser that is signed in as
+ * EDITOR, who is an administrator unless `access` has a `role` and `languages`.
+ */
+export const setUpSignedInBrowser = (server, access) => {
   const browser = {};
   beforeEach(async () => {
-    await createEditor(server.pool, EDITOR);
+    await createEditor(server.pool, {...EDITOR, ...access});
     const newBrowser = createBrowser(server.app);
     await newBrowser.signIn();
     Object.assign(browser, newBrowser);

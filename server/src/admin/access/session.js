@@ -4,6 +4,7 @@ import expressSession from 'express-session';
 import {findSessionEditor} from '../../resources/editors/repository.js';
 import {PageError, requireRecord} from '../errorPages.js';
 import {getCsrfToken} from './csrf.js';
+import {listEditableLanguages} from './roles.js';
 
 const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 
@@ -50,7 +51,9 @@ export const createSessionMiddleware = ({config, pool, clock, logger}) => {
     const {account, timeZone} = requireRecord(request.session);
     const editor = account && (await findSessionEditor(pool, account));
     if (editor) {
-      response.locals.editor = {email: editor.email};
+      const {id, email, role} = editor;
+      const languages = listEditableLanguages(editor);
+      response.locals.editor = {id, email, role, languages};
       response.locals.viewer = {timeZone, now: clock.now()};
       response.locals.csrfToken = getCsrfToken(request);
     }

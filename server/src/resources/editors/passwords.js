@@ -14,8 +14,12 @@ const hashPassword = password =>
 export const generatePassword = () => randomBytes(12).toString('hex');
 
 /** Returns undefined when `email` belongs to another editor. */
-export const createEditor = async (pool, {email, password}) =>
-  insertEditor(pool, {email, passwordHash: await hashPassword(password)});
+export const createEditor = async (pool, {password, ...account}) =>
+  insertEditor(pool, {
+    role: 'administrator',
+    ...account,
+    passwordHash: await hashPassword(password),
+  });
 
 /** Signs the editor out everywhere. Returns undefined for an unknown `email`. */
 export const changePassword = async (pool, {email, password}) =>

@@ -2,12 +2,15 @@
  * @typedef {object} Editor
  * @property {string} id
  * @property {string} email
- * @property {string} passwordHash
+ * @property {'translator' | 'editor' | 'administrator'} role
+ * @property {string[]} languages Those of a translator.
+ * @property {string | null} passwordHash Null until an invitation is accepted.
  * @property {number} passwordRevision
  */
 
 const EDITOR_COLUMNS = `
-  id, email, password_hash AS "passwordHash", password_revision AS "passwordRevision"`;
+  id, email, role, languages,
+  password_hash AS "passwordHash", password_revision AS "passwordRevision"`;
 
 /** @returns {Promise<Editor | undefined>} */
 const queryEditor = async (pool, text, values) => {
@@ -16,13 +19,16 @@ const queryEditor = async (pool, text, values) => {
 };
 
 /** Returns undefined when `email` belongs to another editor. */
-export const insertEditor = (pool, {email, passwordHash}) =>
+export const insertEditor = (
+  pool,
+  {email, role, languages = [], passwordHash},
+) =>
   queryEditor(
     pool,
-    `INSERT INTO editors (email, password_hash) VALUES ($1, $2)
+    `INSERT INTO editors (email, role, languages, password_hash) VALUES ($1, $2, $3, $4)
      ON CONFLICT (email) DO NOTHING
      RETURNING ${EDITOR_COLUMNS}`,
-    [email.toLowerCase(), passwordHash],
+    [email.toLowerCase(), role, languages, passwordHash],
   );
 
 export const findEditorByEmail = (pool, email) =>

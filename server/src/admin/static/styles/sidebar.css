@@ -47,7 +47,38 @@
   outline-offset: -2px;
 }
 
-.sidebar nav a:hover,
+.sidebar nav > a + details {
+  margin-top: 12px;
+}
+
+.sidebar details a {
+  margin-top: 4px;
+}
+
+.sidebar summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: var(--compact-control-size);
+  padding-inline: 12px;
+  border-radius: var(--radius-md);
+  outline-offset: -2px;
+  cursor: pointer;
+}
+
+.sidebar summary::-webkit-details-marker {
+  display: none;
+}
+
+.sidebar summary .icon {
+  width: 16px;
+}
+
+.sidebar [open] > summary .icon {
+  rotate: 180deg;
+}
+
+.sidebar nav :is(a, summary):hover,
 .account a:hover {
   background: var(--surface-variant);
 }
@@ -108,8 +139,22 @@
     padding-inline: 8px;
   }
 
-  .sidebar nav .icon {
+  .sidebar nav a .icon {
     display: none;
+  }
+
+  .sidebar nav > details,
+  .sidebar nav > a + details {
+    flex: 1 0 40%;
+    margin: 0;
+  }
+
+  .sidebar nav > [open] {
+    flex-basis: 100%;
+  }
+
+  .sidebar details a {
+    display: inline-flex;
   }
 
   .account {
