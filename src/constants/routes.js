@@ -15,11 +15,18 @@ export const ROUTES = {
   news: 'News',
   calendar: 'Calendar',
 
+  // Top tabs of the Studio tab
+  cardEditor: 'CardEditor',
+  myCards: 'MyCards',
+
   // Stack screens above the tabs
   article: 'Article',
   photoViewer: 'PhotoViewer',
   testimonial: 'Testimonial',
+  adjustPhoto: 'AdjustPhoto',
   cardExport: 'CardExport',
+  keptCard: 'KeptCard',
+  cardCode: 'CardCode',
   more: 'More',
   language: 'Language',
   notifications: 'Notifications',

@@ -2,14 +2,14 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useState} from 'react';
 import {MEMBER_ID_PATTERN} from '../../constants/api';
 import {useGetProfileQuery} from '../../store/studio/profileApi';
-import {normalizeMemberId} from '../../utils/studioInput';
+import {normalizeMemberId} from '../../store/studio/memberInput';
 
 // Most prefixes of an ID are valid IDs too, and lookups are rate limited.
 const DEBOUNCE_DELAY_MS = 600;
 
-/** A failed refetch keeps the profile that was found, unless the answer is a 404. */
+/** A failed refetch keeps the result of the last response. */
 const getQueryStatus = ({currentData, error, isFetching}) => {
-  if (error?.status === 404) {
+  if (currentData === null) {
     return 'notFound';
   }
   if (currentData) {
@@ -19,7 +19,7 @@ const getQueryStatus = ({currentData, error, isFetching}) => {
 };
 
 /**
- * Looks up `typedId` after a pause in typing.
+ * Looks up `typedId` with a debounce.
  *
  * @returns {{
  *   status: 'empty' | 'invalid' | 'loading' | 'found' | 'notFound' | 'unreachable',

@@ -4,7 +4,7 @@ import {SUBDOMAIN_PATTERN} from '../../constants/api';
 import {useAdapters, useConfig} from '../../context/RuntimeContext';
 import {useProducts} from '../../hooks/useProducts';
 import {selectDraft} from '../../store/studio/studioDraftSlice';
-import {normalizeSubdomain} from '../../utils/studioInput';
+import {normalizeSubdomain} from '../../store/studio/memberInput';
 import {resolveMediaUrl} from '../../utils/urls';
 import {buildCardContent} from './buildCardContent';
 import {useProfileLookup} from './useProfileLookup';

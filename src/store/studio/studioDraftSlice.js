@@ -1,4 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {normalizeMemberId} from './memberInput';
+import {profileApi} from './profileApi';
 
 export const MESSAGE_MAX_LENGTH = 80;
 export const MAX_PRODUCT_COUNT = 3;
@@ -10,12 +12,14 @@ export const studioDraftSlice = createSlice({
     // Both are stored as typed, and normalized where they are read.
     memberId: '',
     subdomain: '',
+    foundMemberId: null,
     // The result is derived from the current profile, so it cannot go stale.
     isVerificationRequested: false,
     photoFileName: null,
     isProfilePhotoHidden: false,
     message: '',
     productIds: [],
+    event: null,
     style: 'light',
     format: 'square',
   },
@@ -30,11 +34,31 @@ export const studioDraftSlice = createSlice({
       state.subdomain = payload;
       state.isVerificationRequested = false;
     },
+    /** `payload` is an {@link import('../../services/api/types').Event}. */
+    invitationStarted: (state, {payload}) => {
+      state.type = 'invitation';
+      state.event = payload;
+    },
   },
-  selectors: {selectDraft: state => state},
+  extraReducers: builder =>
+    builder.addMatcher(
+      profileApi.endpoints.getProfile.matchFulfilled,
+      (state, {payload: profile, meta}) => {
+        const memberId = meta.arg.originalArgs;
+        if (memberId === normalizeMemberId(state.memberId)) {
+          state.foundMemberId = profile ? memberId : null;
+        }
+      },
+    ),
+  selectors: {
+    selectDraft: state => state,
+    /** The entered member ID once its profile has been found, or else null. */
+    selectFoundMemberId: ({memberId, foundMemberId}) =>
+      foundMemberId === normalizeMemberId(memberId) ? foundMemberId : null,
+  },
 });
 
-export const {draftEdited, memberIdEdited, subdomainEdited} =
+export const {draftEdited, memberIdEdited, subdomainEdited, invitationStarted} =
   studioDraftSlice.actions;
 
-export const {selectDraft} = studioDraftSlice.selectors;
+export const {selectDraft, selectFoundMemberId} = studioDraftSlice.selectors;

@@ -6,7 +6,7 @@ import {
   draftEdited,
   subdomainEdited,
 } from '../../../store/studio/studioDraftSlice';
-import {normalizeSubdomain} from '../../../utils/studioInput';
+import {normalizeSubdomain} from '../../../store/studio/memberInput';
 import {FieldButton, FieldSpinner, FieldSuccess} from './FieldAccessories';
 import FieldStep from './FieldStep';
 
