@@ -6,6 +6,7 @@ export default defineConfig({
   outputDir: '../build/e2e',
   reporter: 'list',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: {timeout: 15_000},
