@@ -3,6 +3,7 @@ process.env.TZ = 'Europe/Prague';
 
 const PACKAGES_TO_TRANSFORM = [
   '@?react-native[^/]*',
+  '@badrap',
   '@dr.pogodin',
   '@react-navigation',
   '@reduxjs',
@@ -26,6 +27,7 @@ const buildProject = platform => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
   transform: {
+    '\\.mjs$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

@@ -2,6 +2,7 @@ import {readFile, writeFile} from 'node:fs/promises';
 import generateTypes, {astToString} from 'openapi-typescript';
 import {format, resolveConfig} from 'prettier';
 import {parse} from 'yaml';
+import {printSchemas} from './printSchemas.mjs';
 
 const HEADER =
   '// Generated from server/openapi.yaml by `npm run generate:api`. Do not edit.';
@@ -23,6 +24,7 @@ await writeGeneratedFile(
    export const SEARCH_MIN_LENGTH = ${parameters.SearchQuery.schema.minLength};
    export const SEARCH_MAX_LENGTH = ${parameters.SearchQuery.schema.maxLength};`,
 );
+await writeGeneratedFile('src/services/api/schemas.js', printSchemas(spec));
 await writeGeneratedFile(
   'src/services/api/types.d.ts',
   astToString(

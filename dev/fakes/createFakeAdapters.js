@@ -11,18 +11,22 @@ import FakeWebView from './FakeWebView';
 
 const createFakeNetwork = () => {
   const listeners = new Set();
-  let isConnected = true;
-  return {
+  const network = {
+    /** Assigning it is a change that the system does not report until `refresh`. */
+    isConnected: true,
     subscribe: listener => {
       listeners.add(listener);
-      listener(isConnected);
+      listener(network.isConnected);
       return () => listeners.delete(listener);
     },
-    setConnected: value => {
-      isConnected = value;
-      listeners.forEach(listener => listener(isConnected));
+    refresh: async () =>
+      listeners.forEach(listener => listener(network.isConnected)),
+    setConnected: isConnected => {
+      network.isConnected = isConnected;
+      network.refresh();
     },
   };
+  return network;
 };
 
 const createFakePhoneLocale = () => {

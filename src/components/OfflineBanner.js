@@ -1,17 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
 import {BAR_MAX_FONT_SCALE, CORNER, SPACE} from '../constants/tokens';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useThemedStyles} from '../hooks/useThemedStyles';
+import {selectIsConnected} from '../store/deviceSlice';
 import AppText from './AppText';
 import FadeIn from './FadeIn';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+/** Without a `message`, it tells whether the connection or the server is missing. */
 const OfflineBanner = ({message, onRetry}) => {
   const {t} = useTranslation();
+  const isConnected = useSelector(selectIsConnected);
+  const explanation =
+    message ??
+    (isConnected ? t('errors.unreachable') : t('errors.disconnected'));
   const styles = useThemedStyles(createStyles);
-  useAnnouncement(`${t('common.offline')}. ${message}`);
+  useAnnouncement(`${t('common.offline')}. ${explanation}`);
 
   return (
     <FadeIn style={styles.banner}>
@@ -25,7 +32,7 @@ const OfflineBanner = ({message, onRetry}) => {
         <AppText variant="labelMedium" color="onTertiaryContainer">
           {t('common.offline')}
         </AppText>
-        {` · ${message}`}
+        {` · ${explanation}`}
       </AppText>
       {onRetry && (
         <Touchable onPress={onRetry} style={styles.retryButton}>

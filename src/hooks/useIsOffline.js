@@ -1,12 +1,4 @@
-import {useSelector} from 'react-redux';
-import {selectIsConnected} from '../store/deviceSlice';
+import {isOfflineCause, useFailureCause} from './useFailureCause';
 
-/**
- * A timeout or an unreachable server counts as offline, like a missing connection.
- *
- * @param {import('../services/api/createHttpClient').ApiFailure} [failure]
- */
-export const useIsOffline = failure => {
-  const isConnected = useSelector(selectIsConnected);
-  return !isConnected || failure?.kind === 'unreachable';
-};
+/** @param {import('../services/api/createHttpClient').ApiFailure} [failure] */
+export const useIsOffline = failure => isOfflineCause(useFailureCause(failure));

@@ -7,7 +7,13 @@ import {showErrorToast} from '../feedback/toast';
 import {createSerialRunner} from '../utils/createSerialRunner';
 import {contentApi} from './api/contentApi';
 import {listCacheListener, listCacheSlice} from './api/listCacheSlice';
+import {reconnectListener} from './api/reconnectListener';
 import {requestFailureListener} from './api/requestFailureListener';
+import {
+  downloadsFormat,
+  openedFormat,
+  savedFormat,
+} from './articles/articleFormats';
 import {downloadListeners} from './articles/downloadListeners';
 import {downloadsSlice} from './articles/downloadsSlice';
 import {openedSlice} from './articles/openedSlice';
@@ -15,23 +21,27 @@ import {savedSlice} from './articles/savedSlice';
 import {deviceSlice} from './deviceSlice';
 import {languageListener} from './languageListener';
 import {notificationListeners} from './notifications/notificationListeners';
+import {notificationsFormat} from './notifications/notificationsFormat';
 import {notificationsSlice} from './notifications/notificationsSlice';
 import {createSliceStorage} from './persistence/createSliceStorage';
 import {persistSlice} from './persistence/persistSlice';
+import {settingsFormat} from './settingsFormat';
 import {settingsSlice} from './settingsSlice';
+import {studioDraftFormat} from './studio/studioDraftFormat';
 import {studioDraftSlice} from './studio/studioDraftSlice';
 
 const PERSISTED_SLICES = [
-  settingsSlice,
-  savedSlice,
-  downloadsSlice,
-  openedSlice,
-  notificationsSlice,
-  studioDraftSlice,
+  [settingsSlice, settingsFormat],
+  [savedSlice, savedFormat],
+  [downloadsSlice, downloadsFormat],
+  [openedSlice, openedFormat],
+  [notificationsSlice, notificationsFormat],
+  [studioDraftSlice, studioDraftFormat],
 ];
 
 const LISTENERS = [
   languageListener,
+  reconnectListener,
   requestFailureListener,
   listCacheListener,
   ...downloadListeners,
@@ -65,7 +75,9 @@ export const createAppStore = dependencies => {
       contentApi,
       deviceSlice,
       listCacheSlice,
-      ...PERSISTED_SLICES.map(slice => persistSlice(slice, sliceStorage)),
+      ...PERSISTED_SLICES.map(([slice, format]) =>
+        persistSlice(slice, format, sliceStorage),
+      ),
     ),
     preloadedState: {
       device: {

@@ -1,10 +1,9 @@
 import {setupListeners} from '@reduxjs/toolkit/query/react';
 import {AccessibilityInfo, AppState} from 'react-native';
 import {
-  connectivityChanged,
   localeSettingsRead,
   reduceMotionChanged,
-  selectIsConnected,
+  updateConnectivity,
 } from './deviceSlice';
 import {appForegrounded} from './lifecycle';
 
@@ -12,17 +11,15 @@ import {appForegrounded} from './lifecycle';
 export const subscribeToDevice =
   () =>
   (dispatch, getState, {adapters}) =>
-    setupListeners(dispatch, (_, {onFocus, onOnline, onOffline}) => {
-      const handleConnectivity = isConnected => {
-        if (isConnected !== selectIsConnected(getState())) {
-          dispatch(connectivityChanged(isConnected));
-          dispatch(isConnected ? onOnline() : onOffline());
-        }
-      };
+    setupListeners(dispatch, (_, {onFocus}) => {
+      const handleConnectivity = isConnected =>
+        dispatch(updateConnectivity(isConnected));
 
-      const handleAppState = appState => {
+      const handleAppState = async appState => {
         if (appState === 'active') {
           dispatch(localeSettingsRead(adapters.phoneLocale.readSettings()));
+          // It precedes the requests below, whose responses correct a wrong report.
+          await adapters.network.refresh();
           dispatch(appForegrounded());
           dispatch(onFocus());
         }

@@ -23,6 +23,8 @@ export const network = {
     notifyListener();
     return () => controller.abort();
   },
+  // A browser misses no change.
+  refresh: async () => {},
 };
 
 export const deviceInfo = {

@@ -1,6 +1,8 @@
 import axios from 'axios';
+import {GET_RESPONSE_SCHEMAS} from './schemas';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /**
  * @typedef {object} ApiRequest
@@ -15,10 +17,12 @@ const REQUEST_TIMEOUT_MS = 15_000;
  * A failure holds no parameter values, so it is safe to put in a crash report.
  *
  * @typedef {object} ApiFailure
- * @property {'unreachable' | 'rejected'} kind 'rejected' means a 4xx or 5xx response.
+ * @property {'unreachable' | 'rejected'} kind
+ *   'unreachable' means that the API did not respond, although a proxy or a
+ *   Wi-Fi login page may have. 'rejected' is any other 4xx or 5xx response.
  * @property {string} method
  * @property {string} route
- * @property {number} [status]
+ * @property {number} [status] Absent when no response arrived.
  * @property {import('./types').Problem['code']} [code]
  */
 
@@ -27,10 +31,21 @@ const expandRoute = (route, pathParams) =>
     encodeURIComponent(pathParams[name]),
   );
 
-// axios leaves a body that is not JSON as a string. That is how a truncated
-// response and a Wi-Fi login page with status 200 arrive.
-const isApiResponse = ({status, data}) =>
-  status === 204 || (typeof data === 'object' && data !== null);
+// 'passthrough' accepts the fields that a newer server adds.
+const isExpectedResponse = ({status, data}, {method, route}) =>
+  method === 'GET'
+    ? status === 200 &&
+      GET_RESPONSE_SCHEMAS[route].try(data, {mode: 'passthrough'}).ok
+    : status === 204;
+
+const classifyResponse = ({status, data}) => {
+  // A gateway's own JSON error can have a numeric `code`.
+  const code = typeof data?.code === 'string' ? data.code : undefined;
+  const isFromGateway = GATEWAY_STATUSES.includes(status) && !code;
+  return status < 400 || isFromGateway
+    ? {kind: 'unreachable', status}
+    : {kind: 'rejected', status, code};
+};
 
 export const createHttpClient = ({apiUrl}) => {
   const client = axios.create({
@@ -72,15 +87,12 @@ export const createHttpClient = ({apiUrl}) => {
         params: queryParams,
         data: body,
       });
-      if (response?.status >= 400) {
-        const {status, data} = response;
-        return {
-          error: {kind: 'rejected', method, route, status, code: data?.code},
-        };
+      if (!response) {
+        return {error: {kind: 'unreachable', method, route}};
       }
-      return response && isApiResponse(response)
+      return isExpectedResponse(response, {method, route})
         ? {data: response.data}
-        : {error: {kind: 'unreachable', method, route}};
+        : {error: {...classifyResponse(response), method, route}};
     },
   };
 };

@@ -11,4 +11,7 @@ export const network = {
   subscribe: listener =>
     // `isConnected` is null while the state is unknown.
     NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+
+  /** Reports the current state to the listeners. NetInfo misses changes in the background. */
+  refresh: () => NetInfo.refresh(),
 };

@@ -3,8 +3,8 @@ import {sendRequest} from './sendRequest';
 
 /**
  * @typedef {object} ListQuery
- * @property {'newsletters' | 'testimonials' | 'advice' | 'products' | 'events'} resource
- * @property {import('../../services/api/types').LanguageCode} [lang] Absent for products and events.
+ * @property {'newsletters' | 'testimonials' | 'advice' | 'products' | 'events' | 'topics' | 'claim-terms'} resource
+ * @property {import('../../services/api/types').LanguageCode} [lang] Absent for products.
  * @property {string} [q]
  * @property {string} [productIds] Comma-separated.
  */

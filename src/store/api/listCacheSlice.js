@@ -1,13 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {readJsonFile, writeJsonFile} from '../persistence/jsonFiles';
 import {contentApi, flattenPages} from './contentApi';
-
-const MAX_STORED_ITEM_COUNT = 200;
-
-const getCacheKey = ({resource, lang}) =>
-  lang ? `${resource}.${lang}` : resource;
-
-const getFilePath = list => `lists/${getCacheKey(list)}.json`;
+import {getListKey, readListFile, writeListFile} from './listFiles';
 
 /**
  * The last successful response of each unfiltered list. It is separate from the
@@ -18,15 +11,15 @@ export const listCacheSlice = createSlice({
   initialState: {},
   reducers: {
     listFetched: (state, {payload: {list, items}}) => {
-      state[getCacheKey(list)] = items;
+      state[getListKey(list)] = items;
     },
     listFileRead: (state, {payload: {list, items}}) => {
-      state[getCacheKey(list)] ??= items;
+      state[getListKey(list)] ??= items;
     },
   },
   selectors: {
     /** Undefined until the file is read, and null when there is none. */
-    selectCachedItems: (state, list) => state[getCacheKey(list)],
+    selectCachedItems: (state, list) => state[getListKey(list)],
   },
 });
 
@@ -37,10 +30,8 @@ export const loadCachedList =
   list =>
   async (dispatch, getState, {adapters}) => {
     if (selectCachedItems(getState(), list) === undefined) {
-      const items = await readJsonFile(adapters.fileStorage, getFilePath(list));
-      dispatch(
-        listFileRead({list, items: Array.isArray(items) ? items : null}),
-      );
+      const items = await readListFile(adapters.fileStorage, list);
+      dispatch(listFileRead({list, items}));
     }
   };
 
@@ -53,10 +44,6 @@ export const listCacheListener = {
     }
     const items = flattenPages(payload);
     dispatch(listFetched({list, items}));
-    await writeJsonFile(
-      adapters.fileStorage,
-      getFilePath(list),
-      items.slice(0, MAX_STORED_ITEM_COUNT),
-    );
+    await writeListFile(adapters.fileStorage, list, items);
   },
 };

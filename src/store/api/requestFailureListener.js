@@ -2,9 +2,11 @@ import {showErrorToast} from '../../feedback/toast';
 import {selectIsConnected} from '../deviceSlice';
 import {requestFailed} from './sendRequest';
 
-// These are answers that the caller handles, not faults.
+// These are responses that the caller handles, not faults.
 const EXPECTED_CODES = [
   'newsletter_not_found',
+  'advice_not_found',
+  'event_not_found',
   'profile_not_found',
   'device_not_found',
 ];

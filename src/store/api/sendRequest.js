@@ -1,4 +1,9 @@
 import {createAction} from '@reduxjs/toolkit';
+import {
+  requestSucceeded,
+  selectIsConnected,
+  updateConnectivity,
+} from '../deviceSlice';
 
 export const requestFailed = createAction('requests/requestFailed');
 
@@ -12,9 +17,14 @@ export const requestFailed = createAction('requests/requestFailed');
 export const sendRequest =
   ({isSilent = false, ...request}) =>
   async (dispatch, getState, {httpClient}) => {
+    const wasConnected = selectIsConnected(getState());
     const result = await httpClient.sendRequest(request);
-    if (result.error) {
-      dispatch(requestFailed({...result.error, isSilent}));
+    const {error} = result;
+    // The system's offline report can be wrong, and any response to a later
+    // request disproves it. An earlier request may have completed just before it.
+    if (!wasConnected && (!error || error.status)) {
+      dispatch(updateConnectivity(true));
     }
+    dispatch(error ? requestFailed({...error, isSilent}) : requestSucceeded());
     return result;
   };

@@ -1,6 +1,7 @@
 import {extractPlainText} from '../../utils/articleBody';
 import {normalizeSearchText} from '../../utils/search';
 import {readJsonFile, writeJsonFile} from '../persistence/jsonFiles';
+import {downloadFileFormat} from './articleFormats';
 
 const DIRECTORY = 'downloads';
 const EXTENSION = '.json';
@@ -14,10 +15,10 @@ const getFilePath = newsletterId => `${DIRECTORY}/${newsletterId}${EXTENSION}`;
  * } | null>}
  */
 export const readDownloadFile = (fileStorage, newsletterId) =>
-  readJsonFile(fileStorage, getFilePath(newsletterId));
+  readJsonFile(fileStorage, getFilePath(newsletterId), downloadFileFormat);
 
 export const writeDownloadFile = (fileStorage, newsletter) =>
-  writeJsonFile(fileStorage, getFilePath(newsletter.id), {
+  writeJsonFile(fileStorage, getFilePath(newsletter.id), downloadFileFormat, {
     newsletter,
     bodySearchText: normalizeSearchText(
       extractPlainText(newsletter.bodyMarkdown),

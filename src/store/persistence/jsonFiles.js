@@ -1,16 +1,18 @@
-const FILE_FORMAT_VERSION = 1;
+import {parseStoredData} from './storageFormat';
 
-export const writeJsonFile = (fileStorage, path, data) =>
-  fileStorage.writeText(
-    path,
-    JSON.stringify({version: FILE_FORMAT_VERSION, data}),
-  );
+/** @param {import('./storageFormat').StorageFormat} format */
+export const writeJsonFile = (fileStorage, path, format, data) =>
+  fileStorage.writeText(path, JSON.stringify({version: format.version, data}));
 
-/** Resolves to null for a file that is missing, unreadable or corrupt. */
-export const readJsonFile = async (fileStorage, path) => {
+/**
+ * Resolves to null for a file that is missing, unreadable or of the wrong shape.
+ *
+ * @param {import('./storageFormat').StorageFormat} format
+ */
+export const readJsonFile = async (fileStorage, path, format) => {
   try {
-    const content = JSON.parse(await fileStorage.readText(path));
-    return content?.version === FILE_FORMAT_VERSION ? content.data : null;
+    const text = await fileStorage.readText(path);
+    return text === null ? null : parseStoredData(format, JSON.parse(text));
   } catch {
     return null;
   }

@@ -1,15 +1,27 @@
 import {persistReducer} from 'redux-persist';
+import {parseStoredData} from './storageFormat';
 
-// To change a stored shape, increment this and add a `migrate` option with a test.
-const SLICE_FORMAT_VERSION = 1;
+/** Returns undefined, which stands for the initial state, for a state of the wrong shape. */
+const parseStoredState = (format, {_persist, ...data}) => {
+  try {
+    return parseStoredData(format, {version: _persist?.version, data});
+  } catch {
+    return undefined;
+  }
+};
 
-/** Persists `slice` under its own key, so that one unreadable key loses no other. */
-export const persistSlice = (slice, storage) => ({
+/**
+ * Persists `slice` under its own key, so that one unreadable key loses no other.
+ *
+ * @param {import('./storageFormat').StorageFormat} format
+ */
+export const persistSlice = (slice, format, storage) => ({
   [slice.name]: persistReducer(
     {
       key: slice.name,
       keyPrefix: '',
-      version: SLICE_FORMAT_VERSION,
+      version: format.version,
+      migrate: async state => state && parseStoredState(format, state),
       storage,
       // The default gives up after 5 seconds and then stores the initial state.
       timeout: 0,

@@ -4,6 +4,7 @@ import {network} from '../network';
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 it('disables the reachability requests', () => {
@@ -25,4 +26,10 @@ it.each([
   network.subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it('rereads the native state on refresh', () => {
+  network.refresh();
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });

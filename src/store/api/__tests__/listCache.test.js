@@ -3,7 +3,6 @@ import {buildNewsletter, buildProduct} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime, waitUntil} from '../../../../test/support/time';
 import {findText, pullToRefresh} from '../../../../test/support/user';
-import {readJsonFile} from '../../persistence/jsonFiles';
 import {contentApi} from '../contentApi';
 
 const app = setUpTestApp();
@@ -78,6 +77,6 @@ it('stores at most 200 items of a list', async () => {
     ),
   );
   expect(
-    await readJsonFile(app.adapters.fileStorage, 'lists/products.json'),
+    JSON.parse(app.adapters.fileStorage.files.get('lists/products.json')).data,
   ).toHaveLength(200);
 });
