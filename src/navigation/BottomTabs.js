@@ -2,11 +2,8 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {BRAND_NAME} from '../constants/brand';
 import {ROUTES} from '../constants/routes';
-import StudioScreen from '../screens/studio/StudioScreen';
-import TestimonialsScreen from '../screens/testimonials/TestimonialsScreen';
-import OfficeScreen from '../screens/web/OfficeScreen';
-import ShopScreen from '../screens/web/ShopScreen';
 import BottomTabBar from './components/BottomTabBar';
+import {renderInErrorBoundary} from './components/ErrorBoundary';
 import TopBar from './components/TopBar';
 import NewsTabs from './NewsTabs';
 
@@ -23,6 +20,7 @@ const BottomTabs = () => {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderInErrorBoundary}
       screenOptions={{header: renderHeader}}>
       <Tabs.Screen
         name={ROUTES.newsTab}
@@ -31,22 +29,24 @@ const BottomTabs = () => {
       />
       <Tabs.Screen
         name={ROUTES.testimonials}
-        component={TestimonialsScreen}
+        getComponent={() =>
+          require('../screens/testimonials/TestimonialsScreen').default
+        }
         options={{title: t('tabs.testimonials')}}
       />
       <Tabs.Screen
         name={ROUTES.shop}
-        component={ShopScreen}
+        getComponent={() => require('../screens/web/ShopScreen').default}
         options={{title: t('tabs.shop')}}
       />
       <Tabs.Screen
         name={ROUTES.office}
-        component={OfficeScreen}
+        getComponent={() => require('../screens/web/OfficeScreen').default}
         options={{title: t('tabs.office')}}
       />
       <Tabs.Screen
         name={ROUTES.studio}
-        component={StudioScreen}
+        getComponent={() => require('../screens/studio/StudioScreen').default}
         options={{title: t('tabs.studio')}}
       />
     </Tabs.Navigator>

@@ -1,8 +1,7 @@
 import {createMaterialTopTabNavigator} from '@react-navigation/material-top-tabs';
 import {useTranslation} from 'react-i18next';
 import {ROUTES} from '../constants/routes';
-import CalendarScreen from '../screens/calendar/CalendarScreen';
-import NewsScreen from '../screens/news/NewsScreen';
+import {renderInErrorBoundary} from './components/ErrorBoundary';
 import TopTabBar from './components/TopTabBar';
 
 const Tabs = createMaterialTopTabNavigator();
@@ -12,15 +11,20 @@ const renderTabBar = props => <TopTabBar {...props} />;
 const NewsTabs = () => {
   const {t} = useTranslation();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{lazy: true}}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderInErrorBoundary}
+      screenOptions={{lazy: true}}>
       <Tabs.Screen
         name={ROUTES.news}
-        component={NewsScreen}
+        getComponent={() => require('../screens/news/NewsScreen').default}
         options={{title: t('tabs.news')}}
       />
       <Tabs.Screen
         name={ROUTES.calendar}
-        component={CalendarScreen}
+        getComponent={() =>
+          require('../screens/calendar/CalendarScreen').default
+        }
         options={{title: t('tabs.calendar')}}
       />
     </Tabs.Navigator>

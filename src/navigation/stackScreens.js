@@ -1,0 +1,67 @@
+import {ROUTES} from '../constants/routes';
+
+// Navigating to another item opens a new screen instead of reusing the current one.
+const getItemId = ({params}) => params?.id;
+
+/**
+ * The props of each screen above the tabs. `getComponent` defers the evaluation
+ * of a screen's modules until it is first shown.
+ */
+export const STACK_SCREENS = [
+  {
+    name: ROUTES.article,
+    getComponent: () => require('../screens/article/ArticleScreen').default,
+    getId: getItemId,
+  },
+  {
+    name: ROUTES.photoViewer,
+    getComponent: () =>
+      require('../screens/photoViewer/PhotoViewerScreen').default,
+    options: {animation: 'fade', gestureEnabled: false},
+  },
+  {
+    name: ROUTES.testimonial,
+    getComponent: () =>
+      require('../screens/testimonials/TestimonialScreen').default,
+  },
+  {
+    name: ROUTES.cardExport,
+    getComponent: () => require('../screens/studio/CardExportScreen').default,
+    options: {animation: 'slide_from_bottom'},
+  },
+  {
+    name: ROUTES.more,
+    getComponent: () => require('../screens/more/MoreScreen').default,
+  },
+  {
+    name: ROUTES.language,
+    getComponent: () => require('../screens/more/LanguageScreen').default,
+  },
+  {
+    name: ROUTES.notifications,
+    getComponent: () =>
+      require('../screens/notifications/NotificationsScreen').default,
+  },
+  {
+    name: ROUTES.downloads,
+    getComponent: () => require('../screens/downloads/DownloadsScreen').default,
+  },
+  {
+    name: ROUTES.advice,
+    getComponent: () => require('../screens/advice/AdviceScreen').default,
+    getId: getItemId,
+  },
+  {
+    name: ROUTES.help,
+    getComponent: () => require('../screens/more/HelpScreen').default,
+  },
+  {
+    name: ROUTES.profileManagement,
+    getComponent: () =>
+      require('../screens/web/ProfileManagementScreen').default,
+  },
+  {
+    name: ROUTES.accountPage,
+    getComponent: () => require('../screens/web/AccountPageScreen').default,
+  },
+];
