@@ -11,7 +11,9 @@ const listPaths = method =>
   ADMIN_ROUTES.filter(route => route.method === method).map(({path}) => path);
 
 const listProtectedPaths = method =>
-  listPaths(method).filter(path => path !== '/admin/sign-in');
+  listPaths(method).filter(
+    path => !['/admin/sign-in', '/admin/sign-out'].includes(path),
+  );
 
 describe('a signed-out request', () => {
   const server = setUpTestServer();
@@ -29,7 +31,7 @@ describe('a signed-out request', () => {
   }
 
   for (const path of listProtectedPaths('post')) {
-    it(`is refused by POST ${path}, also with a valid CSRF token`, async () => {
+    it(`is rejected by POST ${path}, also with a valid CSRF token`, async () => {
       const browser = createBrowser(server.app);
       await browser.openPage('/admin/sign-in');
 
@@ -60,19 +62,19 @@ describe('a signed-in write', () => {
   const server = setUpTestServer();
   const browser = setUpSignedInBrowser(server);
 
-  for (const path of listPaths('post')) {
-    it(`is refused by POST ${path} without a CSRF token`, async () => {
+  for (const path of ['/admin/sign-in', ...listProtectedPaths('post')]) {
+    it(`is rejected by POST ${path} without a CSRF token`, async () => {
       const response = await browser.agent.post(buildUrl(path));
 
       assert.equal(response.status, 403);
     });
   }
 
-  it('is refused with the CSRF token of another session', async () => {
+  it('is rejected with the CSRF token of another session', async () => {
     const otherBrowser = createBrowser(server.app);
     await otherBrowser.signIn();
 
-    const response = await browser.submitForm('/admin/sign-out', {
+    const response = await browser.submitForm('/admin/account', {
       csrfToken: otherBrowser.csrfToken,
     });
 

@@ -3,6 +3,7 @@ import {beforeEach, describe, it} from 'node:test';
 import {createApp} from '../../src/createApp.js';
 import {createEditor} from '../../src/resources/editors/passwords.js';
 import {createBrowser, EDITOR, getText} from '../support/backOffice.js';
+import {countRows} from '../support/database.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 describe('sign-in', () => {
@@ -26,7 +27,7 @@ describe('sign-in', () => {
     assert.equal(await browser.isSignedIn(), true);
   });
 
-  it('refuses a wrong password', async () => {
+  it('rejects a wrong password', async () => {
     await browser.signIn({password: 'wrong'});
 
     assert.equal(await browser.isSignedIn(), false);
@@ -43,9 +44,11 @@ describe('sign-in', () => {
 
   it('renews the session ID', async () => {
     await browser.openPage('/admin/sign-in');
+    const {csrfToken} = browser;
+    await browser.signIn();
     const earlierCookie = browser.cookie;
 
-    await browser.signIn();
+    await browser.signIn({csrfToken});
 
     assert.notEqual(browser.cookie, earlierCookie);
   });
@@ -81,6 +84,44 @@ describe('sign-in', () => {
       .get('/admin/account')
       .set('Cookie', browser.cookie);
     assert.equal(response.status, 303);
+  });
+
+  it('ends with sign-out from a tab that has an outdated CSRF token', async () => {
+    await browser.signIn();
+
+    await browser.submitForm('/admin/sign-out', {csrfToken: 'outdated'});
+
+    assert.equal(await browser.isSignedIn(), false);
+  });
+
+  it("is rejected with another browser's CSRF token", async () => {
+    const otherBrowser = createBrowser(server.app);
+    await otherBrowser.openPage('/admin/sign-in');
+
+    await browser.signIn({csrfToken: otherBrowser.csrfToken});
+
+    assert.equal(await browser.isSignedIn(), false);
+  });
+
+  it('stores no session for opening its page', async () => {
+    await browser.openPage('/admin/sign-in');
+
+    assert.equal(await countRows(server, 'editor_sessions'), 0);
+  });
+
+  it('stores no session for a failure', async () => {
+    await browser.signIn({password: 'wrong'});
+
+    assert.equal(await countRows(server, 'editor_sessions'), 0);
+  });
+
+  it('leaves no session after sign-out', async () => {
+    await browser.signIn();
+
+    const response = await browser.submitForm('/admin/sign-out');
+    await browser.openPage(response.get('Location'));
+
+    assert.equal(await countRows(server, 'editor_sessions'), 0);
   });
 
   it('is throttled on every instance after 10 failures', async () => {
@@ -120,7 +161,7 @@ describe('sign-in', () => {
   });
 });
 
-describe('sign-in on an HTTPS address', () => {
+describe('sign-in on an HTTPS URL', () => {
   const server = setUpTestServer({
     PUBLIC_URL: 'https://tilia.example',
     TRUST_PROXY: '1',

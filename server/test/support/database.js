@@ -67,3 +67,6 @@ export const copyDatabase = async sourceUrl => {
   );
   return databaseUrl;
 };
+
+export const countRows = async ({pool}, table) =>
+  (await pool.query(`SELECT FROM ${table}`)).rowCount;

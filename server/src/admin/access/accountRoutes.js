@@ -5,7 +5,7 @@ import {hasErrors, parseForm} from '../forms/formValues.js';
 import {createTextSchema} from '../forms/schemas.js';
 import {redirectWithToast, sendPage} from '../rendering.js';
 import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
-import {resetSession, startSession} from './session.js';
+import {startSession} from './session.js';
 
 const MIN_PASSWORD_LENGTH = 12;
 
@@ -57,11 +57,6 @@ export const createAccountRouter = dependencies => {
     });
     await startSession(request, {editor, timeZone: request.session.timeZone});
     return redirectWithToast(response, '/admin/account', 'Password changed');
-  });
-
-  router.post('/sign-out', async (request, response) => {
-    await resetSession(request);
-    await redirectWithToast(response, '/admin/sign-in', 'You are signed out');
   });
 
   return router;

@@ -3,6 +3,7 @@ import connectPgSimple from 'connect-pg-simple';
 import expressSession from 'express-session';
 import {findSessionEditor} from '../../resources/editors/repository.js';
 import {PageError, requireRecord} from '../errorPages.js';
+import {buildCookieOptions} from './cookies.js';
 import {getCsrfToken} from './csrf.js';
 import {listEditableLanguages} from './roles.js';
 
@@ -11,12 +12,12 @@ const IDLE_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 const PostgresStore = connectPgSimple(expressSession);
 
 /** Loads the session, and puts its editor in `response.locals`. */
-export const createSessionMiddleware = ({config, pool, clock, logger}) => {
-  const isHttpsRequired = config.publicUrl.startsWith('https:');
+export const createSessionMiddleware = ({config, pool, clock}) => {
+  const cookieOptions = buildCookieOptions(config);
 
   // express-session would omit the secure cookie, and sign-in would fail without a reason.
   const rejectPlainHttp = (request, response, next) => {
-    if (isHttpsRequired && !request.secure) {
+    if (cookieOptions.secure && !request.secure) {
       throw new PageError(
         400,
         `The back office needs HTTPS. Open ${config.publicUrl}/admin. If you did, ask the server's administrator to check TRUST_PROXY.`,
@@ -31,19 +32,13 @@ export const createSessionMiddleware = ({config, pool, clock, logger}) => {
     store: new PostgresStore({
       pool,
       tableName: 'editor_sessions',
-      errorLog: (message, error) =>
-        logger.warn({reason: error.message}, message),
+      // deleteExpiredRows does this.
+      pruneSessionInterval: false,
     }),
     resave: false,
     saveUninitialized: false,
     rolling: true,
-    cookie: {
-      path: '/admin',
-      httpOnly: true,
-      sameSite: 'lax',
-      secure: isHttpsRequired,
-      maxAge: IDLE_TIMEOUT_MS,
-    },
+    cookie: {...cookieOptions, maxAge: IDLE_TIMEOUT_MS},
   });
 
   const loadEditor = async (request, response, next) => {
@@ -74,12 +69,12 @@ export const requireEditor = (request, response, next) => {
   }
 };
 
-/** Deletes the session, and gives the request an empty one with a new ID. */
-export const resetSession = request =>
-  promisify(request.session.regenerate).call(request.session);
+export const endSession = ({session}) =>
+  promisify(session.destroy).call(session);
 
+/** Replaces the request's session with one that has a new ID. */
 export const startSession = async (request, {editor, timeZone}) => {
-  await resetSession(request);
+  await promisify(request.session.regenerate).call(request.session);
   const {id, passwordRevision} = editor;
   Object.assign(request.session, {account: {id, passwordRevision}, timeZone});
 };

@@ -2,10 +2,10 @@ import express from 'express';
 import {z} from 'zod';
 import {readFormValues} from '../forms/formValues.js';
 import {isTimeZone} from '../forms/localTime.js';
-import {redirectWithToast, sendPage} from '../rendering.js';
+import {redirectWithToast, sendView} from '../rendering.js';
 import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
-import {getCsrfToken, hasValidCsrfToken} from './csrf.js';
-import {startSession} from './session.js';
+import {createAnonymousCsrf} from './csrf.js';
+import {endSession, startSession} from './session.js';
 
 const signInSchema = z.object({
   email: z.string(),
@@ -20,16 +20,18 @@ const signInSchema = z.object({
 const parseSignInForm = source =>
   signInSchema.parse(readFormValues(signInSchema, source));
 
-const sendSignInPage = (request, response, {email, returnTo, failure}) =>
-  sendPage(response, 'signIn', {
-    form: {values: {email, returnTo}, errors: {}},
-    failure,
-    csrfToken: getCsrfToken(request),
-    editor: undefined,
-  });
-
 export const createSignInRouter = dependencies => {
   const router = express.Router();
+  const csrf = createAnonymousCsrf(dependencies.config);
+
+  const sendSignInPage = (request, response, {email, returnTo, failure}) =>
+    sendView(response, 'signIn', {
+      form: {values: {email, returnTo}, errors: {}},
+      failure,
+      toast: 'signedOut' in request.query && 'You are signed out',
+      csrfToken: csrf.generateToken(request),
+      editor: undefined,
+    });
 
   router.get('/sign-in', (request, response) => {
     const {returnTo} = parseSignInForm(request.query);
@@ -46,7 +48,7 @@ export const createSignInRouter = dependencies => {
     const rejectSignIn = (status, failure) =>
       sendSignInPage(request, response.status(status), {...values, failure});
 
-    if (!hasValidCsrfToken(request)) {
+    if (!csrf.isRequestValid(request)) {
       return rejectSignIn(403, 'This page had expired. Sign in again.');
     }
     const {editor, isThrottled} = await checkCredentials(
@@ -62,6 +64,13 @@ export const createSignInRouter = dependencies => {
     }
     await startSession(request, {editor, timeZone: values.timeZone});
     return redirectWithToast(response, values.returnTo);
+  });
+
+  // It takes no CSRF token, so that it works from a tab of an earlier sign-in.
+  // A form on another site cannot use it, because the session cookie is SameSite.
+  router.post('/sign-out', async (request, response) => {
+    await endSession(request);
+    response.redirect(303, '/admin/sign-in?signedOut');
   });
 
   return router;
