@@ -1,14 +1,11 @@
 import {readFileSync} from 'node:fs';
-import {fileURLToPath} from 'node:url';
 import {parse} from 'yaml';
 
-export const API_SPEC_PATH = fileURLToPath(
-  new URL('../openapi.yaml', import.meta.url),
+export const API_SPEC = parse(
+  readFileSync(new URL('../openapi.yaml', import.meta.url), 'utf8'),
 );
 
-const {schemas, parameters} = parse(
-  readFileSync(API_SPEC_PATH, 'utf8'),
-).components;
+const {schemas, parameters} = API_SPEC.components;
 
 export const LANGUAGE_CODES = schemas.LanguageCode.enum;
 export const ID_PATTERN = new RegExp(schemas.Id.pattern);

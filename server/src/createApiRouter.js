@@ -1,6 +1,6 @@
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
-import {API_SPEC_PATH} from './apiSpec.js';
+import {API_SPEC} from './apiSpec.js';
 import {rejectUnknownPath} from './middleware/errorHandler.js';
 import {createAdviceRouter} from './resources/advice/routes.js';
 import {createDeviceRouter} from './resources/devices/routes.js';
@@ -10,6 +10,14 @@ import {createNewsletterRouter} from './resources/newsletters/routes.js';
 import {createProductRouter} from './resources/products/routes.js';
 import {createProfileRouter} from './resources/profiles/routes.js';
 import {createTestimonialRouter} from './resources/testimonials/routes.js';
+
+const validateRequest = OpenApiValidator.middleware({
+  apiSpec: API_SPEC,
+  // `npm run lint` validates the document itself.
+  validateApiSpec: false,
+  validateSecurity: false,
+  fileUploader: false,
+});
 
 // Phones cache HTTP responses natively; no-cache makes them revalidate the ETag.
 const requireRevalidation = (request, response, next) => {
@@ -25,13 +33,7 @@ const requireRevalidation = (request, response, next) => {
 export const createApiRouter = dependencies => {
   const router = express.Router();
   router.use(express.json({limit: '16kb'}));
-  router.use(
-    OpenApiValidator.middleware({
-      apiSpec: API_SPEC_PATH,
-      fileUploader: false,
-      validateSecurity: false,
-    }),
-  );
+  router.use(validateRequest);
   router.use(requireRevalidation);
 
   router.use('/newsletters', createNewsletterRouter(dependencies));

@@ -1,27 +1,24 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import supertest from 'supertest';
-import {parse} from 'yaml';
-import {API_SPEC_PATH} from '../../src/apiSpec.js';
+import {API_SPEC} from '../../src/apiSpec.js';
 
-const spec = parse(readFileSync(API_SPEC_PATH, 'utf8'));
-const ajv = addFormats(new Ajv({strict: false})).addSchema(spec, 'openapi');
+const ajv = addFormats(new Ajv({strict: false})).addSchema(API_SPEC, 'openapi');
 
 const findOperation = (method, url) => {
   const [path] = url.split('?');
-  const route = Object.keys(spec.paths).find(template =>
+  const route = Object.keys(API_SPEC.paths).find(template =>
     new RegExp(`^${template.replace(/{\w+}/g, '[^/]+')}$`).test(path),
   );
-  return spec.paths[route]?.[method];
+  return API_SPEC.paths[route]?.[method];
 };
 
 const assertResponseMatches = (
   {operationId, responses},
   {status, type, body},
 ) => {
-  const definition = responses[status] ?? spec.components.responses.Problem;
+  const definition = responses[status] ?? API_SPEC.components.responses.Problem;
   if (!definition.content || status === 304) {
     return;
   }

@@ -1,12 +1,16 @@
 import {beforeEach} from 'node:test';
+import argon2 from 'argon2';
 import {load} from 'cheerio';
 import supertest from 'supertest';
-import {createEditor} from '../../src/resources/editors/passwords.js';
+import {insertEditor} from '../../src/resources/editors/repository.js';
 
 export const EDITOR = {
   email: 'anna@example.com',
   password: 'correct horse battery',
 };
+
+// A hash holds its own cost. The production cost would add 100 ms to each test.
+const LOW_HASH_COST = {memoryCost: 1024, timeCost: 1, parallelism: 1};
 
 /** Adds the parsed page as `$`. */
 const parsePage = response => Object.assign(response, {$: load(response.text)});
@@ -73,7 +77,12 @@ export const createBrowser = app => {
 export const setUpSignedInBrowser = (server, access) => {
   const browser = {};
   beforeEach(async () => {
-    await createEditor(server.pool, {...EDITOR, ...access});
+    await insertEditor(server.pool, {
+      email: EDITOR.email,
+      passwordHash: await argon2.hash(EDITOR.password, LOW_HASH_COST),
+      role: 'administrator',
+      ...access,
+    });
     const newBrowser = createBrowser(server.app);
     await newBrowser.signIn();
     Object.assign(browser, newBrowser);

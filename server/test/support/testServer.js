@@ -29,12 +29,17 @@ const createTestClock = () => {
   };
 };
 
-const truncateTables = async pool => {
+// TRUNCATE would recreate every table and index file. Foreign keys are checked at
+// the end of the one statement, so the order of the tables does not matter.
+const deleteAllRows = async pool => {
   const {rows} = await pool.query(
     `SELECT quote_ident(tablename) AS name FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
   );
-  await pool.query(`TRUNCATE ${rows.map(row => row.name).join(', ')}`);
+  const deletions = rows.map(
+    ({name}, index) => `deletion_${index} AS (DELETE FROM ${name})`,
+  );
+  await pool.query(`WITH ${deletions.join(', ')} SELECT`);
 };
 
 /**
@@ -58,7 +63,7 @@ export const setUpTestServer = (environmentOverrides = {}) => {
   });
 
   beforeEach(async () => {
-    await truncateTables(server.pool);
+    await deleteAllRows(server.pool);
     const environment = buildEnvironment({
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tilia-media-')),
