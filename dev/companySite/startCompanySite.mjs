@@ -34,8 +34,8 @@ const createCompanySite = () =>
     .use(informationRouter, sendNotFoundPage);
 
 /** Starts the stand-in for the company's site. `port` 0 selects a free port. */
-export const startCompanySite = async port => {
-  const server = createCompanySite().listen(port, 'localhost');
+export const startCompanySite = async (port, host = 'localhost') => {
+  const server = createCompanySite().listen(port, host);
   await once(server, 'listening');
   return {
     url: `http://localhost:${server.address().port}`,

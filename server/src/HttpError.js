@@ -1,4 +1,4 @@
-/** An error that the API answers as application/problem+json. */
+/** An error that the API sends as application/problem+json. */
 export class HttpError extends Error {
   /**
    * @param {number} status

@@ -1,3 +1,4 @@
+import {isIP} from 'node:net';
 import path from 'node:path';
 import {z} from 'zod';
 
@@ -21,6 +22,10 @@ const databaseSchema = z.object({
 });
 
 const serverSchema = databaseSchema.extend({
+  HOST: z
+    .string()
+    .refine(isIP, 'must be an IP address such as 127.0.0.1 or 0.0.0.0')
+    .default('127.0.0.1'),
   PORT: createIntegerSchema({min: 0, max: 65535}).default(4000),
   PUBLIC_URL: z
     .url({error: 'must be an origin such as https://api.example.com'})
@@ -55,6 +60,7 @@ export const parseConfig = environment => {
   const variables = parseEnvironment(serverSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
     port: variables.PORT,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     mediaDirectory: path.resolve(variables.MEDIA_DIRECTORY),

@@ -7,9 +7,9 @@ import {createApiRouter} from './createApiRouter.js';
 import {createErrorHandler} from './middleware/errorHandler.js';
 import {createRateLimiter} from './middleware/rateLimiter.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
+import {createResponseCache} from './middleware/responseCache.js';
 import {createArticlePageRouter} from './resources/articlePages/routes.js';
 import {createMediaRouter} from './resources/media/routes.js';
-import {createResponseCache} from './responses/createResponseCache.js';
 
 /**
  * @typedef {object} Dependencies
@@ -47,8 +47,7 @@ export const createApp = dependencies => {
   app.use(
     '/admin',
     compression(),
-    responseCache.clearAfterWrite,
-    createAdminRouter(dependencies),
+    createAdminRouter({...dependencies, responseCache}),
     createErrorPageHandler(logger),
   );
   app.use(createApiRouter({...dependencies, responseCache}));

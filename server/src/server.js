@@ -5,9 +5,11 @@ import {systemClock} from './clock.js';
 import {runCommand} from './commands/runCommand.js';
 import {parseConfig} from './config.js';
 import {createApp} from './createApp.js';
-import {createHttpServer} from './createHttpServer.js';
 import {createPool} from './db/createPool.js';
+import {scheduleExpiredRowDeletion} from './expiredRows.js';
 
+// Node's default of 5 minutes would cut off a 500 MB video on a slow uplink.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 const IDLE_CONNECTION_POLL_INTERVAL_MS = 100;
 
@@ -34,14 +36,16 @@ await runCommand(async () => {
 
   const logger = pino();
   const pool = createPool({databaseUrl: config.databaseUrl, logger});
-  const app = createApp({config, pool, clock: systemClock, logger});
+  const dependencies = {config, pool, clock: systemClock, logger};
   const shutdownSignal = waitForShutdownSignal();
-  const server = createHttpServer(app).listen(config.port);
+  const server = createApp(dependencies).listen(config.port, config.host);
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
   await once(server, 'listening');
-  logger.info({port: server.address().port}, 'server listening');
+  logger.info(server.address(), 'server listening');
+  const stopExpiredRowDeletion = scheduleExpiredRowDeletion(dependencies);
 
   const signal = await shutdownSignal;
   logger.info({signal}, 'server shutting down');
-  await closeServer(server);
+  await Promise.all([closeServer(server), stopExpiredRowDeletion()]);
   await pool.end();
 });

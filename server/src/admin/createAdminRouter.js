@@ -24,7 +24,7 @@ const disableCaching = (request, response, next) => {
 /**
  * The back office, for mounting at /admin.
  *
- * @param {import('../createApp.js').Dependencies} dependencies
+ * @param {import('../createApp.js').Dependencies & {responseCache: object}} dependencies
  */
 export const createAdminRouter = dependencies => {
   const router = express.Router();
@@ -37,6 +37,7 @@ export const createAdminRouter = dependencies => {
     createRouteGuard(),
     express.urlencoded({limit: FORM_BODY_LIMIT}),
     requireCsrfToken,
+    dependencies.responseCache.clearAfterWrite,
   );
   router.get('/', (request, response) =>
     response.redirect(CONTENT_TYPES[0].section.url),

@@ -4,7 +4,7 @@ import pg from 'pg';
 // A connection and a query together time out well before the app's 15 seconds.
 const CONNECTION_TIMEOUT_MS = 3000;
 const STATEMENT_TIMEOUT_MS = 4000;
-// The client-side timeout applies when PostgreSQL stops answering altogether.
+// The client-side timeout applies when PostgreSQL stops responding altogether.
 const QUERY_TIMEOUT_MS = 5000;
 
 export const createPool = ({databaseUrl, logger}) => {

@@ -26,7 +26,7 @@ export const isDatabaseUnavailable = error =>
 /** The operator's message for an error that `isDatabaseUnavailable` accepts. */
 export const describeDatabaseError = error =>
   `Cannot use the database at DATABASE_URL: ${error.message || error.code}.\n` +
-  'Start PostgreSQL and set DATABASE_URL to its address, such as ' +
+  'Start PostgreSQL and set DATABASE_URL to its URL, such as ' +
   'postgres://user:password@localhost:5432/tilia';
 
 /** A save was based on a revision that is no longer the row's current one. */

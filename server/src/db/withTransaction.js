@@ -9,7 +9,7 @@ export const withTransaction = async (pool, callback) => {
     return result;
   } catch (error) {
     // Destroying the connection rolls the transaction back, also when the
-    // connection could no longer answer a ROLLBACK.
+    // connection cannot respond to a ROLLBACK.
     client.release(true);
     throw error;
   }

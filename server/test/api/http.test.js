@@ -13,14 +13,14 @@ describe('HTTP behavior', () => {
     assert.deepEqual(response.body, {status: 'ok'});
   });
 
-  it('answers not_found for an unknown path', async () => {
+  it('responds with not_found for an unknown path', async () => {
     assertProblem(await server.client.get('/unknown'), {
       status: 404,
       code: 'not_found',
     });
   });
 
-  it('answers method_not_allowed for an undefined method', async () => {
+  it('responds with method_not_allowed for an undefined method', async () => {
     assertProblem(await server.client.post('/products'), {
       status: 405,
       code: 'method_not_allowed',
@@ -70,7 +70,7 @@ describe('HTTP behavior', () => {
     assert.equal(response.get('Cache-Control'), 'no-cache');
   });
 
-  it('answers 304 for a current ETag', async () => {
+  it('responds with 304 for a current ETag', async () => {
     const firstResponse = await server.client.get('/products');
 
     const response = await server.client
@@ -99,10 +99,8 @@ describe('HTTP behavior', () => {
     await server.client.get('/devices/device-0001/notifications');
 
     const [{route, status}] = server.logEntries;
-    assert.deepEqual(
-      [route, status],
-      ['/devices/{deviceId}/notifications', 404],
-    );
+    assert.equal(route, '/devices/{deviceId}/notifications');
+    assert.equal(status, 404);
   });
 
   for (const url of [

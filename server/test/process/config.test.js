@@ -6,6 +6,7 @@ import {buildEnvironment} from '../support/testServer.js';
 const INVALID_VALUES = [
   ['DATABASE_URL', undefined],
   ['DATABASE_URL', 'mysql://localhost/tilia'],
+  ['HOST', 'https://api.example.com'],
   ['PORT', 'eighty'],
   ['PUBLIC_URL', 'api.example.com'],
   ['PUBLIC_URL', 'https://example.com/api'],

@@ -1,5 +1,6 @@
 import {createAdminRouter} from '../../src/admin/createAdminRouter.js';
 import {parseConfig} from '../../src/config.js';
+import {createResponseCache} from '../../src/middleware/responseCache.js';
 import {
   createAdvice,
   createEvent,
@@ -26,7 +27,11 @@ const listRoutes = router =>
 
 /** Every route of the back office, read from its router so that none is forgotten. */
 export const ADMIN_ROUTES = listRoutes(
-  createAdminRouter({config: parseConfig(buildEnvironment()), pool: {}}),
+  createAdminRouter({
+    config: parseConfig(buildEnvironment()),
+    pool: {},
+    responseCache: createResponseCache(),
+  }),
 );
 
 /** Stores `text` in one record of each section, and lists the URLs of `method` on them. */

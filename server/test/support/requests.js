@@ -14,6 +14,7 @@ export const fetchFieldValues = async (server, url, field) => {
 
 export const assertProblem = (response, {status, code, detail = /./}) => {
   assert.equal(response.type, 'application/problem+json');
-  assert.deepEqual([response.status, response.body.code], [status, code]);
+  assert.equal(response.status, status);
+  assert.equal(response.body.code, code);
   assert.match(response.body.detail, detail);
 };

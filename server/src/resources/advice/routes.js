@@ -1,15 +1,19 @@
 import {Router} from 'express';
 import {parseCursor} from '../../db/pagination.js';
+import {gzipResponse} from '../../middleware/gzipResponse.js';
 import {listPublishedAdvice} from './repository.js';
 
-export const createAdviceRouter = ({pool, clock, responseCache}) =>
-  Router().get('/', (request, response) => {
-    const {lang, cursor, limit} = request.query;
-    return responseCache.sendPage(response, () =>
-      listPublishedAdvice(pool, {
-        lang,
-        pageKey: parseCursor(cursor, clock.now()),
-        limit,
-      }),
-    );
+export const createAdviceRouter = ({pool, clock, responseCache}) => {
+  const router = Router();
+  const cacheResponse = responseCache.createMiddleware({
+    skip: ({query}) => query.q || query.cursor,
   });
+
+  router.get('/', cacheResponse, gzipResponse, async (request, response) => {
+    const {lang, cursor, limit} = request.query;
+    const pageKey = parseCursor(cursor, clock.now());
+    response.json(await listPublishedAdvice(pool, {lang, pageKey, limit}));
+  });
+
+  return router;
+};

@@ -1,3 +1,6 @@
+export const deleteExpiredAttempts = (pool, now) =>
+  pool.query('DELETE FROM sign_in_attempts WHERE expires_at <= $1', [now]);
+
 /**
  * Counts one attempt, and returns the count of the client's current window.
  * `expiresAt` applies when the attempt opens a new window.
@@ -6,9 +9,7 @@ export const incrementAttemptCount = async (
   pool,
   {clientAddress, now, expiresAt},
 ) => {
-  await pool.query('DELETE FROM sign_in_attempts WHERE expires_at <= $1', [
-    now,
-  ]);
+  await deleteExpiredAttempts(pool, now);
   const {rows} = await pool.query(
     `INSERT INTO sign_in_attempts (client_address, attempt_count, expires_at)
      VALUES ($1, 1, $2)

@@ -1,0 +1,30 @@
+import {deleteExpiredSessions} from './resources/editors/sessionRepository.js';
+import {deleteExpiredAttempts} from './resources/editors/signInAttemptRepository.js';
+
+const INTERVAL_MS = 60 * 60_000;
+
+// Each is idempotent, because every instance runs it.
+const DELETIONS = [deleteExpiredSessions, deleteExpiredAttempts];
+
+/** A deletion that fails is logged, and does not stop the others. */
+export const deleteExpiredRows = async ({pool, clock, logger}) => {
+  for (const deleteRows of DELETIONS) {
+    try {
+      await deleteRows(pool, clock.now());
+    } catch (error) {
+      logger.warn({reason: error.message}, `${deleteRows.name} failed`);
+    }
+  }
+};
+
+/** Runs deleteExpiredRows at once and then hourly. Returns a function that stops it. */
+export const scheduleExpiredRowDeletion = dependencies => {
+  let latestRun = deleteExpiredRows(dependencies);
+  const timer = setInterval(() => {
+    latestRun = deleteExpiredRows(dependencies);
+  }, INTERVAL_MS);
+  return async () => {
+    clearInterval(timer);
+    await latestRun;
+  };
+};

@@ -1,0 +1,2 @@
+export const deleteExpiredSessions = (pool, now) =>
+  pool.query('DELETE FROM editor_sessions WHERE expire <= $1', [now]);
