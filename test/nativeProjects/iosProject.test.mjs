@@ -62,10 +62,10 @@ describe('the Xcode project', () => {
   it('bundles every resource', () => {
     assert.deepEqual(
       listBuildPhasePaths('PBXResourcesBuildPhase'),
-      listPaths(
-        'ios/Tilia',
-        /\.(storyboard|strings|xcassets|xcprivacy)$/,
-      ).toSorted(),
+      [
+        'ios/../assets/bundled/fonts',
+        ...listPaths('ios/Tilia', /\.(storyboard|strings|xcassets|xcprivacy)$/),
+      ].toSorted(),
     );
   });
 
@@ -140,16 +140,18 @@ describe('the iOS app', () => {
     ]);
   });
 
-  it('registers the icon font', () => {
-    const fontPaths = listPaths(
+  it('registers the icon font and the card fonts', () => {
+    const iconFontPaths = listPaths(
       'node_modules/@react-native-vector-icons/material-design-icons/fonts',
       /\.ttf$/,
     );
 
-    assert.deepEqual(
-      info.UIAppFonts,
-      fontPaths.map(fontPath => path.basename(fontPath)),
-    );
+    assert.deepEqual(info.UIAppFonts, [
+      ...iconFontPaths.map(fontPath => path.basename(fontPath)),
+      ...listPaths('assets/bundled', /\.ttf$/).map(fontPath =>
+        path.relative('assets/bundled', fontPath),
+      ),
+    ]);
   });
 
   it('has no exception to App Transport Security', () => {
