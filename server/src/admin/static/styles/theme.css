@@ -7,6 +7,7 @@
   --secondary: light-dark(#2a6845, #9cd3ae);
   --secondary-container: light-dark(#dce9d5, #1c3a2b);
   --on-secondary-container: light-dark(#173823, #cfebd7);
+  --tertiary: light-dark(#84500c, #f2bc7b);
   --tertiary-container: light-dark(#f8e3be, #382c17);
   --on-tertiary-container: light-dark(#4a2c05, #fbe0ba);
   --error: light-dark(#a8341f, #ffa896);
