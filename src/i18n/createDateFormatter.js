@@ -1,6 +1,9 @@
 import moment from 'moment';
 
-/** Formats times in the phone's time zone, with the patterns of the app language. */
+/**
+ * Formats times with the patterns of `language`, in the phone's time zone. A
+ * moment keeps its own UTC offset.
+ */
 export const createDateFormatter = ({t, language, uses24HourClock}) => {
   const applyPattern = (time, pattern) =>
     moment(time).locale(language).format(pattern);
@@ -13,12 +16,16 @@ export const createDateFormatter = ({t, language, uses24HourClock}) => {
       uses24HourClock ? t('formats.time24') : t('formats.time12'),
     );
 
+  const formatWeekdayDate = time =>
+    applyPattern(time, t('formats.weekdayDate'));
+
   const formatWeekdayAndTime = time =>
-    `${applyPattern(time, t('formats.weekdayDate'))}, ${formatTime(time)}`;
+    `${formatWeekdayDate(time)}, ${formatTime(time)}`;
 
   return {
     formatFullDate,
     formatTime,
+    formatWeekdayDate,
 
     /** Omits the year when it is the current one. */
     formatDate: time =>
@@ -27,6 +34,8 @@ export const createDateFormatter = ({t, language, uses24HourClock}) => {
         : formatFullDate(time),
 
     formatShortMonth: time => applyPattern(time, 'MMM'),
+
+    formatDayOfMonth: time => applyPattern(time, 'D'),
 
     formatTimeRange: (start, end) => {
       const formattedStart = formatWeekdayAndTime(start);

@@ -5,8 +5,8 @@ import ListOfflineBanner from '../../components/list/ListOfflineBanner';
 import {useContentList} from '../../hooks/useContentList';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useReadNewsAction} from '../../hooks/useReadNewsAction';
-import {pickNearestEvents} from '../../utils/events';
 import EventCard from './components/EventCard';
+import {pickNearestEvents} from './eventSchedule';
 
 const CalendarScreen = () => {
   const {t} = useTranslation();

@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import DateArch from '../../../components/DateArch';
 import Icon from '../../../components/Icon';
 import {SPACE} from '../../../constants/tokens';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useOpenLink} from '../../../hooks/useOpenLink';
-import {countDaysUntil} from '../../../utils/events';
-import DateArch from './DateArch';
+import {countDaysUntil} from '../eventSchedule';
 
 const describeStart = (t, {startsAt, isNearest, now}) => {
   if (Date.parse(startsAt) <= now) {
