@@ -50,10 +50,16 @@ const generateTemporaryUrl = () =>
     `tilia_test_${randomUUID().replaceAll('-', '')}`,
   );
 
-/** Creates a migrated database beside the one at DATABASE_URL, and returns its URL. */
-export const createTemporaryDatabase = async () => {
+/**
+ * Creates a migrated database beside the one at DATABASE_URL, and returns its URL.
+ * The SQL in `dump` is loaded before the migrations run.
+ */
+export const createTemporaryDatabase = async ({dump} = {}) => {
   const databaseUrl = generateTemporaryUrl();
   await createDatabase(databaseUrl);
+  if (dump) {
+    await withClient(databaseUrl, client => client.query(dump));
+  }
   await runMigrations(databaseUrl);
   return databaseUrl;
 };

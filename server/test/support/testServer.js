@@ -1,4 +1,4 @@
-import {mkdtemp, rm} from 'node:fs/promises';
+import {cp, mkdtemp, readFile, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, afterEach, before, beforeEach} from 'node:test';
@@ -31,7 +31,7 @@ const createTestClock = () => {
 
 // TRUNCATE would recreate every table and index file. Foreign keys are checked at
 // the end of the one statement, so the order of the tables does not matter.
-const deleteAllRows = async pool => {
+const deleteAllRows = async ({pool}) => {
   const {rows} = await pool.query(
     `SELECT quote_ident(tablename) AS name FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> 'schema_migrations'`,
@@ -42,14 +42,7 @@ const deleteAllRows = async pool => {
   await pool.query(`WITH ${deletions.join(', ')} SELECT`);
 };
 
-/**
- * Call it inside a `describe`. Each test of that suite gets a new app on an
- * empty database and media directory, with the clock at INITIAL_TIME.
- *
- * The returned object holds the app's dependencies (`config`, `pool`, `clock`,
- * `logger`), the `app`, its supertest `client` and the parsed `logEntries`.
- */
-export const setUpTestServer = (environmentOverrides = {}) => {
+const setUpServer = ({createDatabase, prepareData, environmentOverrides}) => {
   const server = {logEntries: []};
   server.logger = pino(
     {},
@@ -58,12 +51,11 @@ export const setUpTestServer = (environmentOverrides = {}) => {
   let databaseUrl;
 
   before(async () => {
-    databaseUrl = await createTemporaryDatabase();
+    databaseUrl = await createDatabase();
     server.pool = createPool({databaseUrl, logger: server.logger});
   });
 
   beforeEach(async () => {
-    await deleteAllRows(server.pool);
     const environment = buildEnvironment({
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tilia-media-')),
@@ -72,6 +64,7 @@ export const setUpTestServer = (environmentOverrides = {}) => {
     server.config = parseConfig(environment);
     server.clock = createTestClock();
     server.logEntries = [];
+    await prepareData(server);
     server.app = createApp(server);
     server.client = createApiClient(server.app);
   });
@@ -85,3 +78,31 @@ export const setUpTestServer = (environmentOverrides = {}) => {
 
   return server;
 };
+
+/**
+ * Call it inside a `describe`. Each test of that suite gets a new app on an
+ * empty database and media directory, with the clock at INITIAL_TIME.
+ *
+ * The returned object holds the app's dependencies (`config`, `pool`, `clock`,
+ * `logger`), the `app`, its supertest `client` and the parsed `logEntries`.
+ */
+export const setUpTestServer = environmentOverrides =>
+  setUpServer({
+    createDatabase: createTemporaryDatabase,
+    prepareData: deleteAllRows,
+    environmentOverrides,
+  });
+
+/**
+ * Like setUpTestServer, on the `database.sql` and `media` that an earlier version
+ * stored in `directory`. The suite's tests share the one migrated database.
+ */
+export const setUpUpgradedServer = directory =>
+  setUpServer({
+    createDatabase: async () =>
+      createTemporaryDatabase({
+        dump: await readFile(new URL('database.sql', directory), 'utf8'),
+      }),
+    prepareData: ({config}) =>
+      cp(new URL('media', directory), config.mediaDirectory, {recursive: true}),
+  });
