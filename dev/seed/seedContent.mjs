@@ -1,14 +1,11 @@
-import {saveAdvice} from '../../server/src/resources/advice/editingRepository.js';
-import {saveEvent} from '../../server/src/resources/events/editingRepository.js';
-import {saveNewsletter} from '../../server/src/resources/newsletters/editingRepository.js';
-import {insertProduct} from '../../server/src/resources/products/editingRepository.js';
+import {saveProduct} from '../../server/src/resources/products/editingRepository.js';
 import {saveProfiles} from '../../server/src/resources/profiles/editingRepository.js';
-import {saveTestimonial} from '../../server/src/resources/testimonials/editingRepository.js';
 import {readNewsletterVersions, readYamlFile} from './dataFiles.mjs';
-import {resolveRelativeTime, TIME_ZONE} from './relativeTime.mjs';
+import {resolveRelativeTime} from './relativeTime.mjs';
+import {seedItem} from './seedItem.mjs';
 import {seedMedia} from './seedMedia.mjs';
 
-const PUBLICATION_HOUR = 9;
+const EVENT_LINK_COUNT = 5;
 const MEDIA_TARGET_PATTERN = /\.\.\/\.\.\/media\/([\w.-]+)/g;
 
 const getRequiredValue = (map, key) => {
@@ -20,21 +17,11 @@ const getRequiredValue = (map, key) => {
   return map.get(key);
 };
 
-/** `dayOffset` is negative when published, positive when scheduled and null for a draft. */
-const buildPublication = (now, dayOffset) => ({
-  publishedAt:
-    dayOffset === null
-      ? null
-      : resolveRelativeTime(now, {dayOffset, hour: PUBLICATION_HOUR}),
-  timeZone: TIME_ZONE,
-  notifyReaders: dayOffset > 0,
-});
-
 /** @returns {Promise<Map<string, string>>} Product IDs by slug. */
 const seedProducts = async ({pool, mediaPaths}) => {
   const productIds = new Map();
   for (const {slug, name, image} of await readYamlFile('products.yaml')) {
-    const {id} = await insertProduct(pool, {
+    const {id} = await saveProduct(pool, {
       name,
       imagePath: getRequiredValue(mediaPaths, image),
       shopPath: `/p/${slug}`,
@@ -44,12 +31,14 @@ const seedProducts = async ({pool, mediaPaths}) => {
   return productIds;
 };
 
-const seedNewsletters = async ({pool, now, mediaPaths}) => {
+const seedNewsletters = async context => {
+  const {mediaPaths} = context;
   for (const entry of await readYamlFile('newsletters.yaml')) {
     const versions = await readNewsletterVersions(entry.slug);
-    const newsletter = {
-      ...buildPublication(now, entry.publicationDayOffset),
-      coverPath: getRequiredValue(mediaPaths, entry.cover),
+    await seedItem(context, {
+      type: 'newsletter',
+      dayOffset: entry.publicationDayOffset,
+      shared: {coverPath: getRequiredValue(mediaPaths, entry.cover)},
       versions: versions.map(version => ({
         ...version,
         bodyMarkdown: version.bodyMarkdown.replace(
@@ -57,54 +46,72 @@ const seedNewsletters = async ({pool, now, mediaPaths}) => {
           (target, fileName) => getRequiredValue(mediaPaths, fileName),
         ),
       })),
-    };
-    await saveNewsletter(pool, newsletter, now);
+    });
   }
 };
 
-const seedTestimonials = async ({pool, now, mediaPaths}, productIds) => {
+const buildConsent = (now, {author, publicationDayOffset}) => ({
+  authorName: author.name,
+  authorContact: author.contact,
+  consentDate: resolveRelativeTime(now, {
+    dayOffset: publicationDayOffset - 3,
+    hour: 12,
+  })
+    .toISOString()
+    .slice(0, 10),
+  consentMethod: 'Signed form',
+});
+
+const seedTestimonials = async (context, productIds) => {
   for (const entry of await readYamlFile('testimonials.yaml')) {
-    const testimonial = {
-      ...buildPublication(now, entry.publicationDayOffset),
-      originalLang: entry.originalLang,
-      productIds: entry.products.map(slug =>
-        getRequiredValue(productIds, slug),
-      ),
-      photoPaths: entry.photos.map(name => getRequiredValue(mediaPaths, name)),
+    await seedItem(context, {
+      type: 'testimonial',
+      dayOffset: entry.publicationDayOffset,
+      shared: {
+        originalLang: entry.originalLang,
+        productIds: entry.products.map(slug =>
+          getRequiredValue(productIds, slug),
+        ),
+        photoPaths: entry.photos.map(name =>
+          getRequiredValue(context.mediaPaths, name),
+        ),
+        ...buildConsent(context.now, entry),
+      },
       versions: Object.entries(entry.texts).map(([lang, text]) => ({
         lang,
         text,
       })),
-    };
-    await saveTestimonial(pool, testimonial, now);
+    });
   }
 };
 
-const seedAdvice = async ({pool, now}) => {
+const seedAdvice = async context => {
   for (const entry of await readYamlFile('advice.yaml')) {
-    const advice = {
-      ...buildPublication(now, entry.publicationDayOffset),
+    await seedItem(context, {
+      type: 'advice',
+      dayOffset: entry.publicationDayOffset,
       versions: entry.versions,
-    };
-    await saveAdvice(pool, advice, now);
+    });
   }
 };
 
-const seedEvents = async ({pool, now, siteUrl}) => {
+const seedEvents = async context => {
+  const {now, siteUrl} = context;
   for (const entry of await readYamlFile('events.yaml')) {
-    const event = {
-      ...buildPublication(now, entry.publicationDayOffset),
-      title: entry.title,
-      description: entry.description,
-      location: entry.location,
-      startsAt: resolveRelativeTime(now, entry.start),
-      endsAt: resolveRelativeTime(now, entry.end),
-      registrationLinks: entry.links.map(({label, path}) => ({
-        label,
-        url: `${siteUrl}${path}`,
-      })),
-    };
-    await saveEvent(pool, event, now);
+    const urls = entry.linkPaths.map(path => `${siteUrl}${path}`);
+    await seedItem(context, {
+      type: 'event',
+      dayOffset: entry.publicationDayOffset,
+      shared: {
+        startsAt: resolveRelativeTime(now, entry.start).toISOString(),
+        endsAt: resolveRelativeTime(now, entry.end).toISOString(),
+        linkUrls: Array.from(
+          {length: EVENT_LINK_COUNT},
+          (value, index) => urls[index] ?? '',
+        ),
+      },
+      versions: entry.versions,
+    });
   }
 };
 
@@ -124,7 +131,7 @@ const seedProfiles = async ({pool, mediaPaths, siteUrl}) => {
  */
 export const seedContent = async ({config, pool, clock}, {siteUrl}) => {
   const mediaPaths = await seedMedia({config, pool, clock});
-  const context = {pool, now: clock.now(), mediaPaths, siteUrl};
+  const context = {pool, clock, now: clock.now(), mediaPaths, siteUrl};
 
   const productIds = await seedProducts(context);
   await seedTestimonials(context, productIds);

@@ -1,5 +1,6 @@
 - publicationDayOffset: -2
   originalLang: de
+  author: {name: Heike Brandt, contact: heike.brandt@example.com}
   products: [evening-tea, linden-drops]
   photos: [scene-morning-window.jpg, scene-evening-lamp.jpg]
   texts:
@@ -10,6 +11,7 @@
 
 - publicationDayOffset: -6
   originalLang: en
+  author: {name: Olivia Hart, contact: olivia.hart@example.com}
   products: [day-cream, body-wash]
   photos: [scene-bathroom-shelf.jpg]
   texts:
@@ -20,6 +22,7 @@
 
 - publicationDayOffset: -9
   originalLang: fr
+  author: {name: Camille Roux, contact: camille.roux@example.com}
   products: [room-mist]
   photos: [cover-lavender-field.jpg]
   texts:
@@ -30,6 +33,7 @@
 
 - publicationDayOffset: -13
   originalLang: cs
+  author: {name: Jana Malá, contact: jana.mala@example.com}
   products: [linden-honey]
   photos: []
   texts:
@@ -40,6 +44,7 @@
 
 - publicationDayOffset: -17
   originalLang: en
+  author: {name: Clara Novak, contact: clara.novak@example.com}
   products: [evening-tea, linden-honey, green-blend]
   photos: [scene-garden-picnic.jpg, cover-tea-table.jpg, cover-citrus-plate.jpg]
   texts:
@@ -62,6 +67,7 @@
 
 - publicationDayOffset: -21
   originalLang: pl
+  author: {name: Ewa Lis, contact: ewa.lis@example.com}
   products: [hand-balm]
   photos: []
   texts:
@@ -73,6 +79,7 @@
 
 - publicationDayOffset: -26
   originalLang: de
+  author: {name: Jonas Keller, contact: jonas.keller@example.com}
   products: []
   photos: [cover-misty-hills.jpg]
   texts:
@@ -83,6 +90,7 @@
 
 - publicationDayOffset: -31
   originalLang: fr
+  author: {name: Luc Martin, contact: luc.martin@example.com}
   products: [green-blend]
   photos: []
   texts:
@@ -93,6 +101,7 @@
 
 - publicationDayOffset: -37
   originalLang: cs
+  author: {name: Petr Sýkora, contact: petr.sykora@example.com}
   products: [body-wash, day-cream, linden-drops]
   photos: [cover-amber-bottles.jpg, scene-bathroom-shelf.jpg]
   texts:
@@ -103,6 +112,7 @@
 
 - publicationDayOffset: -42
   originalLang: it
+  author: {name: Giulia Conti, contact: giulia.conti@example.com}
   products: [linden-drops, linden-honey]
   photos: [cover-citrus-plate.jpg]
   texts:
@@ -114,6 +124,7 @@
 
 - publicationDayOffset: -46
   originalLang: en
+  author: {name: Daniel Reed, contact: daniel.reed@example.com}
   products: [evening-tea]
   photos: [cover-moon-lake.jpg]
   texts:
@@ -124,6 +135,7 @@
 
 - publicationDayOffset: -54
   originalLang: cs
+  author: {name: Alena Veselá, contact: alena.vesela@example.com}
   products: [room-mist, hand-balm]
   photos: []
   texts:

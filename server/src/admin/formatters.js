@@ -1,6 +1,7 @@
 // Every export is also a template filter of the same name.
 import {DateTime} from 'luxon';
 import {BYTES_PER_MEGABYTE} from '../resources/media/limits.js';
+import {LANGUAGES} from './languages.js';
 
 /** @typedef {{now: Date, timeZone: string}} Viewer */
 
@@ -40,3 +41,14 @@ export const formatFileSize = byteSize =>
   byteSize < BYTES_PER_MEGABYTE
     ? `${Math.ceil(byteSize / 1024)} KB`
     : `${(byteSize / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+
+const listFormat = new Intl.ListFormat('en-GB');
+
+/** "Cover, time zone and photos" */
+export const formatList = texts => listFormat.format(texts);
+
+/** "Czech and German", or "18 languages" for more than `maxNameCount`. */
+export const formatLanguages = (langs, maxNameCount = 3) =>
+  langs.length > maxNameCount
+    ? formatCount(langs.length, 'language')
+    : formatList(langs.map(lang => LANGUAGES[lang].name).sort());

@@ -88,7 +88,7 @@ describe('a content list', () => {
 
   for (const [query, expectedTitle] of [
     ['language=cs', 'Story'],
-    ['language=missing-cs', 'Ernte'],
+    ['language=cs&state=untranslated', 'Ernte'],
     ['q=PRIBEH', 'Story'],
   ]) {
     it(`finds "${expectedTitle}" with ${query}`, async () => {

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {beforeEach, describe, it} from 'node:test';
-import {
-  deleteContentItem,
-  unpublishContentItem,
-} from '../../src/resources/contentItems/repository.js';
 import {fetchNotificationTitles, registerDevice} from '../support/devices.js';
-import {createEvent, createNewsletter} from '../support/factories.js';
+import {
+  createEvent,
+  createNewsletter,
+  deleteItem,
+  unpublishItem,
+} from '../support/factories.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 describe('a notification', () => {
@@ -16,8 +17,6 @@ describe('a notification', () => {
       publishedAt: new Date(time),
       notifyReaders: true,
     });
-  const unpublishItem = ({id}) =>
-    unpublishContentItem(server.pool, {id, now: server.clock.now()});
   const fetchTitlesAt = time => {
     server.clock.setTime(time);
     return fetchNotificationTitles(server);
@@ -86,7 +85,7 @@ describe('a notification', () => {
   it('is withdrawn when its item is unpublished', async () => {
     const item = await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
 
-    await unpublishItem(item);
+    await unpublishItem(server, item);
 
     assert.deepEqual(await fetchNotificationTitles(server), []);
   });
@@ -94,15 +93,15 @@ describe('a notification', () => {
   it('never appears when its scheduled item is unpublished', async () => {
     const item = await publishNewsletter('Harvest', '2027-06-20T08:00:00Z');
 
-    await unpublishItem(item);
+    await unpublishItem(server, item);
 
     assert.deepEqual(await fetchTitlesAt('2027-06-20T09:00:00Z'), []);
   });
 
   it('is withdrawn when its item is deleted', async () => {
-    const {id} = await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+    const item = await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
 
-    await deleteContentItem(server.pool, id);
+    await deleteItem(server, item);
 
     assert.deepEqual(await fetchNotificationTitles(server), []);
   });

@@ -38,7 +38,7 @@ describe('a database outage', {timeout: 120_000}, () => {
     });
 
   it('answers only 200 and 503 when connections drop under load', async () => {
-    const responses = await dropConnectionsAt('newsletter_versions', () =>
+    const responses = await dropConnectionsAt('content_versions', () =>
       Promise.all(Array.from({length: 50}, () => client.get(UNCACHED_URL))),
     );
 

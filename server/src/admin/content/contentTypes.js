@@ -1,32 +1,54 @@
+import upperFirst from 'lodash-es/upperFirst.js';
+import {z} from 'zod';
 import {adviceType} from './types/advice.js';
 import {eventType} from './types/event.js';
 import {newsletterType} from './types/newsletter.js';
 import {testimonialType} from './types/testimonial.js';
 
 /**
- * What distinguishes one kind of content. The list, the publication states and
- * the language tabs are shared. Its templates are in views/content/<name>/.
+ * A text that each language has.
+ *
+ * @typedef {object} VersionField
+ * @property {string} name
+ * @property {string} label
+ * @property {'line' | 'text' | 'markdown'} format
+ * @property {number} [maxLength] Of a line or a text.
+ * @property {string} [requiredMessage] Present if a version is incomplete without it.
+ * @property {boolean} [isExcludedFromSearch]
+ */
+
+/**
+ * What distinguishes one kind of content. Everything else is shared. Its
+ * templates are in views/content/<name>/.
  *
  * @typedef {object} ContentType
  * @property {string} name The value of `content_items.type`.
  * @property {object} section
  * @property {string} description Shown under the list's heading.
  * @property {boolean} canNotify
- * @property {import('zod').ZodObject} schema The fields that all languages share.
- * @property {import('zod').ZodObject} [versionSchema] The fields of one language.
- * @property {import('zod').ZodObject} [publishedVersionSchema] Its stricter form,
- *   for an item that is not a draft.
- * @property {Function} findItem
- * @property {Function} listItems
- * @property {Function} saveItem
- * @property {(item?: object) => object} buildValues From item fields to form values.
- * @property {(values: object) => object} buildItemFields The reverse.
+ * @property {object} repository Its editingRepository module, whose SQL reads the
+ *   rows `item` and `original`.
+ * @property {VersionField[]} versionFields The first one names the item.
+ * @property {(fields: object) => {title: string, summary?: string, topic?: string}} summarizeFields
+ * @property {{name: string, label: string, format: string}[]} sharedFields For
+ *   comparisons; compareUnits.js has the formats.
+ * @property {(shared: object) => string[]} listMediaPaths
+ * @property {(pool: object, plan: object) => Promise<object>} checkItem Returns the
+ *   errors of `plan.item` by form field name.
+ * @property {import('zod').ZodObject} schema The form's fields for its shared fields.
+ * @property {(shared: object) => object} buildValues From shared fields to form values.
+ * @property {(values: object) => object} buildSharedFields The reverse.
  * @property {(pool: object, values: object) => Promise<object>} loadReferences The
- *   media, products and suggestions that the form shows or refers to.
- * @property {(values: object, references: object) => object} checkReferences
- *   Returns errors by field name.
+ *   media, products and suggestions that the form shows.
  * @property {(values: object, references: object) => object} buildPreview
  */
+
+const PUBLICATION_FIELDS = [
+  {name: 'originalLang', label: 'Original language', format: 'languages'},
+  {name: 'publishAt', label: 'Publication time', format: 'time'},
+  {name: 'timeZone', label: 'Time zone', format: 'text'},
+  {name: 'notifyReaders', label: 'Notification', format: 'switch'},
+].map(field => ({...field, isPublicationField: true}));
 
 /** @type {ContentType[]} */
 export const CONTENT_TYPES = [
@@ -34,12 +56,18 @@ export const CONTENT_TYPES = [
   testimonialType,
   eventType,
   adviceType,
-].map(contentType => ({
+].map(({sharedFields = [], ...contentType}) => ({
+  subject: upperFirst(contentType.section.noun),
+  sharedFields: [...sharedFields, ...PUBLICATION_FIELDS],
+  listMediaPaths: () => [],
+  checkItem: async () => ({}),
+  schema: z.object({}),
   buildValues: () => ({}),
-  buildItemFields: () => ({}),
+  buildSharedFields: () => ({}),
   loadReferences: async () => ({}),
-  checkReferences: () => ({}),
   buildPreview: () => ({}),
-  publishedVersionSchema: contentType.versionSchema,
   ...contentType,
 }));
+
+export const getContentType = name =>
+  CONTENT_TYPES.find(contentType => contentType.name === name);

@@ -1,91 +1,102 @@
-import {parseForm} from '../forms/formValues.js';
+import {
+  findLastEdits,
+  findContentItem,
+} from '../../resources/contentItems/repository.js';
+import {hasRole} from '../access/roles.js';
+import {hasErrors} from '../forms/formValues.js';
 import {listTimeZoneOptions} from '../forms/localTime.js';
 import {
-  buildPublicationFields,
-  buildPublicationValues,
-  checkPublicationTime,
-  describeSave,
-  isSavedAsDraft,
-} from './publication.js';
-import {
-  buildLanguageTabs,
-  flattenVersions,
+  buildSharedValues,
+  buildVersionValues,
+  parseControls,
+  parseSharedFields,
   parseVersions,
-  resolveActiveLanguage,
-} from './versions.js';
-
-/** Reads the shared fields, and the languages as `values.versions`. */
-export const parseContentFields = (contentType, body, storedItem) => {
-  const {values, errors} = parseForm(contentType.schema, body);
-  const activeLang = resolveActiveLanguage(values.activeLang);
-  const versionSchema = isSavedAsDraft(values, storedItem)
-    ? contentType.versionSchema
-    : contentType.publishedVersionSchema;
-  const {versions, errors: versionErrors} = versionSchema
-    ? parseVersions(versionSchema, {body, activeLang})
-    : {versions: []};
-  return {
-    values: {...values, activeLang, versions},
-    errors: {...errors, ...versionErrors},
-  };
-};
+} from './contentValues.js';
+import {buildLanguageTabs} from './languageTabs.js';
+import {buildSaveToast} from './saving/buildSaveToast.js';
+import {saveContent} from './saving/saveContent.js';
+import pickBy from 'lodash-es/pickBy.js';
 
 /**
  * @param {import('../../createApp.js').Dependencies} dependencies
  * @param {import('./contentTypes.js').ContentType} contentType
  * @returns {import('../forms/addEditingRoutes.js').RecordForm}
  */
-export const createContentForm = ({pool, clock}, contentType) => ({
-  section: contentType.section,
-  view: `content/${contentType.name}/form`,
+export const createContentForm = (dependencies, contentType) => {
+  const {pool, clock} = dependencies;
+  const {section} = contentType;
 
-  findRecord: id => contentType.findItem(pool, {id, now: clock.now()}),
+  const buildSharedForm = (storedItem, timeZone = 'UTC') => ({
+    values: buildSharedValues(contentType, storedItem?.shared ?? {timeZone}),
+    errors: {},
+  });
 
-  buildValues: (storedItem, {query, session}) => {
-    const newItem = {timeZone: session.timeZone, notifyReaders: false};
-    const versions = storedItem?.versions ?? [];
-    return {
-      ...buildPublicationValues(storedItem ?? newItem),
-      ...contentType.buildValues(storedItem),
-      versions,
-      activeLang: resolveActiveLanguage(query.lang, versions),
-    };
-  },
+  return {
+    section,
+    view: `content/${contentType.name}/form`,
 
-  parseBody: async (body, storedItem) => {
-    const {values, errors} = parseContentFields(contentType, body, storedItem);
-    const references = await contentType.loadReferences(pool, values);
-    return {
-      values,
-      errors: {
-        publishAt: checkPublicationTime(values, {storedItem, now: clock.now()}),
-        ...contentType.checkReferences(values, references),
-        ...errors,
-      },
-    };
-  },
+    findRecord: id =>
+      findContentItem(pool, {contentType, id, now: clock.now()}),
 
-  loadViewContext: async ({values, errors}) => ({
-    form: {values: {...values, ...flattenVersions(values.versions)}, errors},
-    canNotify: contentType.canNotify,
-    timeZoneOptions: listTimeZoneOptions(values.timeZone),
-    ...(contentType.versionSchema && buildLanguageTabs({values, errors})),
-    ...(await contentType.loadReferences(pool, values)),
-  }),
+    buildForm: ({query, session}, {stored}) => ({
+      ...buildSharedForm(stored, session.timeZone),
+      controls: parseControls({activeLang: query.lang}),
+    }),
 
-  saveRecord: async (values, storedItem) => {
-    const {canNotify, section, versionSchema} = contentType;
-    const now = clock.now();
-    const item = {
-      ...buildPublicationFields(values, {storedItem, canNotify, now}),
-      ...contentType.buildItemFields(values),
-      versions: values.versions,
-    };
-    const {id} = await contentType.saveItem(pool, item, now);
-    const query = versionSchema ? `?lang=${values.activeLang}` : '';
-    return {
-      url: `${section.url}/${id}${query}`,
-      toast: describeSave(item, {storedItem, now}),
-    };
-  },
-});
+    // A translator's form has no shared fields, so none are read from it.
+    parseBody: (body, {stored, editor}) => ({
+      ...(hasRole(editor, 'editor')
+        ? parseSharedFields(contentType, body, stored)
+        : buildSharedForm(stored)),
+      versions: parseVersions(contentType, body),
+      controls: parseControls(body),
+    }),
+
+    loadViewContext: async (form, {stored, editor}) => {
+      const {values, errors} = form;
+      const versions = {...stored?.versions, ...form.versions};
+      return {
+        contentType,
+        form: {values: {...values, ...buildVersionValues(versions)}, errors},
+        timeZoneOptions: listTimeZoneOptions(values.timeZone),
+        lastEdits: stored ? await findLastEdits(pool, stored.id) : {},
+        ...buildLanguageTabs({form, versions, stored, editor}),
+        ...(await contentType.loadReferences(pool, values)),
+      };
+    },
+
+    saveRecord: async (form, {id, identity, editor}) => {
+      const {controls} = form;
+      const request = {
+        contentType,
+        id,
+        editor,
+        intent: controls.intent === 'saveDraft' ? 'save' : controls.intent,
+        shared: form.shared,
+        versions: form.versions,
+        baseRevision: identity.revision,
+        formId: identity.formId,
+        resolutions: controls.resolutions,
+        claimReview: controls.claimReview,
+      };
+      const result = await saveContent(
+        dependencies,
+        request,
+        () => !hasErrors(form.errors),
+      );
+      if (result.isSaved) {
+        return {
+          url: `${section.url}/${id}?lang=${controls.activeLang ?? result.item.shared.originalLang}`,
+          toast: buildSaveToast(result),
+        };
+      }
+      return {
+        errors: {...result.errors, ...pickBy(form.errors)},
+        conflict: result.conflicts.length > 0 && {
+          units: result.conflicts,
+          intent: controls.intent,
+        },
+      };
+    },
+  };
+};

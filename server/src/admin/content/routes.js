@@ -1,30 +1,30 @@
 import {Router} from 'express';
 import {LANGUAGE_CODES} from '../../apiSpec.js';
-import {
-  deleteContentItem,
-  unpublishContentItem,
-} from '../../resources/contentItems/repository.js';
+import {listContentItems} from '../../resources/contentItems/listRepository.js';
+import {hasRole, listEditableLanguages} from '../access/roles.js';
 import {requireRecord} from '../errorPages.js';
-import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {addEditingRoutes} from '../forms/addEditingRoutes.js';
 import {parseLocalTime} from '../forms/localTime.js';
 import {createFilterSchema, loadListPage, resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendPage, sendView} from '../rendering.js';
-import {createContentForm, parseContentFields} from './createContentForm.js';
-
-const MISSING_PREFIX = 'missing-';
+import {
+  parseControls,
+  parseSharedFields,
+  parseVersion,
+} from './contentValues.js';
+import {createContentForm} from './createContentForm.js';
+import {saveContent} from './saving/saveContent.js';
+import {groupLanguagesByState} from './versions.js';
 
 const filterFields = {
-  state: createFilterSchema(['published', 'scheduled', 'draft']),
-  language: createFilterSchema(
-    LANGUAGE_CODES.flatMap(lang => [lang, MISSING_PREFIX + lang]),
-  ),
+  state: createFilterSchema([
+    'published',
+    'scheduled',
+    'draft',
+    'untranslated',
+  ]),
+  language: createFilterSchema(LANGUAGE_CODES),
 };
-
-const parseLanguageFilter = language =>
-  language?.startsWith(MISSING_PREFIX)
-    ? {missingLang: language.slice(MISSING_PREFIX.length)}
-    : {lang: language};
 
 /**
  * @param {import('../../createApp.js').Dependencies} dependencies
@@ -34,63 +34,74 @@ export const createContentRouter = (dependencies, contentType) => {
   const {pool, clock} = dependencies;
   const {section} = contentType;
   const contentForm = createContentForm(dependencies, contentType);
-  const loadItem = async request =>
-    requireRecord(await contentForm.findRecord(request.params.id));
   const router = Router();
 
   router.get(section.path, async (request, response) => {
+    const {editor} = response.locals;
     const list = await loadListPage(request, {filterFields}, filter =>
-      contentType.listItems(pool, {
-        ...filter,
-        ...parseLanguageFilter(filter.language),
-        now: clock.now(),
+      listContentItems(pool, {
+        contentType,
+        filter: {
+          ...filter,
+          searchesPrivateText: hasRole(editor, 'editor'),
+          translationLangs: listEditableLanguages(editor),
+          now: clock.now(),
+        },
       }),
     );
-    sendPage(response, 'content/list', {section, contentType, list});
+    sendPage(response, 'content/list', {
+      section,
+      contentType,
+      list,
+      groupLanguagesByState,
+    });
   });
 
-  router.post(`${section.path}/preview`, async (request, response) => {
-    const {values} = parseContentFields(contentType, request.body);
+  router.post(`${section.path}/preview`, async ({body = {}}, response) => {
+    const {activeLang: lang = 'en'} = parseControls(body);
+    const values = {
+      ...parseSharedFields(contentType, body).values,
+      ...parseVersion(contentType, body, lang).fields,
+      lang,
+    };
     const references = await contentType.loadReferences(pool, values);
     const date = parseLocalTime(values.publishAt, 'UTC') ?? clock.now();
     sendView(response, `content/${contentType.name}/preview`, {
       ...values,
-      // The browser sends the active language alone.
-      ...values.versions[0],
-      formattedDate: date.toLocaleDateString(
-        values.activeLang === 'en' ? 'en-GB' : values.activeLang,
-        {dateStyle: 'long', timeZone: 'UTC'},
-      ),
+      formattedDate: date.toLocaleDateString(lang === 'en' ? 'en-GB' : lang, {
+        dateStyle: 'long',
+        timeZone: 'UTC',
+      }),
       ...contentType.buildPreview(values, references),
     });
   });
 
   addEditingRoutes(router, contentForm);
-  addDeletionRoutes(router, {
-    section,
-    view: 'content/delete',
-    findRecord: contentForm.findRecord,
-    deleteRecord: ({id}) => deleteContentItem(pool, id),
-  });
 
-  router
-    .route(`${section.path}/:id/unpublish`)
-    .get(async (request, response) =>
-      sendView(response, 'content/unpublish', {
-        section,
-        record: await loadItem(request),
-        actionUrl: request.baseUrl + request.path,
-      }),
-    )
-    .post(async (request, response) => {
-      const {id} = await loadItem(request);
-      await unpublishContentItem(pool, {id, now: clock.now()});
-      await redirectWithToast(
-        response,
-        resolveListUrl(request, section),
-        'Moved to drafts',
-      );
-    });
+  for (const [intent, toast] of [
+    ['unpublish', 'Moved to drafts'],
+    ['delete', `The ${section.noun} was removed`],
+  ]) {
+    router
+      .route(`${section.path}/:id/${intent}`)
+      .get(async (request, response) =>
+        sendView(response, `content/${intent}`, {
+          section,
+          contentType,
+          record: requireRecord(
+            await contentForm.findRecord(request.params.id),
+          ),
+          actionUrl: request.baseUrl + request.path,
+        }),
+      )
+      .post(async (request, response) => {
+        const {id} = request.params;
+        const {editor} = response.locals;
+        await saveContent(dependencies, {contentType, id, editor, intent});
+        const url = resolveListUrl(request, section);
+        await redirectWithToast(response, url, toast);
+      });
+  }
 
   return router;
 };

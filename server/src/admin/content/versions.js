@@ -1,83 +1,76 @@
-// The form holds every language at once. A version's fields are named with its
-// language in front: "de.title".
-import mapKeys from 'lodash-es/mapKeys.js';
-import mapValues from 'lodash-es/mapValues.js';
 import {LANGUAGE_CODES} from '../../apiSpec.js';
-import {parseForm} from '../forms/formValues.js';
-import {PRIMARY_LANGUAGE} from '../languages.js';
 
-const VISIBLE_TAB_COUNT = 6;
+const MAX_TITLE_LENGTH = 300;
+const MAX_SUMMARY_LENGTH = 500;
 
-const TAB_ORDER = [...new Set([PRIMARY_LANGUAGE, ...LANGUAGE_CODES])];
-
-const parseVersion = (versionSchema, lang, body) => {
-  const getFieldName = name => `${lang}.${name}`;
-  const {values, errors} = parseForm(
-    versionSchema,
-    mapValues(
-      versionSchema.shape,
-      (fieldSchema, name) => body[getFieldName(name)],
-    ),
+/** Returns exactly the type's fields, with '' for an absent one. */
+export const normalizeFields = (contentType, fields = {}) =>
+  Object.fromEntries(
+    contentType.versionFields.map(({name}) => [name, fields[name] ?? '']),
   );
+
+export const listMissingFields = (contentType, fields = {}) =>
+  contentType.versionFields.filter(
+    ({name, requiredMessage}) => requiredMessage && !fields[name],
+  );
+
+const truncateText = (text, maxLength) =>
+  [...text].slice(0, maxLength).join('');
+
+/** Returns what lists and notifications show of a version. */
+export const summarizeVersion = (contentType, fields) => {
+  const {title, summary = '', topic = ''} = contentType.summarizeFields(fields);
   return {
-    version: {lang, ...values},
-    hasText: Object.values(values).some(Boolean),
-    errors: mapKeys(errors, (message, name) => getFieldName(name)),
+    title: truncateText(title, MAX_TITLE_LENGTH),
+    summary: truncateText(summary, MAX_SUMMARY_LENGTH),
+    topic,
   };
 };
+
+export const getItemTitle = (contentType, {shared, versions}) =>
+  summarizeVersion(contentType, versions[shared.originalLang].fields).title;
 
 /**
- * Reads the languages that have any text, and their errors by field name. When
- * none has, it reads `activeLang`, which then reports its required fields.
+ * Returns the errors of an incomplete original by field name. A draft needs
+ * only the first field, which names the item.
  */
-export const parseVersions = (versionSchema, {body = {}, activeLang}) => {
-  const resultsWithText = LANGUAGE_CODES.map(lang =>
-    parseVersion(versionSchema, lang, body),
-  ).filter(({hasText}) => hasText);
-  const results =
-    resultsWithText.length > 0
-      ? resultsWithText
-      : [parseVersion(versionSchema, activeLang, body)];
-  return {
-    versions: results.map(({version}) => version),
-    errors: Object.assign({}, ...results.map(({errors}) => errors)),
-  };
-};
-
-/** The values of `versions` by field name. */
-export const flattenVersions = versions =>
-  Object.fromEntries(
-    versions.flatMap(({lang, ...fields}) =>
-      Object.entries(fields).map(([name, value]) => [`${lang}.${name}`, value]),
-    ),
+export const checkOriginal = (contentType, {state, shared, versions}) => {
+  const lang = shared.originalLang;
+  return Object.fromEntries(
+    listMissingFields(contentType, versions[lang]?.fields)
+      .filter(
+        field => state !== 'draft' || field === contentType.versionFields[0],
+      )
+      .map(({name, requiredMessage}) => [`${lang}.${name}`, requiredMessage]),
   );
-
-/** Returns `activeLang` if it is a language, and otherwise the first one with text. */
-export const resolveActiveLanguage = (activeLang, versions = []) =>
-  LANGUAGE_CODES.includes(activeLang)
-    ? activeLang
-    : (TAB_ORDER.find(lang =>
-        versions.some(version => version.lang === lang),
-      ) ?? PRIMARY_LANGUAGE);
-
-/** Lists the tabs, those with text first. A language with an error becomes the active one. */
-export const buildLanguageTabs = ({values, errors}) => {
-  const tabs = TAB_ORDER.map(lang => ({
-    lang,
-    hasText: values.versions.some(version => version.lang === lang),
-    hasError: Object.entries(errors).some(
-      ([name, message]) => message && name.startsWith(`${lang}.`),
-    ),
-  })).sort((a, b) => b.hasText - a.hasText);
-
-  const requestedTab = tabs.find(({lang}) => lang === values.activeLang);
-  const activeTab =
-    [requestedTab, ...tabs].find(tab => tab.hasError) ?? requestedTab;
-  return {
-    activeLang: activeTab.lang,
-    tabs: tabs.map((tab, index) => ({
-      ...tab,
-      isOverflow: index >= VISIBLE_TAB_COUNT,
-    })),
-  };
 };
+
+export const isOutdated = ({shared, versions}, lang) =>
+  lang in versions &&
+  versions[lang].sourceRevision !==
+    versions[shared.originalLang].sourceRevision;
+
+/** @returns {'ready' | 'outdated' | 'inProgress' | 'missing'} */
+export const getLanguageState = (item, lang) => {
+  const version = item.versions[lang];
+  if (!version) {
+    return 'missing';
+  }
+  if (!version.isReady) {
+    return 'inProgress';
+  }
+  return isOutdated(item, lang) ? 'outdated' : 'ready';
+};
+
+/** Groups the languages of the item's audience by their state. */
+export const groupLanguagesByState = item => {
+  const langsByState = {ready: [], outdated: [], inProgress: [], missing: []};
+  for (const lang of item.shared.audience ?? LANGUAGE_CODES) {
+    langsByState[getLanguageState(item, lang)].push(lang);
+  }
+  return langsByState;
+};
+
+/** The languages that readers see once the item is published, outdated ones included. */
+export const listReadyLanguages = ({versions}) =>
+  Object.keys(versions).filter(lang => versions[lang].isReady);

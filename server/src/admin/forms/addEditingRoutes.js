@@ -1,21 +1,40 @@
 import {ID_PATTERN} from '../../apiSpec.js';
-import {RevisionConflictError} from '../../db/errors.js';
 import {requireRecord} from '../errorPages.js';
-import {redirectWithToast, sendPage} from '../rendering.js';
+import {redirectWithToast, sendPage, sendView} from '../rendering.js';
+import {createFormIdentity, readFormIdentity} from './formIdentity.js';
 import {hasErrors} from './formValues.js';
-import {detectConflict} from './revision.js';
 
 /**
- * How one kind of record is edited. `stored` is undefined for a new record.
+ * @typedef {object} FormContext
+ * @property {string} [id] The ID to save the record under.
+ * @property {object} [stored] Undefined for a new record.
+ * @property {import('./formIdentity.js').FormIdentity} identity
+ * @property {object} editor
+ */
+
+/**
+ * A save ends at `url` with `toast`, asks for a `confirmation`, or returns the form.
+ *
+ * @typedef {object} SaveOutcome
+ * @property {string} [url]
+ * @property {string} [toast]
+ * @property {{view: string}} [confirmation] A dialog's template and its context.
+ * @property {Record<string, string>} [errors] Replaces the form's errors.
+ * @property {object} [conflict] What a concurrent editor has saved.
+ */
+
+/**
+ * How one kind of record is edited.
  *
  * @typedef {object} RecordForm
  * @property {object} section
  * @property {string} view
  * @property {(id: string) => Promise<object | undefined>} findRecord
- * @property {(stored: object, request: object) => object} buildValues The initial values.
- * @property {(body: object, stored: object) => Promise<import('./formValues.js').Form>} parseBody
- * @property {(form: object, stored: object) => Promise<object>} loadViewContext
- * @property {(values: object, stored: object) => Promise<{url: string, toast: string}>} saveRecord
+ * @property {(request: object, context: FormContext) => object} buildForm
+ * @property {(body: object, context: FormContext) => object | Promise<object>} parseBody
+ * @property {(form: object, context: FormContext) => Promise<object>} loadViewContext
+ * @property {(form: object, context: FormContext) => Promise<SaveOutcome>} saveRecord
+ *   Also gets a form that has errors, so that it can add its own.
  */
 
 /**
@@ -29,42 +48,46 @@ export const addEditingRoutes = (router, recordForm) => {
   const {section, view, findRecord} = recordForm;
   const paths = [`${section.path}/new`, `${section.path}/:id`];
 
-  const sendForm = async (response, {form, stored, conflict}) =>
+  const sendForm = async (response, form, context) =>
     sendPage(response, view, {
       section,
       form,
-      stored,
-      conflict,
       isInvalid: hasErrors(form.errors),
-      ...(await recordForm.loadViewContext(form, stored)),
+      ...context,
+      ...(await recordForm.loadViewContext(form, context)),
     });
 
   const showForm = async (request, response) => {
     const {id} = request.params;
     const stored = id && requireRecord(await findRecord(id));
-    const values = recordForm.buildValues(stored, request);
-    await sendForm(response, {form: {values, errors: {}}, stored});
+    const {editor} = response.locals;
+    const context = {stored, identity: createFormIdentity(stored), editor};
+    await sendForm(response, recordForm.buildForm(request, context), context);
   };
 
-  const submitForm = async (request, response) => {
-    const {id} = request.params;
-    const stored = id && (await findRecord(id));
-    const form = await recordForm.parseBody(request.body, stored);
-    const conflict = id && detectConflict(form.values, stored);
-    if (conflict || hasErrors(form.errors)) {
-      response.status(conflict ? 409 : 422);
-      return sendForm(response, {form, stored, conflict});
+  const submitForm = async ({body = {}, params}, response) => {
+    const identity = readFormIdentity(body);
+    const id = params.id ?? identity.formId;
+    const stored = await findRecord(id);
+    const context = {id, stored, identity, editor: response.locals.editor};
+    const form = await recordForm.parseBody(body, context);
+    if (params.id && !stored) {
+      return sendForm(response.status(409), form, {
+        ...context,
+        identity: createFormIdentity(),
+        isDeleted: true,
+      });
     }
-    try {
-      const {url, toast} = await recordForm.saveRecord(form.values, stored);
-      return await redirectWithToast(response, url, toast);
-    } catch (error) {
-      // A colleague saved after `stored` was read. The second pass reports it.
-      if (error instanceof RevisionConflictError) {
-        return submitForm(request, response);
-      }
-      throw error;
+    const outcome = await recordForm.saveRecord(form, context);
+    const {url, toast, confirmation, errors = form.errors, conflict} = outcome;
+    if (url) {
+      return redirectWithToast(response, url, toast);
     }
+    if (confirmation) {
+      return sendView(response.status(428), confirmation.view, confirmation);
+    }
+    response.status(conflict ? 409 : 422);
+    return sendForm(response, {...form, errors}, {...context, conflict});
   };
 
   router.param('id', (request, response, next, id) => {

@@ -20,8 +20,11 @@ export const listTimeZoneOptions = selectedZone =>
 const parseInZone = (localTime, zone) =>
   DateTime.fromFormat(localTime, LOCAL_TIME_FORMAT, {zone});
 
+/** `time` is a Date or an ISO string. */
 export const formatLocalTime = (time, zone) =>
-  time ? DateTime.fromJSDate(time, {zone}).toFormat(LOCAL_TIME_FORMAT) : '';
+  time
+    ? DateTime.fromJSDate(new Date(time), {zone}).toFormat(LOCAL_TIME_FORMAT)
+    : '';
 
 /** Returns null for an empty or malformed `localTime` or `zone`. */
 export const parseLocalTime = (localTime, zone) => {

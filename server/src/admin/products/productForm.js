@@ -2,16 +2,13 @@ import {z} from 'zod';
 import {findMediaByPaths} from '../../resources/media/repository.js';
 import {
   findProduct,
-  insertProduct,
-  updateProduct,
+  saveProduct,
 } from '../../resources/products/editingRepository.js';
-import {parseForm} from '../forms/formValues.js';
-import {revisionFields} from '../forms/revision.js';
+import {hasErrors, parseForm} from '../forms/formValues.js';
 import {checkImagePaths, createTextSchema} from '../forms/schemas.js';
 import {SECTIONS} from '../sections.js';
 
 const productSchema = z.object({
-  ...revisionFields,
   name: createTextSchema(80).min(1, 'Enter a name.'),
   imagePath: z.string().min(1, 'Choose an image.'),
   shopPath: createTextSchema(300).regex(
@@ -27,7 +24,7 @@ export const createProductForm = pool => ({
 
   findRecord: id => findProduct(pool, id),
 
-  buildValues: storedProduct => ({...storedProduct}),
+  buildForm: (request, {stored}) => ({values: {...stored}, errors: {}}),
 
   parseBody: async body => {
     const {values, errors} = parseForm(productSchema, body);
@@ -43,9 +40,13 @@ export const createProductForm = pool => ({
     mediaByPath: await findMediaByPaths(pool, [values.imagePath]),
   }),
 
-  saveRecord: async ({name, imagePath, shopPath}, storedProduct) => {
-    const writeProduct = storedProduct ? updateProduct : insertProduct;
-    await writeProduct(pool, {...storedProduct, name, imagePath, shopPath});
-    return {url: SECTIONS.product.url, toast: 'Product saved'};
+  saveRecord: async ({values, errors}, {id, identity}) => {
+    if (hasErrors(errors)) {
+      return {errors};
+    }
+    const savedProduct = await saveProduct(pool, {...values, ...identity, id});
+    return savedProduct
+      ? {url: SECTIONS.product.url, toast: 'Product saved'}
+      : {conflict: await findProduct(pool, id)};
   },
 });

@@ -1,98 +1,93 @@
-import {RevisionConflictError} from '../../db/errors.js';
-import {withTransaction} from '../../db/withTransaction.js';
-import {planNotification} from '../notifications/repository.js';
+import {selectIsoTime} from '../../db/selectIsoTime.js';
 
 /**
- * The fields that every content type has.
+ * The text of an item in one language.
  *
- * @typedef {object} ContentItem
- * @property {string} [id] Absent for a new item.
- * @property {number} [revision] The revision that an update is based on.
- * @property {Date | null} publishedAt Null for a draft; a future time schedules the item.
- * @property {Date | null} [plannedAt] The publication time entered on a draft.
+ * @typedef {object} Version
+ * @property {Record<string, string>} fields
+ * @property {boolean} isReady
+ * @property {number} sourceRevision The item revision that wrote the original
+ *   text which this version renders.
+ */
+
+/**
+ * What all languages share. A content type adds its own fields. Every value is
+ * JSON, so that it equals its snapshot in the history.
+ *
+ * @typedef {object} SharedFields
+ * @property {string} originalLang
+ * @property {string[] | null} audience Null for every language.
+ * @property {string | null} publishAt The planned or actual time, to the minute.
  * @property {string} timeZone
  * @property {boolean} notifyReaders
  */
 
-const listColumnValues = (item, now) => [
-  item.publishedAt ?? 'infinity',
-  item.plannedAt,
-  item.timeZone,
-  item.notifyReaders,
-  now,
-];
+/**
+ * @typedef {object} ContentItem
+ * @property {string} id
+ * @property {string} type
+ * @property {number} revision Incremented by every save.
+ * @property {'draft' | 'scheduled' | 'published'} state
+ * @property {string} title That of the original.
+ * @property {Date | null} publishedAt
+ * @property {Date | null} deletedAt
+ * @property {SharedFields} shared
+ * @property {Record<string, Version>} versions By language.
+ */
 
-const insertItem = async (client, {type, item, now}) => {
-  const {rows} = await client.query(
-    `INSERT INTO content_items
-       (published_at, planned_at, time_zone, notify_readers, updated_at, type)
-     VALUES ($1, $2, $3, $4, $5, $6)
-     RETURNING id, revision`,
-    [...listColumnValues(item, now), type],
-  );
-  return rows[0];
-};
+export const ITEMS_WITH_ORIGINAL = `
+  content_items item
+  JOIN content_versions original
+    ON original.item_id = item.id AND original.lang = item.original_lang`;
 
-const updateItem = async (client, {type, item, now}) => {
-  const {rows} = await client.query(
-    `UPDATE content_items
-     SET published_at = $1, planned_at = $2, time_zone = $3, notify_readers = $4,
-         updated_at = $5, revision = revision + 1
-     WHERE type = $6 AND id = $7 AND revision = $8
-     RETURNING id, revision`,
-    [...listColumnValues(item, now), type, item.id, item.revision],
-  );
-  if (rows.length === 0) {
-    throw new RevisionConflictError(item);
-  }
-  return rows[0];
-};
+/** Reads ITEMS_WITH_ORIGINAL, and the current time in $1. */
+export const ITEM_COLUMNS = `
+  item.id, original.title, get_content_state(item.published_at, $1) AS state,
+  nullif(item.published_at, 'infinity') AS "publishedAt", item.updated_at AS "updatedAt",
+  (SELECT send_at FROM notifications WHERE item_id = item.id) AS "notificationSendAt"`;
 
-const replaceMediaReferences = async (client, itemId, mediaPaths) => {
-  await client.query('DELETE FROM content_media WHERE item_id = $1', [itemId]);
-  await client.query(
-    `INSERT INTO content_media (item_id, media_path)
-     SELECT $1, path FROM media WHERE path = ANY ($2)`,
-    [itemId, mediaPaths],
-  );
-};
+const PUBLISH_AT = selectIsoTime(
+  `date_trunc('minute', coalesce(nullif(item.published_at, 'infinity'), planned_at))`,
+);
 
 /**
- * Inserts or updates an item, its media references and its notification in one
- * transaction. Throws a RevisionConflictError when `item.revision` is stale.
+ * Finds the item that holds `id`, even if it is deleted or of another type. One
+ * statement reads all of it, so its revision always describes its versions.
  *
- * @param {import('pg').Pool} pool
- * @param {{type: string, item: ContentItem, mediaPaths?: string[], now: Date}} options
- * @param {(client: import('pg').PoolClient, itemId: string) => Promise<void>} writeTypeRows
- *   Writes the rows of the content type's own tables.
- * @returns {Promise<{id: string, revision: number}>}
+ * @returns {Promise<ContentItem | undefined>}
  */
-export const saveContentItem = (
-  pool,
-  {type, item, mediaPaths = [], now},
-  writeTypeRows,
-) =>
-  withTransaction(pool, async client => {
-    const writeItem = item.id ? updateItem : insertItem;
-    const savedItem = await writeItem(client, {type, item, now});
-    await writeTypeRows(client, savedItem.id);
-    await replaceMediaReferences(client, savedItem.id, mediaPaths);
-    await planNotification(client, {itemId: savedItem.id, now});
-    return savedItem;
-  });
+export const findAnyContentItem = async (pool, {contentType, id, now}) => {
+  const {rows} = await pool.query(
+    `SELECT ${ITEM_COLUMNS}, item.type, revision, deleted_at AS "deletedAt",
+       to_jsonb(type_fields) || jsonb_build_object(
+         'originalLang', original_lang, 'audience', audience, 'timeZone', time_zone,
+         'notifyReaders', notify_readers, 'publishAt', ${PUBLISH_AT}
+       ) AS shared,
+       (SELECT json_object_agg(lang, json_build_object(
+          'fields', fields, 'isReady', is_ready, 'sourceRevision', source_revision))
+        FROM content_versions WHERE item_id = item.id) AS versions
+     FROM ${ITEMS_WITH_ORIGINAL}
+     LEFT JOIN LATERAL (${contentType.repository.SHARED_FIELDS_SQL}) type_fields ON true
+     WHERE item.id = $2`,
+    [now, id],
+  );
+  return rows[0];
+};
 
-/** Turns a published or scheduled item into a draft that keeps its publication time. */
-export const unpublishContentItem = (pool, {id, now}) =>
-  withTransaction(pool, async client => {
-    await client.query(
-      `UPDATE content_items
-       SET published_at = 'infinity', planned_at = published_at, updated_at = $2,
-           revision = revision + 1
-       WHERE id = $1 AND isfinite(published_at)`,
-      [id, now],
-    );
-    await planNotification(client, {itemId: id, now});
-  });
+/** @returns {Promise<ContentItem | undefined>} */
+export const findContentItem = async (pool, options) => {
+  const item = await findAnyContentItem(pool, options);
+  return item?.type === options.contentType.name && !item.deletedAt
+    ? item
+    : undefined;
+};
 
-export const deleteContentItem = (pool, id) =>
-  pool.query('DELETE FROM content_items WHERE id = $1', [id]);
+/** @returns {Promise<Record<string, {updatedAt: Date, updatedBy: string | null}>>} By language. */
+export const findLastEdits = async (pool, itemId) => {
+  const {rows} = await pool.query(
+    `SELECT lang, updated_at AS "updatedAt", updated_by AS "updatedBy"
+     FROM content_versions WHERE item_id = $1`,
+    [itemId],
+  );
+  return Object.fromEntries(rows.map(({lang, ...edit}) => [lang, edit]));
+};

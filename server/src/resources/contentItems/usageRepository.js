@@ -1,8 +1,10 @@
+import {ITEMS_WITH_ORIGINAL} from './repository.js';
+
 /**
  * The first records that refer to a product or a media file, and the count of all.
  *
  * @typedef {object} Usage
- * @property {{type: string, id: string, title: string}[]} records
+ * @property {{type: string, id: string, title: string, isDeleted: boolean}[]} records
  * @property {number} totalCount
  */
 
@@ -12,12 +14,15 @@
  */
 const findUsage = async (pool, referenceSql, key) => {
   const {rows} = await pool.query(
-    `SELECT type, id, coalesce(name, get_content_title(id::uuid)) AS title, "totalCount"
+    `SELECT record.type, record.id, coalesce(name, original.title) AS title,
+       deleted_at IS NOT NULL AS "isDeleted", "totalCount"
      FROM (
        SELECT *, count(*) OVER ()::integer AS "totalCount"
        FROM (${referenceSql}) reference (type, id, name)
        ORDER BY type, id LIMIT 8
-     ) first_references
+     ) record
+     LEFT JOIN (${ITEMS_WITH_ORIGINAL})
+       ON item.id = CASE WHEN name IS NULL THEN record.id::uuid END
      ORDER BY type, title`,
     [key],
   );

@@ -47,7 +47,7 @@ export const findDeviceWithNotifications = async (pool, {id, now}) => {
     name: 'findDeviceWithNotifications',
     text: `
       WITH sent AS (
-        SELECT notifications.*
+        SELECT notifications.*, original_lang
         FROM notifications
         JOIN content_items item ON item.id = notifications.item_id
         WHERE send_at BETWEEN $2::timestamptz - interval '168 hours' AND $2
@@ -62,18 +62,20 @@ export const findDeviceWithNotifications = async (pool, {id, now}) => {
             'title', title, 'body', left(body, 500))
           FROM (
             SELECT sent.id, send_at, 'news' AS topic, version.id AS content_id,
-              title, excerpt AS body
-            FROM sent JOIN newsletter_versions version USING (item_id)
-            WHERE version.lang = device.lang AND send_at >= device.news_subscribed_at
+              title, summary AS body
+            FROM sent JOIN content_versions version USING (item_id)
+            WHERE type = 'newsletter' AND is_ready
+              AND version.lang = device.lang AND send_at >= device.news_subscribed_at
             UNION ALL
-            SELECT sent.id, send_at, 'events', item_id, title, description
-            FROM sent JOIN events USING (item_id)
-            WHERE send_at >= device.events_subscribed_at
+            SELECT sent.id, send_at, 'events', item_id, title, summary
+            FROM sent JOIN events USING (item_id) JOIN content_versions USING (item_id)
+            WHERE lang = original_lang AND send_at >= device.events_subscribed_at
               AND coalesce(ends_at, starts_at) > $2
             UNION ALL
-            SELECT sent.id, send_at, 'advice', version.id, question, answer
-            FROM sent JOIN advice_versions version USING (item_id)
-            WHERE version.lang = device.lang AND send_at >= device.advice_subscribed_at
+            SELECT sent.id, send_at, 'advice', version.id, title, summary
+            FROM sent JOIN content_versions version USING (item_id)
+            WHERE type = 'advice' AND is_ready
+              AND version.lang = device.lang AND send_at >= device.advice_subscribed_at
           ) subscribed
           ORDER BY send_at, id
         ) AS notifications

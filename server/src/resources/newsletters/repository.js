@@ -3,12 +3,12 @@ import {buildPage, buildPageLimit} from '../../db/pagination.js';
 import {selectIsoTime} from '../../db/selectIsoTime.js';
 
 const SUMMARY_COLUMNS = `
-  version.id, lang, title, excerpt, topic,
+  version.id, lang, title, summary AS excerpt, topic,
   ${selectIsoTime('published_at')} AS "publishedAt",
   cover.path AS "coverUrl", cover.thumbnail_path AS "thumbnailUrl"`;
 
 const VERSIONS_WITH_COVER = `
-  newsletter_versions version
+  content_versions version
   JOIN newsletters USING (item_id)
   LEFT JOIN media cover ON cover.path = newsletters.cover_path`;
 
@@ -21,7 +21,7 @@ export const listPublishedNewsletters = async (
     text: `
       SELECT ${SUMMARY_COLUMNS}
       FROM ${VERSIONS_WITH_COVER}
-      WHERE lang = $1
+      WHERE type = 'newsletter' AND is_ready AND lang = $1
         AND (published_at, version.id) < ($2, $3)
         AND NOT EXISTS (
           SELECT FROM unnest($4::text[]) term WHERE strpos(search_text, term) = 0
@@ -42,9 +42,12 @@ export const findPublishedNewsletter = async (pool, {id, now}) => {
     name: 'findPublishedNewsletter',
     text: `
       SELECT ${SUMMARY_COLUMNS},
-        body_markdown AS "bodyMarkdown", video_paths AS "videoUrls"
+        fields ->> 'bodyMarkdown' AS "bodyMarkdown",
+        ARRAY(
+          SELECT target FROM unnest(media_paths) target WHERE target LIKE '%.mp4'
+        ) AS "videoUrls"
       FROM ${VERSIONS_WITH_COVER}
-      WHERE version.id = $1 AND published_at <= $2`,
+      WHERE version.id = $1 AND is_ready AND published_at <= $2`,
     values: [id, now],
   });
   return rows[0];

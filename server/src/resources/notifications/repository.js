@@ -23,7 +23,7 @@ export const planNotification = async (client, {itemId, now}) => {
  */
 export const listNotifications = async (pool, {state, limit, offset, now}) => {
   const notificationSql = `
-    SELECT item_id, type, send_at,
+    SELECT item_id, type, original_lang, send_at,
       CASE WHEN send_at > $1 THEN 'planned'
            WHEN published_at <= $1 THEN 'sent'
            ELSE 'withdrawn' END AS state
@@ -31,11 +31,10 @@ export const listNotifications = async (pool, {state, limit, offset, now}) => {
 
   const {rows: items} = await pool.query(
     `SELECT item_id AS "itemId", type, state, send_at AS "sendAt",
-       get_content_title(item_id) AS title,
+       (SELECT title FROM content_versions
+        WHERE item_id = page.item_id AND lang = original_lang),
        ARRAY(
-         SELECT lang FROM newsletter_versions WHERE item_id = page.item_id
-         UNION ALL
-         SELECT lang FROM advice_versions WHERE item_id = page.item_id
+         SELECT lang FROM content_versions WHERE item_id = page.item_id AND is_ready
        ) AS langs
      FROM (
        SELECT * FROM (${notificationSql}) notification

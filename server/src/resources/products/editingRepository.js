@@ -1,28 +1,21 @@
-import {RevisionConflictError} from '../../db/errors.js';
-
-/** @returns {Promise<{id: string, revision: number}>} */
-export const insertProduct = async (pool, {name, imagePath, shopPath}) => {
+/**
+ * Inserts or updates a product. Stores and returns nothing if another form has
+ * saved it since `revision`.
+ *
+ * @returns {Promise<{id: string, revision: number} | undefined>}
+ */
+export const saveProduct = async (pool, product) => {
+  const {id, revision, formId, name, imagePath, shopPath} = product;
   const {rows} = await pool.query(
-    `INSERT INTO products (name, image_path, shop_path) VALUES ($1, $2, $3)
+    `INSERT INTO products (id, form_id, name, image_path, shop_path)
+     VALUES (coalesce($1, gen_random_uuid()), $3, $4, $5, $6)
+     ON CONFLICT (id) DO UPDATE SET
+       form_id = $3, name = $4, image_path = $5, shop_path = $6,
+       revision = products.revision + 1
+     WHERE products.revision = $2 OR products.form_id = $3
      RETURNING id, revision`,
-    [name, imagePath, shopPath],
+    [id, revision, formId, name, imagePath, shopPath],
   );
-  return rows[0];
-};
-
-/** Throws a RevisionConflictError when `product.revision` is stale. */
-export const updateProduct = async (pool, product) => {
-  const {id, revision, name, imagePath, shopPath} = product;
-  const {rows} = await pool.query(
-    `UPDATE products
-     SET name = $3, image_path = $4, shop_path = $5, revision = revision + 1
-     WHERE id = $1 AND revision = $2
-     RETURNING id, revision`,
-    [id, revision, name, imagePath, shopPath],
-  );
-  if (rows.length === 0) {
-    throw new RevisionConflictError(product);
-  }
   return rows[0];
 };
 

@@ -1,35 +1,25 @@
 import {buildSearchText} from '../../text/search.js';
-import {
-  findContentItem,
-  listContentItems,
-} from '../contentItems/readingRepository.js';
-import {saveContentItem} from '../contentItems/repository.js';
 
-/**
- * `versions` includes the original text, under `originalLang`.
- *
- * @typedef {import('../contentItems/repository.js').ContentItem & {
- *   originalLang: string,
- *   productIds: string[],
- *   photoPaths: string[],
- *   versions: {lang: string, text: string}[],
- * }} TestimonialItem
- */
+export const SHARED_FIELDS_SQL = `
+  SELECT photo_paths AS "photoPaths",
+    ARRAY(
+      SELECT product_id FROM testimonial_products WHERE item_id = item.id ORDER BY position
+    ) AS "productIds",
+    author_name AS "authorName", author_contact AS "authorContact",
+    coalesce(to_char(consent_date, 'YYYY-MM-DD'), '') AS "consentDate",
+    consent_method AS "consentMethod"
+  FROM testimonials WHERE item_id = item.id`;
 
-const replaceVersions = async (client, itemId, versions) => {
-  await client.query(
-    'DELETE FROM testimonial_versions WHERE item_id = $1 AND lang <> ALL ($2)',
-    [itemId, versions.map(version => version.lang)],
-  );
-  for (const {lang, text} of versions) {
-    await client.query(
-      `INSERT INTO testimonial_versions (item_id, published_at, lang, text, search_text)
-       SELECT id, published_at, $2, $3, $4 FROM content_items WHERE id = $1
-       ON CONFLICT (item_id, lang) DO UPDATE SET text = $3, search_text = $4`,
-      [itemId, lang, text, buildSearchText(text)],
-    );
-  }
-};
+export const LIST_COLUMNS_SQL = `
+  SELECT testimonial.*, first_photo.thumbnail_path AS "thumbnailPath",
+    (SELECT string_agg(name, ', ' ORDER BY position)
+     FROM testimonial_products JOIN products ON products.id = product_id
+     WHERE item_id = item.id) AS subtitle
+  FROM (${SHARED_FIELDS_SQL}) testimonial
+  LEFT JOIN media first_photo ON first_photo.path = "photoPaths"[1]`;
+
+export const PRIVATE_SEARCH_TEXT_SQL =
+  'SELECT author_search_text FROM testimonials WHERE item_id = item.id';
 
 const replaceProducts = async (client, itemId, productIds) => {
   await client.query('DELETE FROM testimonial_products WHERE item_id = $1', [
@@ -43,53 +33,24 @@ const replaceProducts = async (client, itemId, productIds) => {
   );
 };
 
-/** @param {TestimonialItem} item */
-export const saveTestimonial = (pool, item, now) =>
-  saveContentItem(
-    pool,
-    {type: 'testimonial', item, mediaPaths: item.photoPaths, now},
-    async (client, itemId) => {
-      await client.query(
-        `INSERT INTO testimonials (item_id, original_lang, photo_paths)
-         VALUES ($1, $2, $3)
-         ON CONFLICT (item_id) DO UPDATE SET original_lang = $2, photo_paths = $3`,
-        [itemId, item.originalLang, item.photoPaths],
-      );
-      await replaceVersions(client, itemId, item.versions);
-      await replaceProducts(client, itemId, item.productIds);
-    },
+export const writeSharedFields = async (client, itemId, shared) => {
+  await client.query(
+    `INSERT INTO testimonials
+       (item_id, photo_paths, author_name, author_contact, author_search_text,
+        consent_date, consent_method)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (item_id) DO UPDATE SET
+       photo_paths = $2, author_name = $3, author_contact = $4, author_search_text = $5,
+       consent_date = $6, consent_method = $7`,
+    [
+      itemId,
+      shared.photoPaths,
+      shared.authorName,
+      shared.authorContact,
+      buildSearchText(shared.authorName, shared.authorContact),
+      shared.consentDate || null,
+      shared.consentMethod,
+    ],
   );
-
-export const findTestimonialItem = (pool, {id, now}) =>
-  findContentItem(pool, {
-    type: 'testimonial',
-    id,
-    now,
-    detailSql: `
-      SELECT original_lang AS "originalLang", photo_paths AS "photoPaths",
-        ARRAY(
-          SELECT product_id FROM testimonial_products
-          WHERE item_id = item.id ORDER BY position
-        ) AS "productIds",
-        ARRAY(
-          SELECT json_build_object('lang', lang, 'text', text)
-          FROM testimonial_versions WHERE item_id = item.id
-        ) AS versions
-      FROM testimonials WHERE item_id = item.id`,
-  });
-
-export const listTestimonialItems = (pool, filter) =>
-  listContentItems(pool, {
-    type: 'testimonial',
-    filter,
-    searchSql: 'SELECT item_id, lang, search_text FROM testimonial_versions',
-    detailSql: `
-      SELECT first_photo.thumbnail_path AS "thumbnailPath",
-        ARRAY(SELECT lang FROM testimonial_versions WHERE item_id = item.id) AS langs,
-        (SELECT string_agg(name, ', ' ORDER BY position)
-         FROM testimonial_products JOIN products ON products.id = product_id
-         WHERE item_id = item.id) AS subtitle
-      FROM testimonials
-      LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
-      WHERE item_id = item.id`,
-  });
+  await replaceProducts(client, itemId, shared.productIds);
+};

@@ -10,8 +10,8 @@ export const listPublishedTestimonials = async (
   const {rows} = await pool.query({
     name: 'listPublishedTestimonials',
     text: `
-      SELECT version.id, version.lang, version.text,
-        original.text AS "originalText", original.lang AS "originalLang",
+      SELECT version.id, version.lang, version.fields ->> 'text' AS text,
+        original.fields ->> 'text' AS "originalText", original.lang AS "originalLang",
         to_json(ARRAY(
           SELECT product_id FROM testimonial_products
           WHERE item_id = version.item_id ORDER BY position
@@ -19,12 +19,13 @@ export const listPublishedTestimonials = async (
         to_json(photo_paths) AS "photoUrls",
         first_photo.thumbnail_path AS "thumbnailUrl",
         ${selectIsoTime('version.published_at')} AS "publishedAt"
-      FROM testimonial_versions version
+      FROM content_versions version
+      JOIN content_items item ON item.id = version.item_id
       JOIN testimonials ON testimonials.item_id = version.item_id
-      JOIN testimonial_versions original
+      JOIN content_versions original
         ON original.item_id = version.item_id AND original.lang = original_lang
       LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
-      WHERE version.lang = $1
+      WHERE version.type = 'testimonial' AND version.is_ready AND version.lang = $1
         AND (version.published_at, version.id) < ($2, $3)
         AND NOT EXISTS (
           SELECT FROM unnest($4::text[]) term WHERE strpos(version.search_text, term) = 0

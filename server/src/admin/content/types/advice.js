@@ -1,19 +1,5 @@
-import {z} from 'zod';
-import {
-  findAdviceItem,
-  listAdviceItems,
-  saveAdvice,
-} from '../../../resources/advice/editingRepository.js';
-import {createTextSchema} from '../../forms/schemas.js';
+import * as repository from '../../../resources/advice/editingRepository.js';
 import {SECTIONS} from '../../sections.js';
-import {publicationSchema} from '../publication.js';
-
-const answerSchema = createTextSchema(10_000);
-
-const versionSchema = z.object({
-  question: createTextSchema(300).min(1, 'Enter the question.'),
-  answer: answerSchema,
-});
 
 /** @type {import('../contentTypes.js').ContentType} */
 export const adviceType = {
@@ -21,14 +7,23 @@ export const adviceType = {
   section: SECTIONS.advice,
   description: 'Answer the questions that readers ask most.',
   canNotify: true,
+  repository,
 
-  schema: publicationSchema,
-  versionSchema,
-  publishedVersionSchema: versionSchema.extend({
-    answer: answerSchema.min(1, 'Write the answer before publishing.'),
-  }),
-
-  findItem: findAdviceItem,
-  listItems: listAdviceItems,
-  saveItem: saveAdvice,
+  versionFields: [
+    {
+      name: 'question',
+      label: 'Question',
+      format: 'line',
+      maxLength: 300,
+      requiredMessage: 'Enter the question.',
+    },
+    {
+      name: 'answer',
+      label: 'Answer',
+      format: 'text',
+      maxLength: 10_000,
+      requiredMessage: 'Write the answer before publishing.',
+    },
+  ],
+  summarizeFields: ({question, answer}) => ({title: question, summary: answer}),
 };

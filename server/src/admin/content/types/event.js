@@ -1,95 +1,128 @@
-import zip from 'lodash-es/zip.js';
+import range from 'lodash-es/range.js';
 import {z} from 'zod';
-import {
-  findEventItem,
-  listEventItems,
-  saveEvent,
-} from '../../../resources/events/editingRepository.js';
+import {LANGUAGE_CODES} from '../../../apiSpec.js';
+import * as repository from '../../../resources/events/editingRepository.js';
 import {HTTP_URL_MESSAGE, isHttpUrl} from '../../../text/httpUrl.js';
 import {
   checkLocalTime,
   formatLocalTime,
   parseLocalTime,
 } from '../../forms/localTime.js';
-import {addFieldError, createTextSchema} from '../../forms/schemas.js';
+import {addFieldError} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
-import {publicationSchema} from '../publication.js';
 
-const MAX_LINK_COUNT = 5;
+// A link keeps its number when another is removed, so its translated labels stay with it.
+const LINKS = range(1, 6).map(number => ({
+  number,
+  urlName: `linkUrl${number}`,
+  labelName: `linkLabel${number}`,
+}));
 
-/** Pairs the two lists of the form. A row can be partly or wholly empty. */
-const listLinkRows = ({linkLabels, linkUrls}) =>
-  zip(linkLabels, linkUrls).map(([label = '', url = '']) => ({label, url}));
-
-const buildItemFields = values => ({
-  title: values.title,
-  description: values.description,
-  startsAt: parseLocalTime(values.startsAt, values.timeZone),
-  endsAt: parseLocalTime(values.endsAt, values.timeZone),
-  location: values.location || null,
-  registrationLinks: listLinkRows(values).filter(({label}) => label),
+const parseTimes = ({startsAt, endsAt, timeZone}) => ({
+  startsAt: parseLocalTime(startsAt, timeZone),
+  endsAt: parseLocalTime(endsAt, timeZone),
 });
 
 const checkTimes = (values, context) => {
   for (const name of ['startsAt', 'endsAt']) {
-    addFieldError(
-      context,
-      [name],
-      checkLocalTime(values[name], values.timeZone),
-    );
+    const message = checkLocalTime(values[name], values.timeZone);
+    addFieldError(context, [name], message);
   }
-  const {startsAt, endsAt} = buildItemFields(values);
+  const {startsAt, endsAt} = parseTimes(values);
   if (startsAt && endsAt && endsAt <= startsAt) {
     addFieldError(context, ['endsAt'], 'The end must be after the start.');
   }
 };
 
-const checkLinks = (values, context) =>
-  listLinkRows(values).forEach(({label, url}, index) => {
+const checkLinks = ({shared, versions}) => {
+  const {originalLang, linkUrls} = shared;
+  const errors = {};
+  LINKS.forEach(({urlName, labelName}, index) => {
+    const url = linkUrls[index];
+    const label = versions[originalLang]?.fields[labelName];
     if (url && !label) {
-      addFieldError(context, ['linkLabels', index], 'Enter the button text.');
+      errors[`${originalLang}.${labelName}`] = 'Enter the button text.';
     }
     if ((label || url) && !isHttpUrl(url)) {
-      addFieldError(context, ['linkUrls', index], HTTP_URL_MESSAGE);
+      errors[urlName] = HTTP_URL_MESSAGE;
     }
   });
+  return errors;
+};
 
 /** @type {import('../contentTypes.js').ContentType} */
 export const eventType = {
   name: 'event',
   section: SECTIONS.event,
-  description: 'The app’s calendar shows the two nearest published events.',
+  description: 'Each reader’s calendar shows their two nearest events.',
   canNotify: true,
+  repository,
 
-  schema: publicationSchema
-    .extend({
-      title: createTextSchema(200).min(1, 'Enter a title.'),
-      description: createTextSchema(5000),
+  versionFields: [
+    {
+      name: 'title',
+      label: 'Title',
+      format: 'line',
+      maxLength: 200,
+      requiredMessage: 'Enter a title.',
+    },
+    {name: 'location', label: 'Place', format: 'line', maxLength: 200},
+    {
+      name: 'description',
+      label: 'Description',
+      format: 'text',
+      maxLength: 5000,
+    },
+    ...LINKS.map(({number, labelName}) => ({
+      name: labelName,
+      label: `Button text ${number}`,
+      format: 'line',
+      maxLength: 60,
+      isExcludedFromSearch: true,
+    })),
+  ],
+  summarizeFields: ({title, description}) => ({title, summary: description}),
+
+  sharedFields: [
+    {name: 'startsAt', label: 'Start', format: 'time'},
+    {name: 'endsAt', label: 'End', format: 'time'},
+    {name: 'audience', label: 'Audience', format: 'languages'},
+    {name: 'linkUrls', label: 'Links', format: 'text'},
+  ],
+  checkItem: async (pool, {item}) => checkLinks(item),
+
+  schema: z
+    .object({
+      timeZone: z.string(),
       startsAt: z.string().min(1, 'Enter the start.'),
       endsAt: z.string(),
-      location: createTextSchema(200),
-      linkLabels: z.array(createTextSchema(60)),
-      linkUrls: z
-        .array(z.string())
-        .max(MAX_LINK_COUNT, `Use at most ${MAX_LINK_COUNT} links.`),
+      audience: z.array(z.enum(LANGUAGE_CODES, 'Choose from the languages.')),
+      ...Object.fromEntries(LINKS.map(({urlName}) => [urlName, z.string()])),
     })
-    .superRefine(checkTimes)
-    .superRefine(checkLinks),
-
-  findItem: findEventItem,
-  listItems: listEventItems,
-  saveItem: saveEvent,
-
-  buildValues: (item = {registrationLinks: []}) => ({
-    title: item.title,
-    description: item.description,
-    startsAt: formatLocalTime(item.startsAt, item.timeZone),
-    endsAt: formatLocalTime(item.endsAt, item.timeZone),
-    location: item.location,
-    linkLabels: item.registrationLinks.map(({label}) => label),
-    linkUrls: item.registrationLinks.map(({url}) => url),
+    .superRefine(checkTimes),
+  buildValues: ({startsAt, endsAt, timeZone, audience, linkUrls = []}) => ({
+    startsAt: formatLocalTime(startsAt, timeZone),
+    endsAt: formatLocalTime(endsAt, timeZone),
+    audience: audience ?? [],
+    ...Object.fromEntries(
+      LINKS.map(({urlName}, index) => [urlName, linkUrls[index]]),
+    ),
   }),
-  buildItemFields,
-  loadReferences: async (pool, values) => ({linkRows: listLinkRows(values)}),
-  buildPreview: buildItemFields,
+  buildSharedFields: values => {
+    const {startsAt, endsAt} = parseTimes(values);
+    const audience = LANGUAGE_CODES.filter(lang =>
+      values.audience.includes(lang),
+    );
+    return {
+      startsAt: startsAt?.toISOString() ?? null,
+      endsAt: endsAt?.toISOString() ?? null,
+      audience: audience.length > 0 ? audience : null,
+      linkUrls: LINKS.map(({urlName}) => values[urlName]),
+    };
+  },
+  loadReferences: async () => ({links: LINKS}),
+  buildPreview: values => ({
+    ...parseTimes(values),
+    linkLabels: LINKS.map(({labelName}) => values[labelName]).filter(Boolean),
+  }),
 };

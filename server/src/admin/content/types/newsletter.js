@@ -1,28 +1,11 @@
 import {z} from 'zod';
 import {findMediaByPaths} from '../../../resources/media/repository.js';
-import {
-  findNewsletterItem,
-  listNewsletterItems,
-  listRecentTopics,
-  saveNewsletter,
-} from '../../../resources/newsletters/editingRepository.js';
-import {renderMarkdown} from '../../../text/markdown.js';
-import {checkImagePaths, createTextSchema} from '../../forms/schemas.js';
+import * as repository from '../../../resources/newsletters/editingRepository.js';
+import {analyzeMarkdown, renderMarkdown} from '../../../text/markdown.js';
+import {checkImagePaths} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
-import {publicationSchema} from '../publication.js';
-import {
-  articleBodySchema,
-  checkBodyTargets,
-  isWithinBodyLimit,
-  listBodyTargets,
-} from './articleBody.js';
 
-const versionSchema = z.object({
-  title: createTextSchema(200).min(1, 'Enter a title.'),
-  excerpt: createTextSchema(500),
-  topic: createTextSchema(40),
-  bodyMarkdown: articleBodySchema,
-});
+const listMediaPaths = ({coverPath}) => (coverPath ? [coverPath] : []);
 
 /** @type {import('../contentTypes.js').ContentType} */
 export const newsletterType = {
@@ -30,53 +13,58 @@ export const newsletterType = {
   section: SECTIONS.newsletter,
   description: 'Write once, then add a version for each language.',
   canNotify: true,
+  repository,
 
-  schema: publicationSchema.extend({coverPath: z.string()}),
-  versionSchema,
-  publishedVersionSchema: versionSchema.extend({
-    bodyMarkdown: articleBodySchema.min(1, 'Write the text before publishing.'),
+  versionFields: [
+    {
+      name: 'title',
+      label: 'Title',
+      format: 'line',
+      maxLength: 200,
+      requiredMessage: 'Enter a title.',
+    },
+    {
+      name: 'topic',
+      label: 'Topic',
+      format: 'line',
+      maxLength: 40,
+      isExcludedFromSearch: true,
+    },
+    {name: 'excerpt', label: 'Excerpt', format: 'line', maxLength: 500},
+    {
+      name: 'bodyMarkdown',
+      label: 'Text',
+      format: 'markdown',
+      requiredMessage: 'Write the text before publishing.',
+    },
+  ],
+  summarizeFields: ({title, excerpt, topic}) => ({
+    title,
+    summary: excerpt,
+    topic,
   }),
 
-  findItem: findNewsletterItem,
-  listItems: listNewsletterItems,
-  saveItem: saveNewsletter,
-
-  buildValues: item => ({coverPath: item?.coverPath ?? ''}),
-  buildItemFields: ({coverPath}) => ({coverPath: coverPath || null}),
-
-  loadReferences: async (pool, {coverPath, versions}) => {
-    const bodies = versions.map(({lang, bodyMarkdown}) => ({
-      lang,
-      ...listBodyTargets(bodyMarkdown),
-    }));
-    const mediaPaths = [coverPath, ...bodies.flatMap(body => body.mediaPaths)];
+  sharedFields: [{name: 'coverPath', label: 'Cover', format: 'images'}],
+  listMediaPaths,
+  checkItem: async (pool, {item}) => {
+    const paths = listMediaPaths(item.shared);
     return {
-      bodies,
-      mediaByPath: await findMediaByPaths(pool, mediaPaths),
-      recentTopics: await listRecentTopics(pool),
+      coverPath: checkImagePaths(await findMediaByPaths(pool, paths), paths),
     };
   },
 
-  checkReferences: ({coverPath}, {bodies, mediaByPath}) => ({
-    coverPath: coverPath && checkImagePaths(mediaByPath, [coverPath]),
-    ...Object.fromEntries(
-      bodies.map(body => [
-        `${body.lang}.bodyMarkdown`,
-        checkBodyTargets(body, mediaByPath),
-      ]),
+  schema: z.object({coverPath: z.string()}),
+  buildValues: ({coverPath}) => ({coverPath: coverPath ?? ''}),
+  buildSharedFields: ({coverPath}) => ({coverPath: coverPath || null}),
+  loadReferences: async (pool, values) => ({
+    mediaByPath: await findMediaByPaths(pool, listMediaPaths(values)),
+    recentTopics: await repository.listRecentTopics(pool),
+  }),
+  buildPreview: ({coverPath, title, bodyMarkdown}, {mediaByPath}) => ({
+    title: title || 'Your title',
+    coverUrl: mediaByPath.get(coverPath)?.path,
+    bodyHtml: renderMarkdown(
+      analyzeMarkdown(bodyMarkdown).error ?? bodyMarkdown,
     ),
   }),
-
-  buildPreview: ({coverPath, versions}, {mediaByPath}) => {
-    const [{title, bodyMarkdown}] = versions;
-    return {
-      title: title || 'Your title',
-      coverUrl: mediaByPath.get(coverPath)?.path,
-      bodyHtml: renderMarkdown(
-        isWithinBodyLimit(bodyMarkdown)
-          ? bodyMarkdown
-          : 'The text is too long.',
-      ),
-    };
-  },
 };

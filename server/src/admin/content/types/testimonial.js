@@ -1,28 +1,27 @@
+import pick from 'lodash-es/pick.js';
 import {z} from 'zod';
-import {LANGUAGE_CODES} from '../../../apiSpec.js';
 import {findMediaByPaths} from '../../../resources/media/repository.js';
 import {listProducts} from '../../../resources/products/repository.js';
-import {
-  findTestimonialItem,
-  listTestimonialItems,
-  saveTestimonial,
-} from '../../../resources/testimonials/editingRepository.js';
-import {checkImagePaths, createTextSchema} from '../../forms/schemas.js';
-import {PRIMARY_LANGUAGE} from '../../languages.js';
+import * as repository from '../../../resources/testimonials/editingRepository.js';
+import {checkImagePaths} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
-import {publicationSchema} from '../publication.js';
+import {
+  checkConsent,
+  CONSENT_FIELDS,
+  CONSENT_METHODS,
+  consentSchema,
+} from './consent.js';
 
 const MAX_PHOTO_COUNT = 10;
 
-const checkOriginalText = ({originalLang, versions}) =>
-  versions.some(({lang}) => lang === originalLang)
-    ? undefined
-    : 'Enter the original text in the tab of this language.';
+const pickConsent = source => pick(source, Object.keys(consentSchema.shape));
 
-const checkProductIds = (productIds, selectedProducts) =>
-  new Set(productIds).size === selectedProducts.length
+const checkProductIds = async (pool, productIds) => {
+  const knownIds = new Set((await listProducts(pool)).map(({id}) => id));
+  return productIds.every(id => knownIds.has(id))
     ? undefined
     : 'A product that you chose has been deleted. Check the selection and save again.';
+};
 
 /** @type {import('../contentTypes.js').ContentType} */
 export const testimonialType = {
@@ -30,53 +29,65 @@ export const testimonialType = {
   section: SECTIONS.testimonial,
   description: 'Keep each experience in its own words, then translate it.',
   canNotify: false,
+  repository,
 
-  schema: publicationSchema.extend({
-    originalLang: z.enum(LANGUAGE_CODES, 'Choose the original language.'),
+  versionFields: [
+    {
+      name: 'text',
+      label: 'Text',
+      format: 'text',
+      maxLength: 5000,
+      requiredMessage: 'Enter the original text.',
+    },
+  ],
+  summarizeFields: ({text}) => ({title: text}),
+
+  sharedFields: [
+    {name: 'productIds', label: 'Products', format: 'products'},
+    {name: 'photoPaths', label: 'Photos', format: 'images'},
+    ...CONSENT_FIELDS,
+  ],
+  listMediaPaths: ({photoPaths}) => photoPaths,
+  checkItem: async (pool, plan) => {
+    const {productIds, photoPaths} = plan.item.shared;
+    const mediaByPath = await findMediaByPaths(pool, photoPaths);
+    return {
+      productIds: await checkProductIds(pool, productIds),
+      photoPaths: checkImagePaths(mediaByPath, photoPaths),
+      ...checkConsent(plan),
+    };
+  },
+
+  schema: consentSchema.extend({
     productIds: z.array(z.string()),
     photoPaths: z
       .array(z.string())
       .max(MAX_PHOTO_COUNT, `Use at most ${MAX_PHOTO_COUNT} photos.`),
   }),
-  versionSchema: z.object({
-    text: createTextSchema(5000).min(1, 'Enter the text.'),
+  buildValues: shared => ({
+    ...pickConsent(shared),
+    productIds: shared.productIds ?? [],
+    photoPaths: shared.photoPaths ?? [],
   }),
-
-  findItem: findTestimonialItem,
-  listItems: listTestimonialItems,
-  saveItem: saveTestimonial,
-
-  buildValues: item => ({
-    originalLang: item?.originalLang ?? PRIMARY_LANGUAGE,
-    productIds: item?.productIds ?? [],
-    photoPaths: item?.photoPaths ?? [],
+  buildSharedFields: values => ({
+    ...pickConsent(values),
+    productIds: [...new Set(values.productIds)],
+    photoPaths: [...new Set(values.photoPaths)],
   }),
-
-  buildItemFields: ({originalLang, productIds, photoPaths}) => ({
-    originalLang,
-    productIds: [...new Set(productIds)],
-    photoPaths: [...new Set(photoPaths)],
-  }),
-
   loadReferences: async (pool, {productIds, photoPaths}) => {
     const products = await listProducts(pool);
+    const mediaByPath = await findMediaByPaths(pool, photoPaths);
     return {
       selectedProducts: [...new Set(productIds)].flatMap(id =>
         products.filter(product => product.id === id),
       ),
       otherProducts: products.filter(({id}) => !productIds.includes(id)),
-      mediaByPath: await findMediaByPaths(pool, photoPaths),
+      photos: photoPaths.flatMap(path => mediaByPath.get(path) ?? []),
+      consentMethodOptions: ['', ...CONSENT_METHODS].map(method => ({
+        value: method,
+        label: method || 'Choose…',
+      })),
     };
   },
-
-  checkReferences: (values, {selectedProducts, mediaByPath}) => ({
-    originalLang: checkOriginalText(values),
-    productIds: checkProductIds(values.productIds, selectedProducts),
-    photoPaths: checkImagePaths(mediaByPath, values.photoPaths),
-  }),
-
-  buildPreview: ({photoPaths}, {selectedProducts, mediaByPath}) => ({
-    selectedProducts,
-    photos: photoPaths.flatMap(path => mediaByPath.get(path) ?? []),
-  }),
+  buildPreview: (values, references) => references,
 };
