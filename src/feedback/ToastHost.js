@@ -1,69 +1,55 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {StyleSheet, View} from 'react-native';
-import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import {CORNER, MOTION, SPACE} from '../constants/tokens';
+import {MOTION, SPACE} from '../constants/tokens';
+import ToastMessage from './ToastMessage';
+import {useKeyboardHeight} from './useKeyboardHeight';
 
-const VISIBLE_DURATION_MS = 3000;
 // Clears the tab bar and a row of bottom buttons.
 const BOTTOM_OFFSET = 76;
 const ANIMATION = {type: 'timing', duration: MOTION.slideMs};
-const ICONS_BY_TYPE = {success: 'check-circle', error: 'alert-circle-outline'};
-
-const ToastMessage = ({type, message}) => {
-  const {colors} = useTheme();
-  return (
-    <View
-      role="alert"
-      style={[styles.toast, {backgroundColor: colors.inverseSurface}]}>
-      <MaterialDesignIcons
-        aria-hidden
-        name={ICONS_BY_TYPE[type]}
-        size={20}
-        color={colors.inversePrimary}
-      />
-      <Text
-        variant="bodyLarge"
-        style={[styles.message, {color: colors.inverseOnSurface}]}>
-        {message}
-      </Text>
-    </View>
-  );
-};
 
 // The library keeps a hidden toast mounted, where screen readers would find it.
-const renderToast = ({type, text1, isVisible}) =>
-  isVisible && <ToastMessage type={type} message={text1} />;
+const renderToast = ({type, text1, props, isVisible, hide}) =>
+  isVisible && (
+    <ToastMessage
+      type={type}
+      message={text1}
+      action={props.action}
+      onHide={hide}
+    />
+  );
 
 const TOAST_RENDERERS = {success: renderToast, error: renderToast};
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const bottom =
+    insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + SPACE.md);
+
   return (
-    <Toast
-      config={TOAST_RENDERERS}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      visibilityTime={VISIBLE_DURATION_MS}
-      animationConfig={ANIMATION}
-    />
+    <View style={[styles.area, {bottom}]}>
+      <Toast
+        config={TOAST_RENDERERS}
+        position="bottom"
+        bottomOffset={0}
+        // The library follows the keyboard on iOS only.
+        avoidKeyboard={false}
+        animationConfig={ANIMATION}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  toast: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    minHeight: 48,
-    marginHorizontal: SPACE.lg,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    borderRadius: CORNER.md,
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
   },
-  message: {flex: 1},
 });
 
 export default ToastHost;
