@@ -1,5 +1,5 @@
 import {buildImage} from '../../server/test/support/factories.js';
-import {buildFileTypeBox} from '../../server/test/support/mp4.js';
+import {readSample} from '../../server/test/support/mediaSamples.js';
 import {test as baseTest, expect} from '../support/fixtures.mjs';
 import {BackOfficeDriver} from './BackOfficeDriver.mjs';
 
@@ -11,11 +11,11 @@ export const PHOTO_FILE = {
   buffer: await buildImage({width: 800, height: 450}).jpeg().toBuffer(),
 };
 
-export const HEIC_FILE = {
-  name: 'IMG_0042.heic',
-  mimeType: 'image/heic',
-  buffer: buildFileTypeBox('heic'),
-};
+export const buildSampleFile = name => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: readSample(name),
+});
 
 export const test = baseTest.extend({
   /** A signed-in editor at a desktop computer, beside the phone of `app`. */

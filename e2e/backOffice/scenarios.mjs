@@ -1,7 +1,7 @@
 // Each scenario brings the back office into one state.
 import {once} from 'node:events';
 import {createApp} from '../../server/src/createApp.js';
-import {HEIC_FILE} from './fixtures.mjs';
+import {MANAGEMENT_SCENARIOS} from './managementScenarios.mjs';
 
 const EDITABLE_SECTIONS = [
   'newsletters',
@@ -104,13 +104,6 @@ export const SCENARIOS = {
     await backOffice.chooseAction('Delete');
   },
 
-  'media picker with a refused file': async ({backOffice}) => {
-    await backOffice.openPage('newsletters/new');
-    await backOffice.pressButton('Choose image');
-    await backOffice.getField('Upload image').setInputFiles(HEIC_FILE);
-    await backOffice.alert.waitFor();
-  },
-
   'edit conflict': async ({backOffice, server}) => {
     await openFirstRecord('advice')({backOffice});
     await server.pool.query('UPDATE content_items SET revision = revision + 1');
@@ -119,15 +112,7 @@ export const SCENARIOS = {
     await backOffice.pressButton('19 more');
   },
 
-  'import problems': async ({backOffice}) => {
-    await backOffice.openPage('members/import');
-    await backOffice.importMembers(
-      'member_id,display_name,referral_url',
-      '1.2E+11,Anna,example.com/r/anna',
-      'AB02,,https://example.com',
-    );
-    await backOffice.alert.waitFor();
-  },
+  ...MANAGEMENT_SCENARIOS,
 
   'failed sign-in': async ({backOffice}) => {
     await backOffice.pressButton('Sign out');

@@ -1,59 +1,46 @@
-import {readFile} from 'node:fs/promises';
-import {buildImage} from '../../server/test/support/factories.js';
-import {buildBox} from '../../server/test/support/mp4.js';
-import {expect, HEIC_FILE, PHOTO_FILE, test} from './fixtures.mjs';
+import {buildSampleFile, expect, PHOTO_FILE, test} from './fixtures.mjs';
 
-const LOCATION = '+50.0875+014.4213/';
-
-const FILES_WITH_LOCATION = [
-  {
-    name: 'phone.jpg',
-    mimeType: 'image/jpeg',
-    buffer: await buildImage()
-      .withExif({IFD3: {GPSLatitude: '50/1 5/1 0/1', GPSMapDatum: LOCATION}})
-      .jpeg()
-      .toBuffer(),
-  },
-  {
-    name: 'phone.mp4',
-    mimeType: 'video/mp4',
-    buffer: Buffer.concat([
-      await readFile('dev/seed/media/video-linden-bloom.mp4'),
-      buildBox('udta', buildBox('©xyz', LOCATION)),
-    ]),
-  },
-];
-
-for (const file of FILES_WITH_LOCATION) {
-  test(`${file.name} is served without its location`, async ({
-    backOffice,
-    request,
-  }) => {
+test.describe('a stalled upload', () => {
+  test.beforeEach(async ({backOffice}) => {
+    await backOffice.page.clock.install();
     await backOffice.openPage('media');
-
-    await backOffice.getField('Upload files').setInputFiles(file);
-    await backOffice.followLink(file.name);
-
-    const response = await request.get(
-      await backOffice.page.locator('code').textContent(),
-      {failOnStatusCode: true},
-    );
-    expect(file.buffer.includes(LOCATION)).toBe(true);
-    expect((await response.body()).includes(LOCATION)).toBe(false);
+    await backOffice.page.route('/admin/media', () => {});
+    await backOffice.getField('Upload files').setInputFiles(PHOTO_FILE);
+    await backOffice.page.getByText('Uploading meadow.jpg').waitFor();
   });
-}
 
-test('a refused file is named while the others are uploaded', async ({
+  test('is reported after 20 seconds', async ({backOffice}) => {
+    await backOffice.page.clock.fastForward(20_000);
+
+    await expect(backOffice.page.getByText('has stalled')).toBeVisible();
+  });
+
+  test('can be cancelled and repeated', async ({backOffice}) => {
+    await backOffice.pressButton('Cancel upload');
+    await expect(backOffice.alert).toContainText(
+      'meadow.jpg: The upload was cancelled.',
+    );
+
+    await backOffice.page.unroute('/admin/media');
+    await backOffice.getField('Upload files').setInputFiles(PHOTO_FILE);
+
+    await expect(
+      backOffice.page.getByRole('link', {name: 'meadow.jpg'}),
+    ).toBeVisible();
+  });
+});
+
+test('a rejected file is named while the others are uploaded', async ({
   backOffice,
 }) => {
   await backOffice.openPage('media');
 
   await backOffice
     .getField('Upload files')
-    .setInputFiles([HEIC_FILE, PHOTO_FILE]);
+    .setInputFiles([buildSampleFile('vp9.mp4'), PHOTO_FILE]);
 
   await expect(backOffice.alert).toContainText(
-    'IMG_0042.heic: HEIC photos are not supported',
+    'vp9.mp4: Many phones cannot play',
   );
   await expect(
     backOffice.page.getByRole('link', {name: PHOTO_FILE.name}),

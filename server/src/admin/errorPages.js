@@ -3,6 +3,7 @@ import {
   logRequestError,
 } from '../middleware/errorHandler.js';
 import {InvalidMediaError} from '../resources/media/InvalidMediaError.js';
+import {MediaDirectoryError} from '../resources/media/MediaDirectoryError.js';
 import {ProfilesLockedError} from '../resources/profiles/editingRepository.js';
 import {formatFileSize} from './formatters.js';
 import {sendView} from './rendering.js';
@@ -52,6 +53,7 @@ const PAGES_BY_STATUS = {
     title: 'Temporarily unavailable',
     message: 'The database is not answering. Try again in a moment.',
   },
+  507: {icon: 'harddisk-remove', title: 'Files cannot be changed'},
 };
 
 /** An error page. `message` is written for editors and replaces that of the status. */
@@ -86,6 +88,9 @@ const convertToPageError = error => {
   }
   if (error instanceof InvalidMediaError) {
     return new PageError(422, error.message);
+  }
+  if (error instanceof MediaDirectoryError) {
+    return new PageError(507, error.message);
   }
   if (error instanceof ProfilesLockedError) {
     return new PageError(

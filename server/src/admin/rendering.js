@@ -3,6 +3,7 @@ import {promisify} from 'node:util';
 import memoize from 'lodash-es/memoize.js';
 import nunjucks from 'nunjucks';
 import {LANGUAGE_CODES, SEARCH_MAX_LENGTH} from '../apiSpec.js';
+import {EXTENSIONS_BY_KIND} from '../resources/media/formats.js';
 import {MAX_MEGABYTES_BY_KIND} from '../resources/media/limits.js';
 import {hasRole, ROLES} from './access/roles.js';
 import * as formatters from './formatters.js';
@@ -35,6 +36,7 @@ const globals = {
   groupSidebarSections,
   hasRole,
   icon: renderIcon,
+  EXTENSIONS_BY_KIND,
   LANGUAGE_CODES,
   LANGUAGE_OPTIONS,
   LANGUAGES,

@@ -88,7 +88,7 @@ describe('an upload', {timeout: 120_000}, () => {
       await assertNothingIsLeft();
     });
 
-    it(`to ${path} over ${megabytes} MB is refused before its content arrives`, async () => {
+    it(`to ${path} over ${megabytes} MB is rejected before its content arrives`, async () => {
       const request = startUpload(path, {
         'Content-Length': (megabytes + 1) * 1024 * 1024,
       });

@@ -15,11 +15,14 @@ import {
   createProfile,
   createTestimonial,
 } from '../support/factories.js';
-import {listMediaEntries} from '../support/mediaDirectory.js';
-import {buildFileTypeBox, buildMp4} from '../support/mp4.js';
+import {
+  listMediaEntries,
+  withFileSystemError,
+} from '../support/mediaDirectory.js';
+import {readSample} from '../support/mediaSamples.js';
 import {setUpTestServer} from '../support/testServer.js';
 
-const photo = await buildImage({width: 800, height: 600})
+const photo = await buildImage({width: 1200, height: 900})
   .withExif({IFD3: {GPSLatitude: '50/1 5/1 0/1'}})
   .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">GPSLatitude 50,5N</x:xmpmeta>')
   .jpeg()
@@ -42,28 +45,26 @@ describe('the media library', () => {
     assert.deepEqual(await listNames(), ['Lípa v květu.jpg']);
   });
 
-  for (const rendition of ['path', 'thumbnailPath']) {
+  for (const rendition of ['path', 'displayPath', 'thumbnailPath']) {
     it(`serves the ${rendition} of a photo without GPS data`, async () => {
       const {body: media} = await uploadMedia(photo);
 
       const {body} = await server.client.get(media[rendition]).expect(200);
 
       const {exif, xmp} = await sharp(body).metadata();
-      assert.deepEqual([exif, xmp], [undefined, undefined]);
+      assert.equal(exif, undefined);
+      assert.equal(xmp, undefined);
     });
   }
 
-  it('answers a refused upload with the reason', async () => {
-    const page = await uploadMedia(buildFileTypeBox('heic'), 'IMG_0042.jpg');
+  it('responds to a rejected upload with the reason', async () => {
+    const page = await uploadMedia(readSample('vp9.mp4'));
 
     assert.equal(page.status, 422);
-    assert.match(
-      getText(page, '[data-message]'),
-      /HEIC photos are not supported/,
-    );
+    assert.match(getText(page, '[data-message]'), /Export it as MP4/);
   });
 
-  it('keeps nothing of a refused upload', async () => {
+  it('keeps nothing of a rejected upload', async () => {
     await uploadMedia(photo.subarray(0, -500));
 
     assert.deepEqual(await listMediaEntries(server), []);
@@ -75,21 +76,57 @@ describe('the media library', () => {
   ]) {
     it(`finds ${expectedName} with ${query}`, async () => {
       await uploadMedia(photo, 'Lípa.jpg');
-      await uploadMedia(buildMp4(), 'Dusk.mp4');
+      await uploadMedia(readSample('fragmented.mp4'), 'Dusk.mp4');
 
       assert.deepEqual(await listNames(query), [expectedName]);
     });
   }
 
-  it('deletes an unused file with its thumbnail', async () => {
+  it('logs why a damaged file could not be decoded', async () => {
+    await uploadMedia(photo.subarray(0, -500));
+
+    const entry = server.logEntries.find(
+      ({msg}) => msg === 'upload not stored',
+    );
+    assert.match(entry.reason, /premature end/i);
+  });
+
+  for (const [code, state] of [
+    ['EROFS', 'read-only'],
+    ['ENOSPC', 'full'],
+  ]) {
+    it(`names a ${state} media directory as the cause of a failed upload`, async () => {
+      const page = await withFileSystemError(
+        {functionName: 'mkdtemp', code},
+        () => uploadMedia(photo),
+      );
+
+      assert.match(
+        getText(page, '[data-message]'),
+        new RegExp(`media directory is ${state}`),
+      );
+    });
+  }
+
+  it('deletes an unused file with all its renditions', async () => {
     const {path} = await createMedia(server, {content: photo});
 
     await browser.submitForm(`/admin${path}/delete`);
 
-    assert.deepEqual(
-      [await listNames(), await listMediaEntries(server)],
-      [[], []],
+    assert.deepEqual(await listNames(), []);
+    assert.deepEqual(await listMediaEntries(server), []);
+  });
+
+  it('keeps listing a file that a read-only directory keeps public', async () => {
+    const {path} = await createMedia(server, {originalName: 'Anna.jpg'});
+
+    const page = await withFileSystemError(
+      {functionName: 'rm', code: 'EROFS'},
+      () => browser.submitForm(`/admin${path}/delete`),
     );
+
+    assert.match(getText(page, '[data-message]'), /is read-only/);
+    assert.deepEqual(await listNames(), ['Anna.jpg']);
   });
 
   it('keeps a thumbnail that another entry shares', async () => {

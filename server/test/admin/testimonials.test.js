@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, it} from 'node:test';
 import {getFieldError, setUpSignedInBrowser} from '../support/backOffice.js';
 import {createMedia, createProduct} from '../support/factories.js';
-import {buildMp4} from '../support/mp4.js';
+import {readSample} from '../support/mediaSamples.js';
 import {fetchItems} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
@@ -59,7 +59,9 @@ describe('the testimonial form', () => {
   });
 
   it('refuses a video as a photo', async () => {
-    const video = await createMedia(server, {content: buildMp4()});
+    const video = await createMedia(server, {
+      content: readSample('fragmented.mp4'),
+    });
 
     const page = await submitTestimonial({photoPaths: video.path});
 

@@ -71,12 +71,13 @@ describe('stored media', () => {
 
     const response = await server.client
       .get(media.path)
-      .set('Range', 'bytes=0-9');
+      .set('Range', 'bytes=0-9')
+      .expect(206);
 
-    assert.deepEqual([response.status, response.body.length], [206, 10]);
+    assert.equal(response.body.length, 10);
   });
 
-  it('answers not_found for an unknown file', async () => {
+  it('responds with not_found for an unknown file', async () => {
     assertProblem(await server.client.get('/media/unknown.jpg'), {
       status: 404,
       code: 'not_found',

@@ -1,5 +1,7 @@
-import {readdir} from 'node:fs/promises';
+import fs, {readdir} from 'node:fs/promises';
+import {syncBuiltinESMExports} from 'node:module';
 import path from 'node:path';
+import {mock} from 'node:test';
 
 const listTemporaryEntries = ({config}) =>
   readdir(path.join(config.mediaDirectory, '.tmp'));
@@ -13,4 +15,21 @@ export const listMediaEntries = async server => {
         ...(await listTemporaryEntries(server)),
       ]
     : names;
+};
+
+/**
+ * Runs `callback` while a function of node:fs/promises fails with `code`.
+ * Permissions cannot cause such a failure when the tests run as root.
+ */
+export const withFileSystemError = async ({functionName, code}, callback) => {
+  const failingFunction = mock.method(fs, functionName, async () => {
+    throw Object.assign(new Error(code), {code, syscall: functionName});
+  });
+  syncBuiltinESMExports();
+  try {
+    return await callback();
+  } finally {
+    failingFunction.mock.restore();
+    syncBuiltinESMExports();
+  }
 };

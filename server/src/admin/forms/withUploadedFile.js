@@ -41,11 +41,12 @@ const receiveFile = async (request, {directory, maxMegabytes}) => {
 };
 
 /**
- * Stores the request's multipart field "file" for the duration of `callback`.
+ * Stores the request's multipart field "file" for the duration of `callback`,
+ * whose signal aborts when the browser disconnects.
  *
  * @param {import('../../createApp.js').Dependencies} dependencies
  * @param {{request: import('express').Request, maxMegabytes: number}} options
- * @param {(file: {path: string, originalname: string}) => Promise<unknown>} callback
+ * @param {(file: {path: string, originalname: string}, signal: AbortSignal) => Promise<unknown>} callback
  */
 export const withUploadedFile = (
   dependencies,
@@ -56,11 +57,15 @@ export const withUploadedFile = (
   if (Number(request.get('Content-Length')) > maxBytes) {
     throw createSizeError(maxMegabytes);
   }
+  const controller = new AbortController();
+  request.res.on('close', () => controller.abort(new PageError(400)));
+
   return withTemporaryDirectory(dependencies, async directory => {
     // multer would wait forever for the events of a request that has already closed.
     if (request.readableAborted) {
       throw new PageError(400);
     }
-    return callback(await receiveFile(request, {directory, maxMegabytes}));
+    const file = await receiveFile(request, {directory, maxMegabytes});
+    return callback(file, controller.signal);
   });
 };

@@ -2,6 +2,9 @@ import {InvalidMediaError} from '../../resources/media/InvalidMediaError.js';
 import {ProfilesLockedError} from '../../resources/profiles/editingRepository.js';
 import {InvalidImportError} from '../../resources/profiles/import/InvalidImportError.js';
 
+/** The job process was killed, by its memory watchdog or by the system's. */
+export class JobMemoryError extends Error {}
+
 const ERROR_CLASSES = {
   InvalidImportError,
   InvalidMediaError,
@@ -10,16 +13,16 @@ const ERROR_CLASSES = {
 
 // A message between processes keeps neither an error's class nor its own properties.
 export const serializeError = error => {
-  const {message, stack, code, syscall, problems} = error;
+  const {message, stack, code, syscall, problems, cause} = error;
   return {
     className: error.constructor.name,
-    message,
-    stack,
-    code,
-    syscall,
-    problems,
+    fields: {message, stack, code, syscall, problems},
+    cause: cause && serializeError(cause),
   };
 };
 
-export const deserializeError = ({className, ...fields}) =>
-  Object.setPrototypeOf(fields, (ERROR_CLASSES[className] ?? Error).prototype);
+export const deserializeError = ({className, fields, cause}) =>
+  Object.setPrototypeOf(
+    {...fields, cause: cause && deserializeError(cause)},
+    (ERROR_CLASSES[className] ?? Error).prototype,
+  );

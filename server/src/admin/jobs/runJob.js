@@ -1,39 +1,53 @@
 import {fork} from 'node:child_process';
-import {deserializeError} from './jobErrors.js';
+import {once} from 'node:events';
+import pLimit from 'p-limit';
+import {deserializeError, JobMemoryError} from './jobErrors.js';
 
 // Without limits, V8 lets the garbage of a long import grow past 150 MB.
 const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=256'];
 
+// One large photo can take all the memory that a job process is allowed.
+const enqueueJob = pLimit(1);
+
+/** Settles once the process has ended, and so has released its memory and files. */
+const runJobProcess = async ({name, options, signal}) => {
+  signal.throwIfAborted();
+  const child = fork(new URL('jobProcess.js', import.meta.url), {
+    execArgv: HEAP_LIMITS,
+    serialization: 'advanced',
+  });
+  let outcome;
+  // Under `node --watch`, Node also sends messages of its own.
+  child.on('message', message => {
+    outcome ??= message.outcome;
+  });
+  child.send({name, options});
+
+  const killChild = () => child.kill();
+  signal.addEventListener('abort', killChild);
+  const [exitCode, signalName] = await once(child, 'close');
+  signal.removeEventListener('abort', killChild);
+
+  if (!outcome) {
+    signal.throwIfAborted();
+    const ErrorClass = signalName === 'SIGKILL' ? JobMemoryError : Error;
+    throw new ErrorClass(
+      `The ${name} process ended with ${signalName ?? exitCode}.`,
+    );
+  }
+  if (outcome.error) {
+    throw deserializeError(outcome.error);
+  }
+  return outcome.result;
+};
+
 /**
- * Runs a job in a short-lived process, so that decoding a photo or parsing a
+ * Queues a job for a short-lived process, so that decoding a photo or parsing a
  * million rows takes neither the server's memory nor its event loop.
  *
- * @param {import('../../createApp.js').Dependencies} dependencies
  * @param {object} job
- * @param {'importMembers' | 'storeMedia'} job.name
- * @param {object} job.options The second argument of that function.
- * @param {AbortSignal} [job.signal] Kills the process, which rolls its transaction back.
+ * @param {string} job.name One of the jobs of jobProcess.js.
+ * @param {object} job.options The job's argument.
+ * @param {AbortSignal} job.signal Kills the process, which rolls its transaction back.
  */
-export const runJob = ({config, clock}, {name, options, signal}) =>
-  new Promise((resolve, reject) => {
-    const child = fork(new URL('jobProcess.js', import.meta.url), {
-      execArgv: HEAP_LIMITS,
-      serialization: 'advanced',
-      signal,
-    });
-    // Under `node --watch`, Node also sends messages of its own.
-    child.on('message', ({result, error}) => {
-      if (error) {
-        reject(deserializeError(error));
-      } else if (result) {
-        resolve(result);
-      }
-    });
-    child.on('error', error => reject(signal?.reason ?? error));
-    child.on('close', (exitCode, signalName) =>
-      reject(
-        new Error(`The ${name} process ended with ${signalName ?? exitCode}.`),
-      ),
-    );
-    child.send({name, config, now: clock.now(), options});
-  });
+export const runJob = job => enqueueJob(runJobProcess, job);

@@ -1,18 +1,14 @@
 import {Router} from 'express';
 import {findMediaUsage} from '../../resources/contentItems/usageRepository.js';
-import {MAX_MEGABYTES_BY_KIND} from '../../resources/media/limits.js';
-import {removeMedia} from '../../resources/media/mediaFiles.js';
+import {removeMedia} from '../../resources/media/removeMedia.js';
 import {findMediaByPaths, listMedia} from '../../resources/media/repository.js';
 import {requireRecord} from '../errorPages.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {cleanText} from '../forms/formValues.js';
-import {withUploadedFile} from '../forms/withUploadedFile.js';
-import {runJob} from '../jobs/runJob.js';
 import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage, sendView} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
-
-const MAX_FILE_NAME_LENGTH = 255;
+import {storeUpload} from './storeUpload.js';
 
 const section = SECTIONS.media;
 
@@ -47,24 +43,9 @@ export const createMediaLibraryRouter = dependencies => {
     }),
   );
 
-  router.post('/media', async (request, response) => {
-    const media = await withUploadedFile(
-      dependencies,
-      {request, maxMegabytes: MAX_MEGABYTES_BY_KIND.video},
-      ({path, originalname}) =>
-        runJob(dependencies, {
-          name: 'storeMedia',
-          options: {
-            sourcePath: path,
-            originalName: cleanText(originalname).slice(
-              0,
-              MAX_FILE_NAME_LENGTH,
-            ),
-          },
-        }),
-    );
-    response.status(201).json(media);
-  });
+  router.post('/media', async (request, response) =>
+    response.status(201).json(await storeUpload(dependencies, request)),
+  );
 
   router.get('/media/:id', async (request, response) => {
     const media = requireRecord(await findRecord(request.params.id));
@@ -77,7 +58,7 @@ export const createMediaLibraryRouter = dependencies => {
     view: 'media/delete',
     findRecord,
     findUsage,
-    deleteRecord: media => removeMedia(dependencies, media),
+    deleteRecord: media => removeMedia(dependencies, media.path),
   });
 
   return router;

@@ -45,20 +45,21 @@ const describeImport = ({memberCount, addedCount, updatedCount}) =>
   `${formatNumber(memberCount - addedCount - updatedCount)} unchanged`;
 
 /** Imports the request's file. The import is rolled back if the browser disconnects. */
-const importUpload = (dependencies, request, response) => {
-  const controller = new AbortController();
-  response.on('close', () => controller.abort(new PageError(400)));
-  return withUploadedFile(
+const importUpload = (dependencies, request) =>
+  withUploadedFile(
     dependencies,
     {request, maxMegabytes: MAX_IMPORT_MEGABYTES},
-    file =>
-      runJob(dependencies, {
+    (file, signal) =>
+      runJob({
         name: 'importMembers',
-        options: {filePath: file.path, ...parseImportForm(request).values},
-        signal: controller.signal,
+        options: {
+          databaseUrl: dependencies.config.databaseUrl,
+          filePath: file.path,
+          ...parseImportForm(request).values,
+        },
+        signal,
       }),
   );
-};
 
 export const createMemberRouter = dependencies => {
   const {pool} = dependencies;
@@ -81,7 +82,7 @@ export const createMemberRouter = dependencies => {
 
   router.post('/members/import', async (request, response) => {
     try {
-      const summary = await importUpload(dependencies, request, response);
+      const summary = await importUpload(dependencies, request);
       await redirectWithToast(response, section.url, describeImport(summary));
     } catch (error) {
       if (!(error instanceof InvalidImportError)) {

@@ -2,36 +2,33 @@ import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
 import {text} from 'node:stream/consumers';
 import {fileTypeFromFile} from 'file-type';
+import {
+  ANIMATION_MESSAGE,
+  EXTENSIONS_BY_KIND,
+  VIDEO_EXPORT_HINT,
+} from './formats.js';
 import {InvalidMediaError} from './InvalidMediaError.js';
 import {BYTES_PER_MEGABYTE, MAX_MEGABYTES_BY_KIND} from './limits.js';
 
-// The keys are file-type's names for the formats that it detects.
-const KINDS_BY_FORMAT = {
-  jpg: 'image',
-  png: 'image',
-  apng: 'image',
-  webp: 'image',
-  mp4: 'video',
-  m4v: 'video',
+const REJECTIONS_BY_MIME_TYPE = {
+  'image/apng': ANIMATION_MESSAGE,
+  'image/svg+xml': 'SVG images are not supported. Export the drawing as PNG.',
 };
 
-const REFUSALS_BY_FORMAT = {
-  heic: 'HEIC photos are not supported. Export the photo as JPEG, or choose Settings > Camera > Formats > Most Compatible on the iPhone.',
-  svg: 'SVG images are not supported. Export the drawing as PNG.',
-  mov: 'QuickTime (MOV) videos are not supported. Export the video as MP4.',
-};
+const describeRejection = (mimeType = '') =>
+  REJECTIONS_BY_MIME_TYPE[mimeType] ??
+  (mimeType.startsWith('video/')
+    ? `Many phones cannot play this kind of video. ${VIDEO_EXPORT_HINT}`
+    : 'This kind of file is not supported. Upload a JPEG, PNG, WebP, HEIC, AVIF, TIFF or GIF image, or an MP4 or MOV video.');
 
-const GENERAL_REFUSAL =
-  'This kind of file is not supported. Upload a JPEG, PNG or WebP image, or an MP4 video.';
-
-const detectFormat = async sourcePath => {
+const detectFileType = async sourcePath => {
   const fileType = await fileTypeFromFile(sourcePath);
   if (fileType && fileType.ext !== 'xml') {
-    return fileType.ext;
+    return fileType;
   }
   // file-type detects no text formats.
   const head = await text(createReadStream(sourcePath, {end: 4096}));
-  return head.includes('<svg') ? 'svg' : undefined;
+  return head.includes('<svg') ? {mime: 'image/svg+xml'} : {};
 };
 
 /**
@@ -44,10 +41,12 @@ export const detectMediaKind = async sourcePath => {
   if (size === 0) {
     throw new InvalidMediaError('This file is empty.');
   }
-  const format = await detectFormat(sourcePath);
-  const kind = KINDS_BY_FORMAT[format];
+  const {ext, mime} = await detectFileType(sourcePath);
+  const kind = Object.keys(EXTENSIONS_BY_KIND).find(candidate =>
+    EXTENSIONS_BY_KIND[candidate].includes(`.${ext}`),
+  );
   if (!kind) {
-    throw new InvalidMediaError(REFUSALS_BY_FORMAT[format] ?? GENERAL_REFUSAL);
+    throw new InvalidMediaError(describeRejection(mime));
   }
   if (size > MAX_MEGABYTES_BY_KIND[kind] * BYTES_PER_MEGABYTE) {
     throw new InvalidMediaError(

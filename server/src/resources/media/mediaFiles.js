@@ -1,23 +1,37 @@
-import {rm} from 'node:fs/promises';
+import {createHash} from 'node:crypto';
+import {createReadStream, existsSync} from 'node:fs';
+import {rename} from 'node:fs/promises';
 import path from 'node:path';
-import {deleteMedia, listUnusedPaths, withMediaLock} from './repository.js';
+import {pipeline} from 'node:stream/promises';
 
 export const resolveMediaFile = (config, mediaPath) =>
   path.join(config.mediaDirectory, path.basename(mediaPath));
 
-/**
- * Deletes the library entry, then its files. A foreign key refuses the
- * deletion of an entry that is in use.
- *
- * @param {import('./repository.js').Media} media
- */
-export const removeMedia = async ({config, pool}, media) => {
-  await deleteMedia(pool, media.path);
-  await withMediaLock(pool, async client => {
-    // Two different images can have the same thumbnail file.
-    const paths = [media.path, media.thumbnailPath].filter(Boolean);
-    for (const unusedPath of await listUnusedPaths(client, paths)) {
-      await rm(resolveMediaFile(config, unusedPath), {force: true});
+/** @param {import('./repository.js').Media} media */
+export const listRenditionPaths = media =>
+  [
+    media.path,
+    media.displayPath,
+    media.previewPath,
+    media.thumbnailPath,
+  ].filter(Boolean);
+
+/** Names the file by the hash of its content, and returns its media path. */
+export const renameByHash = async filePath => {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(filePath), hash);
+  const {dir, ext} = path.parse(filePath);
+  const fileName = hash.digest('hex').slice(0, 32) + ext;
+  await rename(filePath, path.join(dir, fileName));
+  return `/media/${fileName}`;
+};
+
+/** Moves those renditions of `media` that are in `directory` to the media directory. */
+export const moveRenditions = async (config, media, directory) => {
+  for (const mediaPath of listRenditionPaths(media)) {
+    const filePath = path.join(directory, path.basename(mediaPath));
+    if (existsSync(filePath)) {
+      await rename(filePath, resolveMediaFile(config, mediaPath));
     }
-  });
+  }
 };

@@ -1,5 +1,6 @@
 import {mkdir, mkdtemp, readdir, rm} from 'node:fs/promises';
 import path from 'node:path';
+import {withMediaDirectoryError} from './MediaDirectoryError.js';
 
 // /media serves no path with a segment that starts with a dot.
 const PARENT_DIRECTORY_NAME = '.tmp';
@@ -18,23 +19,35 @@ const removeAbandonedDirectories = async (parentDirectory, now) => {
   }
 };
 
-/**
- * Runs `callback` with an empty directory on the media volume, then removes
- * the directory.
- */
-export const withTemporaryDirectory = async ({config, clock}, callback) => {
+const ignoreExistingDirectory = error => {
+  if (error.code !== 'EEXIST') {
+    throw error;
+  }
+};
+
+const createTemporaryDirectory = async ({config, clock}) => {
   const now = clock.now().getTime();
   const parentDirectory = path.join(
     config.mediaDirectory,
     PARENT_DIRECTORY_NAME,
   );
-  await mkdir(parentDirectory, {recursive: true});
+  // With `recursive`, Node reports a read-only or full volume as ENOENT.
+  await mkdir(config.mediaDirectory, {recursive: true});
+  await mkdir(parentDirectory).catch(ignoreExistingDirectory);
   await removeAbandonedDirectories(parentDirectory, now);
-
-  const directory = await mkdtemp(path.join(parentDirectory, `${now}-`));
-  try {
-    return await callback(directory);
-  } finally {
-    await removeDirectory(directory);
-  }
+  return mkdtemp(path.join(parentDirectory, `${now}-`));
 };
+
+/**
+ * Runs `callback` with an empty directory on the media volume, then removes
+ * the directory. Throws a MediaDirectoryError.
+ */
+export const withTemporaryDirectory = (dependencies, callback) =>
+  withMediaDirectoryError(async () => {
+    const directory = await createTemporaryDirectory(dependencies);
+    try {
+      return await callback(directory);
+    } finally {
+      await removeDirectory(directory);
+    }
+  });

@@ -12,7 +12,7 @@ export const readCsrfToken = page =>
  */
 export const sendRequest = (
   url,
-  {body, csrfToken = readCsrfToken(document), onProgress} = {},
+  {body, csrfToken = readCsrfToken(document), onProgress, signal} = {},
 ) =>
   new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
@@ -37,6 +37,11 @@ export const sendRequest = (
         ),
       ),
     );
+    signal?.throwIfAborted();
+    signal?.addEventListener('abort', () => {
+      reject(signal.reason);
+      request.abort();
+    });
     request.send(body);
   });
 

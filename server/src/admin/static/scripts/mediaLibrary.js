@@ -1,6 +1,6 @@
 import {reportRequestErrors, RequestError, selectFromResponse} from './http.js';
 import {sendEditorRequest} from './session.js';
-import {listenForFiles, uploadMedia} from './uploads.js';
+import {listenForFiles, UploadCancelledError, uploadMedia} from './uploads.js';
 
 const LIBRARY_CONTENT = '[data-library-content]';
 
@@ -15,11 +15,16 @@ const showNewestFiles = async library => {
 
 const uploadFiles = async (library, files, fileInput) => {
   const failures = [];
-  for (const file of files) {
+  for (const [index, file] of files.entries()) {
     try {
       await uploadMedia(file, fileInput);
       await showNewestFiles(library);
     } catch (error) {
+      if (error instanceof UploadCancelledError) {
+        const names = files.slice(index).map(({name}) => name);
+        failures.push(`${names.join(', ')}: ${error.message}`);
+        break;
+      }
       failures.push(`${file.name}: ${error.message}`);
     }
   }

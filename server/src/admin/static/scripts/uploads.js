@@ -1,46 +1,59 @@
 import {createResponseError, RequestError} from './http.js';
 import {sendEditorRequest} from './session.js';
+import {showUploadProgress} from './uploadProgress.js';
+
+export class UploadCancelledError extends RequestError {
+  message = 'The upload was cancelled.';
+}
+
+// A browser reports a file that changed after it was chosen as a network error.
+const checkFileIsReadable = file =>
+  file
+    .slice(0, 1)
+    .arrayBuffer()
+    .catch(() => {
+      throw new RequestError(
+        'This file was changed, moved or deleted after you chose it. Choose it again.',
+      );
+    });
 
 /**
- * Sends `formData`, whose field "file" is within the limit of `fileInput`, and
- * shows the progress in the dialog or page around that input.
+ * Sends `formData` with its field "file". The progress and Cancel appear in the
+ * dialog or page around `element`, which may limit the size with `data-max-megabytes`.
  */
-export const sendUpload = async (url, formData, fileInput) => {
+export const sendUpload = async (url, formData, element) => {
   const file = formData.get('file');
-  const {maxMegabytes} = fileInput.dataset;
+  const {maxMegabytes = Infinity} = element.dataset;
   if (file.size > maxMegabytes * 1024 * 1024) {
     throw new RequestError(
       `This file is larger than the limit of ${maxMegabytes} MB.`,
     );
   }
 
-  const indicator = fileInput
-    .closest('dialog, main')
-    .querySelector('[data-upload-progress]');
-  const [label, progressBar] = indicator.children;
-  const onProgress = fraction => {
-    progressBar.value = fraction;
-    if (fraction === 1) {
-      label.textContent = `Processing ${file.name}… Keep this page open.`;
-      progressBar.removeAttribute('value');
-    }
-  };
-
-  label.textContent = `Uploading ${file.name}…`;
-  onProgress(0);
-  indicator.hidden = false;
+  const controller = new AbortController();
+  const {setProgress, removeIndicator} = showUploadProgress(element, {
+    fileName: file.name,
+    onCancel: () => controller.abort(new UploadCancelledError()),
+  });
   try {
-    return await sendEditorRequest(url, {body: formData, onProgress});
+    return await sendEditorRequest(url, {
+      body: formData,
+      onProgress: setProgress,
+      signal: controller.signal,
+    });
+  } catch (error) {
+    await checkFileIsReadable(file);
+    throw error;
   } finally {
-    indicator.hidden = true;
+    removeIndicator();
   }
 };
 
 /** Adds `file` to the media library, and resolves with its entry. */
-export const uploadMedia = async (file, fileInput) => {
+export const uploadMedia = async (file, element) => {
   const formData = new FormData();
   formData.append('file', file);
-  const response = await sendUpload('/admin/media', formData, fileInput);
+  const response = await sendUpload('/admin/media', formData, element);
   if (response.status !== 201) {
     throw createResponseError(response);
   }

@@ -82,20 +82,6 @@
   }
 }
 
-.upload-progress {
-  padding: 12px 16px;
-  border: var(--border);
-  border-radius: var(--radius-md);
-  background: var(--surface);
-  font: var(--label-medium);
-}
-
-.upload-progress progress {
-  width: 100%;
-  margin-top: 4px;
-  accent-color: var(--primary);
-}
-
 .empty-state {
   display: flex;
   flex-direction: column;

@@ -15,6 +15,31 @@
   outline-offset: 8px;
 }
 
+.upload-progress {
+  position: sticky;
+  z-index: 2;
+  bottom: 16px;
+  display: grid;
+  flex: none;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 4px 16px;
+  padding: 12px 16px;
+  border: 1px solid var(--outline);
+  border-radius: var(--radius-md);
+  background: var(--surface);
+  font: var(--label-medium);
+}
+
+.upload-progress progress {
+  width: 100%;
+  accent-color: var(--primary);
+}
+
+.upload-progress button {
+  grid-area: 1 / 2 / span 2;
+}
+
 .media-grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(9.5rem, 40%), 1fr));

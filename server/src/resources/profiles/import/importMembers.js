@@ -30,11 +30,11 @@ const removeDuplicates = async (client, batch) => {
  * transaction handles one batch, so none approaches the statement timeout.
  * Throws an InvalidImportError or a ProfilesLockedError.
  *
- * @param {{pool: import('pg').Pool}} dependencies
+ * @param {import('pg').Pool} pool
  * @param {{filePath: string, businessDomain: string}} options
  * @returns {Promise<{memberCount: number, addedCount: number, updatedCount: number}>}
  */
-export const importMembers = ({pool}, {filePath, businessDomain}) =>
+export const importMembers = (pool, {filePath, businessDomain}) =>
   withProfileLock(pool, async client => {
     await createImportTable(client);
     const summary = {memberCount: 0, addedCount: 0, updatedCount: 0};
