@@ -19,14 +19,15 @@ const hasVersion = (items, {itemId}, lang) =>
   Boolean(itemId) &&
   items.some(item => item.itemId === itemId && item.lang === lang);
 
-const omitItemId = item => item && {...item, itemId: undefined};
+const omitFields = (item, names) =>
+  Object.fromEntries(
+    Object.entries(item).filter(([name]) => !names.includes(name)),
+  );
 
-const omitBody = item => ({
-  ...omitItemId(item),
-  bodyMarkdown: undefined,
-  videoUrls: undefined,
-  media: undefined,
-});
+const omitItemId = item => item && omitFields(item, ['itemId']);
+
+const omitBody = item =>
+  omitFields(item, ['itemId', 'bodyMarkdown', 'videoUrls', 'media']);
 
 /** The fake's cursor is an offset. */
 const buildPage = (items, query) => {
