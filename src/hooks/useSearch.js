@@ -1,12 +1,12 @@
 import debounce from 'lodash-es/debounce';
 import {useEffect, useMemo, useState} from 'react';
 import {SEARCH_MAX_LENGTH} from '../constants/api';
-import {isSearchable} from '../utils/search';
+import {countCharacters, isSearchable} from '../utils/search';
 
 const DEBOUNCE_DELAY_MS = 300;
 
 /**
- * The state of a SearchField. `query` follows `text` after a pause in typing,
+ * The state of a SearchField. `query` is `text` after a debounce,
  * and is empty while `text` is too short to search.
  */
 export const useSearch = () => {
@@ -17,7 +17,7 @@ export const useSearch = () => {
     [],
   );
   const trimmedText = text.trim();
-  const isTooLong = trimmedText.length > SEARCH_MAX_LENGTH;
+  const isTooLong = countCharacters(trimmedText) > SEARCH_MAX_LENGTH;
 
   useEffect(() => {
     if (!isSearchable(trimmedText)) {

@@ -5,6 +5,11 @@ import {SEARCH_MIN_LENGTH} from '../constants/api';
 // which would turn "´" into a space.
 const IGNORED_CHARACTERS = /[\0\p{Cf}\p{Pd}'`´‘’ʼ]/gu;
 
+// Quotes and sentence punctuation, after NFKD. Only a query loses them: a term
+// matches as a substring, so stored search text can keep its own.
+const SURROUNDING_PUNCTUATION =
+  /^["“”„‚«»‹›.,:;!?¡¿·]+|["“”„‚«»‹›.,:;!?¡¿·]+$/g;
+
 // Must equal normalizeSearchText in server/src/text/search.js.
 export const normalizeSearchText = text =>
   deburr(text.replace(IGNORED_CHARACTERS, '').normalize('NFKD').toLowerCase())
@@ -12,10 +17,19 @@ export const normalizeSearchText = text =>
     .toUpperCase();
 
 const splitSearchTerms = query =>
-  normalizeSearchText(query).match(/\S+/g) ?? [];
+  normalizeSearchText(query)
+    .split(/\s+/)
+    .map(word => word.replace(SURROUNDING_PUNCTUATION, ''))
+    .filter(Boolean);
 
+/** Counts code points, as the API does. `length` counts an emoji twice. */
+export const countCharacters = text => [...text].length;
+
+/** The API requires its minimum length both before and after normalization. */
 export const isSearchable = query =>
-  splitSearchTerms(query).join('').length >= SEARCH_MIN_LENGTH;
+  [query, splitSearchTerms(query).join('')].every(
+    text => countCharacters(text) >= SEARCH_MIN_LENGTH,
+  );
 
 /**
  * Returns the items that contain every term of `query`.

@@ -6,22 +6,30 @@ import {HttpError} from '../HttpError.js';
 // which would turn "´" into a space.
 const IGNORED_CHARACTERS = /[\0\p{Cf}\p{Pd}'`´‘’ʼ]/gu;
 
+// Quotes and sentence punctuation, after NFKD. Only a query loses them: a term
+// matches as a substring, so stored search text can keep its own.
+const SURROUNDING_PUNCTUATION =
+  /^["“”„‚«»‹›.,:;!?¡¿·]+|["“”„‚«»‹›.,:;!?¡¿·]+$/g;
+
 // Must equal normalizeSearchText in the app's src/utils/search.js.
 const normalizeSearchText = text =>
   deburr(text.replace(IGNORED_CHARACTERS, '').normalize('NFKD').toLowerCase())
     .replace(/\p{M}/gu, '')
     .toUpperCase();
 
-/** Returns the normalized words of `text`. */
-export const splitSearchTerms = text =>
-  normalizeSearchText(text).match(/\S+/g) ?? [];
+const splitWords = text => normalizeSearchText(text).match(/\S+/g) ?? [];
+
+export const splitSearchTerms = query =>
+  splitWords(query)
+    .map(word => word.replace(SURROUNDING_PUNCTUATION, ''))
+    .filter(Boolean);
 
 /**
  * Builds the value of a `search_text` column. A term never contains whitespace,
  * so each distinct word is stored once.
  */
 export const buildSearchText = (...texts) =>
-  [...new Set(splitSearchTerms(texts.join(' ')))].join(' ');
+  [...new Set(splitWords(texts.join(' ')))].join(' ');
 
 /** Returns the terms of the query parameter `q`, and none when it is absent. */
 export const parseSearchQuery = query => {
@@ -29,7 +37,8 @@ export const parseSearchQuery = query => {
     return [];
   }
   const terms = splitSearchTerms(query);
-  if (terms.join('').length < SEARCH_MIN_LENGTH) {
+  // `length` would count an emoji twice.
+  if ([...terms.join('')].length < SEARCH_MIN_LENGTH) {
     throw new HttpError(
       400,
       'invalid_request',

@@ -50,6 +50,16 @@ describe('search', () => {
     });
   });
 
+  it('counts an emoji as one character', async () => {
+    const response = await server.client.get(buildSearchUrl('🌿?'));
+
+    assertProblem(response, {
+      status: 400,
+      code: 'invalid_request',
+      detail: /at least 2/,
+    });
+  });
+
   it('rejects a query over 100 characters', async () => {
     const response = await server.client.get(buildSearchUrl('a'.repeat(101)));
 

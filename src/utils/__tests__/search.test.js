@@ -28,6 +28,9 @@ it.each([
   ['é', false],
   [" a-' ", false],
   ['', false],
+  ['a?', false],
+  ['🌿', false],
+  ['🌿🌿', true],
 ])('isSearchable(%p) is %p', (query, expected) => {
   expect(isSearchable(query)).toBe(expected);
 });
