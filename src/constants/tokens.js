@@ -4,6 +4,8 @@ export const SPACE = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const CORNER = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999};
 
 export const BAR_HEIGHT = 56;
+/** With the gap below it. */
+export const TOP_TAB_BAR_HEIGHT = 44 + SPACE.md;
 /** Bars have a fixed width to share, so their text scales less than content. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 

@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
-import {BAR_MAX_FONT_SCALE, SPACE} from '../../constants/tokens';
+import {
+  BAR_MAX_FONT_SCALE,
+  SPACE,
+  TOP_TAB_BAR_HEIGHT,
+} from '../../constants/tokens';
 import {useAnimatedNumber} from '../../hooks/useAnimatedNumber';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 
@@ -56,12 +60,13 @@ const createStyles = colors =>
     bar: {
       flexDirection: 'row',
       gap: SPACE.xl,
+      height: TOP_TAB_BAR_HEIGHT - SPACE.md,
       marginHorizontal: SPACE.lg,
       marginBottom: SPACE.md,
       borderBottomWidth: 1,
       borderBottomColor: colors.outlineVariant,
     },
-    tab: {justifyContent: 'center', minHeight: 43},
+    tab: {justifyContent: 'center'},
     underline: {
       position: 'absolute',
       left: 0,

@@ -4,16 +4,15 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import RemoteImage from '../../../components/RemoteImage';
+import Tag from '../../../components/Tag';
 import Touchable from '../../../components/Touchable';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {quoteText} from '../../../utils/quoteText';
 import LeadPhoto from './LeadPhoto';
 
 /** @param {{testimonial: import('../../../services/api/types').Testimonial}} props */
 const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
-  const styles = useThemedStyles(createStyles);
   const {formatDate} = useDateFormatter();
   const {
     text,
@@ -39,14 +38,7 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
         </View>
         <View style={styles.footer}>
           {findProducts(productIds).map(product => (
-            <View key={product.id} style={styles.tag}>
-              <AppText
-                variant="bodySmall"
-                color="onSecondaryContainer"
-                style={styles.tagText}>
-                {product.name}
-              </AppText>
-            </View>
+            <Tag key={product.id} label={product.name} />
           ))}
           <View style={styles.date}>
             {lang !== originalLang && (
@@ -62,38 +54,29 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
   );
 };
 
-const createStyles = colors =>
-  StyleSheet.create({
-    excerpt: {
-      flexDirection: 'row',
-      gap: SPACE.lg,
-      paddingHorizontal: SPACE.lg,
-      paddingTop: SPACE.lg,
-    },
-    text: {flex: 1},
-    thumbnail: {width: 72, height: 72, borderRadius: CORNER.md},
-    footer: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      gap: SPACE.xs,
-      padding: SPACE.lg,
-      paddingTop: SPACE.md,
-    },
-    tag: {
-      maxWidth: '100%',
-      paddingHorizontal: SPACE.sm,
-      paddingVertical: SPACE.xs,
-      borderRadius: CORNER.sm,
-      backgroundColor: colors.secondaryContainer,
-    },
-    tagText: {fontWeight: '600'},
-    date: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.xs,
-      marginLeft: 'auto',
-    },
-  });
+const styles = StyleSheet.create({
+  excerpt: {
+    flexDirection: 'row',
+    gap: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.lg,
+  },
+  text: {flex: 1},
+  thumbnail: {width: 72, height: 72, borderRadius: CORNER.md},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.lg,
+    paddingTop: SPACE.md,
+  },
+  date: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    marginLeft: 'auto',
+  },
+});
 
 export default memo(TestimonialCard);
