@@ -10,6 +10,7 @@ import {deviceInfo} from './src/services/native/deviceInfo';
 import {fileStorage} from './src/services/native/fileStorage';
 import {keyValueStorage} from './src/services/native/keyValueStorage';
 import {localNotifications} from './src/services/native/localNotifications';
+import MultilineInput from './src/services/native/MultilineInput';
 import {network} from './src/services/native/network';
 import {notificationPermission} from './src/services/native/notificationPermission';
 import {phoneLocale} from './src/services/native/phoneLocale';
@@ -33,6 +34,7 @@ const adapters = {
   fileStorage,
   keyValueStorage,
   localNotifications,
+  MultilineInput,
   network,
   notificationPermission,
   phoneLocale,

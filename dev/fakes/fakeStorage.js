@@ -17,6 +17,10 @@ export const createFakeFileStorage = () => {
     writeText: async (path, text) => {
       files.set(path, text);
     },
+    importFile: async (path, sourceUri) => {
+      files.set(path, `copy of ${sourceUri}`);
+    },
+    getFileUri: async path => `file:///documents/${path}`,
     removeFile: async path => {
       files.delete(path);
     },

@@ -1,3 +1,5 @@
+import MultilineInput from '../../src/services/native/MultilineInput';
+
 const createFakePhotoPicker = () => {
   const photoPicker = {
     /** What the user picks next. With null, the user cancels. */
@@ -48,15 +50,23 @@ const createFakeViewCapture = () => {
 
 export const createFakeStudioAdapters = () => {
   const sharedLinks = [];
+  const sharedTexts = [];
   const sharedImageUris = [];
+  const sharedContacts = [];
   return {
+    // It uses React Native alone, so it needs no fake.
+    MultilineInput,
     photoLibrary: createFakePhotoLibrary(),
     photoPicker: createFakePhotoPicker(),
     shareSheet: {
       sharedLinks,
+      sharedTexts,
       sharedImageUris,
+      sharedContacts,
       shareLink: async link => sharedLinks.push(link),
+      shareText: async ({text}) => sharedTexts.push(text),
       shareImage: async uri => sharedImageUris.push(uri),
+      shareContact: async vCard => sharedContacts.push(vCard),
     },
     viewCapture: createFakeViewCapture(),
   };

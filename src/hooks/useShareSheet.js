@@ -10,6 +10,8 @@ export const useShareSheet = () => {
 
   return {
     shareLink: link => shareSheet.shareLink(link).catch(showShareError),
+    shareText: text => shareSheet.shareText(text).catch(showShareError),
     shareImage: uri => shareSheet.shareImage(uri).catch(showShareError),
+    shareContact: vCard => shareSheet.shareContact(vCard).catch(showShareError),
   };
 };

@@ -13,6 +13,14 @@ export const fileStorage = {
   },
   writeText: async (path, text) =>
     (await openFiles()).put(`/${path}`, new Response(text)),
+  importFile: async (path, sourceUri) => {
+    const blob = await (await fetch(sourceUri)).blob();
+    await (await openFiles()).put(`/${path}`, new Response(blob));
+  },
+  getFileUri: async path => {
+    const response = await (await openFiles()).match(`/${path}`);
+    return URL.createObjectURL(await response.blob());
+  },
   removeFile: async path => (await openFiles()).delete(`/${path}`),
   listFileNames: async directory => {
     const prefix = `${location.origin}/${directory}/`;

@@ -1,8 +1,16 @@
 import html2canvas from 'html2canvas-pro';
 
+export {default as MultilineInput} from './MultilineInput';
+
 const PHOTO_WIDTH = 1200;
 
 const openInNewTab = async url => window.open(url, '_blank', 'noopener');
+
+const createTextUrl = (text, type) =>
+  URL.createObjectURL(new Blob([text], {type: `${type};charset=utf-8`}));
+
+const downloadFile = (href, download) =>
+  Object.assign(document.createElement('a'), {href, download}).click();
 
 /** Resolves to null when the user cancels. */
 const chooseImageFile = () =>
@@ -29,7 +37,10 @@ const convertToDataUrl = async file => {
 
 export const shareSheet = {
   shareLink: ({url}) => openInNewTab(url),
+  shareText: ({text}) => openInNewTab(createTextUrl(text, 'text/plain')),
   shareImage: openInNewTab,
+  shareContact: async vCard =>
+    downloadFile(createTextUrl(vCard, 'text/vcard'), 'tilia-contact.vcf'),
 };
 
 export const photoPicker = {
@@ -46,27 +57,27 @@ export const photoPicker = {
   removePhoto: async fileName => localStorage.removeItem(fileName),
 };
 
-/** Saving downloads the PNG. `localStorage.photoPermission = 'denied'` refuses it. */
+/** Saving downloads the PNG. `localStorage.photoPermission = 'denied'` denies it. */
 export const photoLibrary = {
   isSaveDenied: async () => localStorage.photoPermission === 'denied',
   saveImage: async uri => {
     if (await photoLibrary.isSaveDenied()) {
       return 'denied';
     }
-    const anchor = document.createElement('a');
-    anchor.href = uri;
-    anchor.download = 'tilia-card.png';
-    anchor.click();
+    downloadFile(uri, 'tilia-card.png');
     return 'saved';
   },
 };
 
 /** html2canvas inlines computed styles into an SVG, which breaks the fills of `<use>`. */
 const convertSvgToImage = svg => {
+  const {width, height} = svg.getBoundingClientRect();
+  svg.setAttribute('width', width);
+  svg.setAttribute('height', height);
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(new XMLSerializer().serializeToString(svg))}`;
-  image.style.width = `${svg.getAttribute('width')}px`;
-  image.style.height = `${svg.getAttribute('height')}px`;
+  image.style.width = `${width}px`;
+  image.style.height = `${height}px`;
   svg.replaceWith(image);
 };
 
@@ -93,6 +104,7 @@ const appendCopy = view => {
 
 export const viewCapture = {
   captureView: async (view, {width, height}) => {
+    await document.fonts.ready;
     const copy = appendCopy(view);
     const canvas = Object.assign(document.createElement('canvas'), {
       width,

@@ -1,4 +1,5 @@
 import {
+  copyFile,
   DocumentDirectoryPath,
   exists,
   mkdir,
@@ -30,10 +31,10 @@ const unlinkIfPresent = async absolutePath => {
   }
 };
 
-const replaceFile = async (absolutePath, text) => {
+const replaceFile = async (absolutePath, writeTemporaryFile) => {
   await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
   await unlinkIfPresent(TEMPORARY_PATH);
-  await writeFile(TEMPORARY_PATH, text, 'utf8');
+  await writeTemporaryFile();
   // moveFile replaces an existing file on Android, and rejects on iOS.
   if (Platform.OS === 'ios') {
     await unlinkIfPresent(absolutePath);
@@ -41,7 +42,7 @@ const replaceFile = async (absolutePath, text) => {
   await moveFile(TEMPORARY_PATH, absolutePath);
 };
 
-/** Text files in the app's private directory. */
+/** Files in the app's private directory. */
 export const fileStorage = {
   /** Resolves to null when the file does not exist. */
   readText: async path => {
@@ -52,7 +53,21 @@ export const fileStorage = {
 
   /** A failed write leaves no partial file. */
   writeText: (path, text) =>
-    enqueueMutation(() => replaceFile(resolvePath(path), text)),
+    enqueueMutation(() =>
+      replaceFile(resolvePath(path), () =>
+        writeFile(TEMPORARY_PATH, text, 'utf8'),
+      ),
+    ),
+
+  /** Copies the file at `sourceUri`, a file:// URI. */
+  importFile: (path, sourceUri) =>
+    enqueueMutation(() =>
+      replaceFile(resolvePath(path), () =>
+        copyFile(sourceUri.replace('file://', ''), TEMPORARY_PATH),
+      ),
+    ),
+
+  getFileUri: async path => `file://${resolvePath(path)}`,
 
   removeFile: path => enqueueMutation(() => unlinkIfPresent(resolvePath(path))),
 

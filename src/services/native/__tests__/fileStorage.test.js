@@ -24,6 +24,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
       return mockFiles.get(path);
     },
     writeFile: jest.fn(async (path, text) => mockFiles.set(path, text)),
+    copyFile: async (sourcePath, path) =>
+      mockFiles.set(path, mockFiles.get(sourcePath)),
     unlink: async path => {
       assertExists(path);
       mockFiles.delete(path);
@@ -66,6 +68,14 @@ it('keeps the previous content when a write fails midway', async () => {
   ).rejects.toThrow('ENOSPC');
 
   expect(await fileStorage.readText('lists/a.json')).toBe('previous');
+});
+
+it('imports a file from its URI', async () => {
+  mockFiles.set('/caches/capture.png', 'pixels');
+
+  await fileStorage.importFile('cards/a.png', 'file:///caches/capture.png');
+
+  expect(await fileStorage.readText('cards/a.png')).toBe('pixels');
 });
 
 it('removes a file', async () => {
