@@ -3,6 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import {createAdminRouter} from './admin/createAdminRouter.js';
 import {createErrorPageHandler} from './admin/errorPages.js';
+import {IMPORT_MAP_HASH} from './admin/staticFiles.js';
 import {createApiRouter} from './createApiRouter.js';
 import {createErrorHandler} from './middleware/errorHandler.js';
 import {createRateLimiter} from './middleware/rateLimiter.js';
@@ -37,6 +38,7 @@ export const createApp = dependencies => {
           formAction: ["'self'"],
           frameAncestors: ["'none'"],
           objectSrc: ["'none'"],
+          scriptSrc: ["'self'", IMPORT_MAP_HASH],
         },
       },
     }),

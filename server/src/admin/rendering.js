@@ -10,6 +10,7 @@ import * as formatters from './formatters.js';
 import {LANGUAGE_OPTIONS, LANGUAGES} from './languages.js';
 import {groupSidebarSections, SECTIONS} from './sections.js';
 import {
+  IMPORT_MAP,
   resolveAdminPath,
   resolvePackageFile,
   STATIC_URL,
@@ -36,6 +37,7 @@ const globals = {
   groupSidebarSections,
   hasRole,
   icon: renderIcon,
+  IMPORT_MAP,
   EXTENSIONS_BY_KIND,
   LANGUAGE_CODES,
   LANGUAGE_OPTIONS,

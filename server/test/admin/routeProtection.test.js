@@ -43,7 +43,7 @@ describe('a signed-out request', () => {
 
   it('gets every static file of the sign-in page', async () => {
     const {$} = await createBrowser(server.app).openPage('/admin/sign-in');
-    const urls = $('link, script')
+    const urls = $('link, script[src]')
       .toArray()
       .map(({attribs}) => attribs.href ?? attribs.src);
 

@@ -3,6 +3,7 @@ import multer from 'multer';
 import {BYTES_PER_MEGABYTE} from '../../resources/media/limits.js';
 import {withTemporaryDirectory} from '../../resources/media/temporaryDirectory.js';
 import {PageError} from '../errorPages.js';
+import {formatCount} from '../formatters.js';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
@@ -12,45 +13,55 @@ const createSizeError = maxMegabytes =>
     `This file is larger than the limit of ${maxMegabytes} MB.`,
   );
 
-const receiveFile = async (request, {directory, maxMegabytes}) => {
+const receiveFiles = async (
+  request,
+  {directory, maxMegabytes, maxFileCount},
+) => {
   const parseMultipart = multer({
     dest: directory,
     defParamCharset: 'utf8',
     limits: {
       fileSize: maxMegabytes * BYTES_PER_MEGABYTE,
+      files: maxFileCount,
       fields: 10,
       fieldSize: 1024,
       fieldNestingDepth: 0,
     },
-  }).single('file');
+  }).array('file');
   try {
     await promisify(parseMultipart)(request, request.res);
   } catch (error) {
     if (error.code === 'LIMIT_FILE_SIZE') {
       throw createSizeError(maxMegabytes);
     }
+    if (error.code === 'LIMIT_FILE_COUNT') {
+      throw new PageError(
+        400,
+        `Choose at most ${formatCount(maxFileCount, 'file')}.`,
+      );
+    }
     // Apart from file system errors, the request was malformed or aborted.
     throw error.syscall
       ? error
       : new PageError(400, 'The upload did not arrive intact. Try again.');
   }
-  if (!request.file) {
+  if (!request.files?.length) {
     throw new PageError(400, 'Choose a file.');
   }
-  return request.file;
+  return request.files;
 };
 
 /**
- * Stores the request's multipart field "file" for the duration of `callback`,
- * whose signal aborts when the browser disconnects.
+ * Stores the files of the request's multipart field "file" for the duration of
+ * `callback`, whose signal aborts when the browser disconnects.
  *
  * @param {import('../../createApp.js').Dependencies} dependencies
- * @param {{request: import('express').Request, maxMegabytes: number}} options
- * @param {(file: {path: string, originalname: string}, signal: AbortSignal) => Promise<unknown>} callback
+ * @param {{request: import('express').Request, maxMegabytes: number, maxFileCount: number}} options
+ * @param {(files: {path: string, originalname: string}[], signal: AbortSignal) => Promise<unknown>} callback
  */
-export const withUploadedFile = (
+export const withUploadedFiles = (
   dependencies,
-  {request, maxMegabytes},
+  {request, maxMegabytes, maxFileCount},
   callback,
 ) => {
   const maxBytes = maxMegabytes * BYTES_PER_MEGABYTE + MULTIPART_OVERHEAD_BYTES;
@@ -65,7 +76,18 @@ export const withUploadedFile = (
     if (request.readableAborted) {
       throw new PageError(400);
     }
-    const file = await receiveFile(request, {directory, maxMegabytes});
-    return callback(file, controller.signal);
+    const files = await receiveFiles(request, {
+      directory,
+      maxMegabytes,
+      maxFileCount,
+    });
+    return callback(files, controller.signal);
   });
 };
+
+export const withUploadedFile = (dependencies, options, callback) =>
+  withUploadedFiles(
+    dependencies,
+    {...options, maxFileCount: 1},
+    ([file], signal) => callback(file, signal),
+  );
