@@ -1,11 +1,14 @@
 openapi: 3.0.3
 info:
   title: Tilia API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Published content, public member profiles and the device registry. No call
     takes a credential. A media URL that starts with "/" is relative to the
-    API's address.
+    API's origin.
+servers:
+  - url: /
+security: []
 paths:
   /newsletters:
     get:
@@ -22,6 +25,7 @@ paths:
             type: string
             minLength: 1
             maxLength: 100
+            pattern: '^[^\x00]*$'
         - $ref: '#/components/parameters/SearchQuery'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
@@ -32,7 +36,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NewsletterPage'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /newsletters/{id}:
     get:
@@ -47,7 +53,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Newsletter'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /newsletter-summaries:
     get:
@@ -75,7 +83,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NewsletterSummaryList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /topics:
     get:
@@ -90,7 +100,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TopicList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /testimonials:
     get:
@@ -120,7 +132,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TestimonialPage'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /advice:
     get:
@@ -139,7 +153,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AdvicePage'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /advice/{id}:
     get:
@@ -154,7 +170,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/AdviceEntry'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /products:
     get:
@@ -167,7 +185,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ProductList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /events:
     get:
@@ -182,7 +202,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/EventList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /events/{id}:
     get:
@@ -198,7 +220,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Event'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /events/{id}/calendar.ics:
     get:
@@ -212,7 +236,9 @@ paths:
           description: The file. Its UID is the same for every language and correction.
           content:
             text/calendar: {}
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /claim-terms:
     get:
@@ -227,7 +253,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ClaimTermList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /profiles/{memberId}:
     get:
@@ -247,7 +275,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PublicProfile'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /devices/{deviceId}:
     delete:
@@ -258,7 +288,9 @@ paths:
       responses:
         '204':
           description: The device is not registered, whether or not it was before
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /devices/{deviceId}/prefs:
     put:
@@ -276,15 +308,19 @@ paths:
       responses:
         '204':
           description: The preferences are stored
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /devices/{deviceId}/notifications:
     get:
       operationId: listDeviceNotifications
       summary: The device's notifications of the last 7 days, oldest first
       description: >-
-        Empty during the device's quiet hours. Reading changes nothing, so the
-        device records the IDs that it has displayed.
+        Empty during the device's quiet hours. Reading consumes nothing, so the
+        device records the IDs that it has displayed. A change of language
+        restarts the subscriptions. A device is removed after 180 days without
+        a request.
       parameters:
         - $ref: '#/components/parameters/DeviceId'
       responses:
@@ -294,7 +330,9 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/NotificationList'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /media/{fileName}:
     get:
@@ -311,7 +349,9 @@ paths:
           description: The file
         '206':
           description: The requested range of the file
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
   /articles/{id}:
     get:
@@ -334,12 +374,14 @@ paths:
       summary: Whether the server can reach its database
       responses:
         '200':
-          description: The database answers
+          description: The database responds
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
-        default:
+        4XX:
+          $ref: '#/components/responses/Problem'
+        5XX:
           $ref: '#/components/responses/Problem'
 components:
   parameters:
@@ -440,7 +482,15 @@ components:
     NewsletterSummary:
       type: object
       required:
-        [id, lang, title, publishedAt, coverUrl, thumbnailUrl, excerpt, topic]
+        - id
+        - lang
+        - title
+        - publishedAt
+        - updatedAt
+        - coverUrl
+        - thumbnailUrl
+        - excerpt
+        - topic
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -451,7 +501,7 @@ components:
         updatedAt:
           type: string
           format: date-time
-          description: Changes whenever this version's text or its cover does
+          description: The last change to the newsletter, in any language
         coverUrl: {type: string, nullable: true}
         coverDisplayUrl:
           type: string
@@ -649,7 +699,15 @@ components:
       type: object
       additionalProperties: false
       required:
-        [id, title, startsAt, endsAt, location, description, registrationLinks]
+        - id
+        - lang
+        - title
+        - timeZone
+        - startsAt
+        - endsAt
+        - location
+        - description
+        - registrationLinks
       properties:
         id:
           $ref: '#/components/schemas/Id'
@@ -709,7 +767,9 @@ components:
       required:
         [consent, topics, quietEnabled, quietStart, quietEnd, lang, timeZone]
       properties:
-        consent: {type: boolean}
+        consent:
+          type: boolean
+          description: False removes the registration
         topics:
           type: object
           additionalProperties: false
@@ -731,7 +791,7 @@ components:
           $ref: '#/components/schemas/LanguageCode'
         timeZone:
           type: string
-          description: An IANA time zone name
+          description: An IANA time zone name, or an offset such as GMT+01:00
           maxLength: 64
     Notification:
       type: object

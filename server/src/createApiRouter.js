@@ -6,7 +6,11 @@ import {createAdviceRouter} from './resources/advice/routes.js';
 import {createDeviceRouter} from './resources/devices/routes.js';
 import {createEventRouter} from './resources/events/routes.js';
 import {createHealthRouter} from './resources/health/routes.js';
-import {createNewsletterRouter} from './resources/newsletters/routes.js';
+import {
+  createNewsletterRouter,
+  createNewsletterSummaryRouter,
+  createTopicRouter,
+} from './resources/newsletters/routes.js';
 import {createProductRouter} from './resources/products/routes.js';
 import {createProfileRouter} from './resources/profiles/routes.js';
 import {createTestimonialRouter} from './resources/testimonials/routes.js';
@@ -26,7 +30,7 @@ const requireRevalidation = (request, response, next) => {
 };
 
 /**
- * The JSON operations of openapi.yaml.
+ * The app's operations of openapi.yaml.
  *
  * @param {import('./createApp.js').Dependencies & {responseCache: object}} dependencies
  */
@@ -37,6 +41,11 @@ export const createApiRouter = dependencies => {
   router.use(requireRevalidation);
 
   router.use('/newsletters', createNewsletterRouter(dependencies));
+  router.use(
+    '/newsletter-summaries',
+    createNewsletterSummaryRouter(dependencies),
+  );
+  router.use('/topics', createTopicRouter(dependencies));
   router.use('/testimonials', createTestimonialRouter(dependencies));
   router.use('/advice', createAdviceRouter(dependencies));
   router.use('/products', createProductRouter(dependencies));

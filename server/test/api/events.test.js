@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {createEvent} from '../support/factories.js';
-import {fetchFieldValues} from '../support/requests.js';
+import {assertProblem, fetchFieldValues} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 describe('events', () => {
@@ -63,5 +63,48 @@ describe('events', () => {
       await fetchFieldValues(server, '/events', 'registrationLinks'),
       [registrationLinks],
     );
+  });
+
+  it('gives the time zone', async () => {
+    await createEvent(server, {timeZone: 'Europe/Lisbon'});
+
+    assert.deepEqual(await fetchFieldValues(server, '/events', 'timeZone'), [
+      'Europe/Lisbon',
+    ]);
+  });
+
+  it('returns one event after its end', async () => {
+    const {id} = await createEvent(server, afternoonEvent);
+    server.clock.setTime('2027-06-13T00:00:00Z');
+
+    const response = await server.client.get(`/events/${id}`);
+
+    assert.equal(response.body.title, 'Gathering');
+  });
+
+  it('returns one event outside its audience', async () => {
+    const {id} = await createEvent(server, {title: 'Prague', audience: ['cs']});
+
+    const response = await server.client.get(`/events/${id}?lang=fi`);
+
+    assert.equal(response.body.title, 'Prague');
+  });
+
+  it('responds with event_not_found for a scheduled event', async () => {
+    const {id} = await createEvent(server, {
+      publishedAt: new Date('2027-06-20'),
+    });
+
+    assertProblem(await server.client.get(`/events/${id}`), {
+      status: 404,
+      code: 'event_not_found',
+    });
+  });
+
+  it('responds with event_not_found for a malformed id', async () => {
+    assertProblem(await server.client.get('/events/1%00'), {
+      status: 404,
+      code: 'event_not_found',
+    });
   });
 });

@@ -1,17 +1,29 @@
-import {buildPage, buildPageLimit} from '../../db/pagination.js';
+import {ID_PATTERN} from '../../apiSpec.js';
 import {selectIsoTime} from '../../db/selectIsoTime.js';
+import {listPublishedVersions} from '../contentItems/publishedRepository.js';
 
-export const listPublishedAdvice = async (pool, {lang, pageKey, limit}) => {
+const SELECT_ENTRIES = `
+  SELECT id, lang, fields ->> 'question' AS question, fields ->> 'answer' AS answer,
+    ${selectIsoTime('published_at')} AS "publishedAt"
+  FROM content_versions version`;
+
+export const listPublishedAdvice = (pool, query) =>
+  listPublishedVersions(
+    pool,
+    {type: 'advice', selectSql: SELECT_ENTRIES},
+    query,
+  );
+
+/** `id` identifies one language version. */
+export const findPublishedAdviceEntry = async (pool, {id, now}) => {
+  if (!ID_PATTERN.test(id)) {
+    return undefined;
+  }
   const {rows} = await pool.query({
-    name: 'listPublishedAdvice',
-    text: `
-      SELECT id, lang, fields ->> 'question' AS question, fields ->> 'answer' AS answer,
-        ${selectIsoTime('published_at')} AS "publishedAt"
-      FROM content_versions
-      WHERE type = 'advice' AND is_ready AND lang = $1 AND (published_at, id) < ($2, $3)
-      ORDER BY published_at DESC, id DESC
-      ${buildPageLimit('$4')}`,
-    values: [lang, pageKey.publishedAt, pageKey.id, limit],
+    name: 'findPublishedAdviceEntry',
+    text: `${SELECT_ENTRIES}
+      WHERE id = $1 AND type = 'advice' AND is_ready AND published_at <= $2`,
+    values: [id, now],
   });
-  return buildPage(rows, limit);
+  return rows[0];
 };

@@ -1,7 +1,8 @@
 import {Router} from 'express';
-import {parseCursor} from '../../db/pagination.js';
+import {HttpError} from '../../HttpError.js';
 import {gzipResponse} from '../../middleware/gzipResponse.js';
-import {listPublishedAdvice} from './repository.js';
+import {parseListQuery} from '../contentItems/parseListQuery.js';
+import {findPublishedAdviceEntry, listPublishedAdvice} from './repository.js';
 
 export const createAdviceRouter = ({pool, clock, responseCache}) => {
   const router = Router();
@@ -10,9 +11,23 @@ export const createAdviceRouter = ({pool, clock, responseCache}) => {
   });
 
   router.get('/', cacheResponse, gzipResponse, async (request, response) => {
-    const {lang, cursor, limit} = request.query;
-    const pageKey = parseCursor(cursor, clock.now());
-    response.json(await listPublishedAdvice(pool, {lang, pageKey, limit}));
+    const query = parseListQuery(request.query, clock.now());
+    response.json(await listPublishedAdvice(pool, query));
+  });
+
+  router.get('/:id', cacheResponse, gzipResponse, async (request, response) => {
+    const entry = await findPublishedAdviceEntry(pool, {
+      id: request.params.id,
+      now: clock.now(),
+    });
+    if (!entry) {
+      throw new HttpError(
+        404,
+        'advice_not_found',
+        'No published advice entry has this id.',
+      );
+    }
+    response.json(entry);
   });
 
   return router;

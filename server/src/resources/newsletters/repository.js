@@ -1,36 +1,46 @@
 import {ID_PATTERN} from '../../apiSpec.js';
-import {buildPage, buildPageLimit} from '../../db/pagination.js';
 import {selectIsoTime} from '../../db/selectIsoTime.js';
+import {
+  buildSearchCondition,
+  listPublishedVersions,
+} from '../contentItems/publishedRepository.js';
 
 const SUMMARY_COLUMNS = `
   version.id, lang, title, summary AS excerpt, topic,
-  ${selectIsoTime('published_at')} AS "publishedAt",
-  cover.path AS "coverUrl", cover.thumbnail_path AS "thumbnailUrl"`;
+  ${selectIsoTime('version.published_at')} AS "publishedAt",
+  ${selectIsoTime('item.updated_at')} AS "updatedAt",
+  cover.path AS "coverUrl", cover.display_path AS "coverDisplayUrl",
+  cover.thumbnail_path AS "thumbnailUrl"`;
 
 const VERSIONS_WITH_COVER = `
   content_versions version
   JOIN newsletters USING (item_id)
+  JOIN content_items item ON item.id = item_id
   LEFT JOIN media cover ON cover.path = newsletters.cover_path`;
 
-export const listPublishedNewsletters = async (
-  pool,
-  {lang, searchTerms, pageKey, limit},
-) => {
+/** @type {import('../contentItems/publishedRepository.js').PublishedList} */
+const NEWSLETTER_LIST = {
+  type: 'newsletter',
+  selectSql: `SELECT ${SUMMARY_COLUMNS} FROM ${VERSIONS_WITH_COVER}`,
+  filters: {topic: placeholder => `topic = ${placeholder}`},
+};
+
+export const listPublishedNewsletters = (pool, query) =>
+  listPublishedVersions(pool, NEWSLETTER_LIST, query);
+
+/** `ids` identify language versions. */
+export const findPublishedSummaries = async (pool, {ids, searchTerms, now}) => {
   const {rows} = await pool.query({
-    name: 'listPublishedNewsletters',
+    name: 'findPublishedSummaries',
     text: `
       SELECT ${SUMMARY_COLUMNS}
       FROM ${VERSIONS_WITH_COVER}
-      WHERE type = 'newsletter' AND is_ready AND lang = $1
-        AND (published_at, version.id) < ($2, $3)
-        AND NOT EXISTS (
-          SELECT FROM unnest($4::text[]) term WHERE strpos(search_text, term) = 0
-        )
-      ORDER BY published_at DESC, version.id DESC
-      ${buildPageLimit('$5')}`,
-    values: [lang, pageKey.publishedAt, pageKey.id, searchTerms, limit],
+      WHERE version.id = ANY ($1) AND is_ready AND version.published_at <= $2
+        AND ${buildSearchCondition('$3')}
+      ORDER BY version.published_at DESC, version.id DESC`,
+    values: [ids, now, searchTerms],
   });
-  return buildPage(rows, limit);
+  return rows;
 };
 
 /** `id` identifies one language version. */
@@ -45,10 +55,33 @@ export const findPublishedNewsletter = async (pool, {id, now}) => {
         fields ->> 'bodyMarkdown' AS "bodyMarkdown",
         ARRAY(
           SELECT target FROM unnest(media_paths) target WHERE target LIKE '%.mp4'
-        ) AS "videoUrls"
+        ) AS "videoUrls",
+        to_json(ARRAY(
+          SELECT json_build_object(
+            'url', path, 'displayUrl', display_path, 'width', width, 'height', height)
+          FROM media WHERE path = ANY (media_paths)
+        )) AS media
       FROM ${VERSIONS_WITH_COVER}
-      WHERE version.id = $1 AND is_ready AND published_at <= $2`,
+      WHERE version.id = $1 AND is_ready AND version.published_at <= $2`,
     values: [id, now],
   });
   return rows[0];
+};
+
+/** Lists the topics by their newest newsletter, each with its newest cover. */
+export const listPublishedTopics = async (pool, {lang, now}) => {
+  const {rows} = await pool.query({
+    name: 'listPublishedTopics',
+    text: `
+      SELECT topic, count(*)::integer AS "articleCount",
+        (array_agg(cover.thumbnail_path ORDER BY version.published_at DESC)
+          FILTER (WHERE cover.path IS NOT NULL))[1] AS "thumbnailUrl"
+      FROM ${VERSIONS_WITH_COVER}
+      WHERE version.type = 'newsletter' AND is_ready AND lang = $1
+        AND version.published_at <= $2 AND topic <> ''
+      GROUP BY topic
+      ORDER BY max(version.published_at) DESC, topic`,
+    values: [lang, now],
+  });
+  return rows;
 };

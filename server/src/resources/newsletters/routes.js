@@ -1,11 +1,13 @@
 import {Router} from 'express';
-import {parseCursor} from '../../db/pagination.js';
 import {HttpError} from '../../HttpError.js';
 import {gzipResponse} from '../../middleware/gzipResponse.js';
 import {parseSearchQuery} from '../../text/search.js';
+import {parseListQuery} from '../contentItems/parseListQuery.js';
 import {
   findPublishedNewsletter,
+  findPublishedSummaries,
   listPublishedNewsletters,
+  listPublishedTopics,
 } from './repository.js';
 
 export const createNewsletterRouter = ({pool, clock, responseCache}) => {
@@ -15,14 +17,8 @@ export const createNewsletterRouter = ({pool, clock, responseCache}) => {
   });
 
   router.get('/', cacheResponse, gzipResponse, async (request, response) => {
-    const {lang, q, cursor, limit} = request.query;
-    const page = await listPublishedNewsletters(pool, {
-      lang,
-      searchTerms: parseSearchQuery(q),
-      pageKey: parseCursor(cursor, clock.now()),
-      limit,
-    });
-    response.json(page);
+    const query = parseListQuery(request.query, clock.now());
+    response.json(await listPublishedNewsletters(pool, query));
   });
 
   router.get('/:id', cacheResponse, gzipResponse, async (request, response) => {
@@ -38,6 +34,29 @@ export const createNewsletterRouter = ({pool, clock, responseCache}) => {
       );
     }
     response.json(newsletter);
+  });
+
+  return router;
+};
+
+export const createNewsletterSummaryRouter = ({pool, clock}) =>
+  Router().get('/', gzipResponse, async (request, response) => {
+    const items = await findPublishedSummaries(pool, {
+      ids: request.query.ids,
+      searchTerms: parseSearchQuery(request.query.q),
+      now: clock.now(),
+    });
+    response.json({items});
+  });
+
+export const createTopicRouter = ({pool, clock, responseCache}) => {
+  const router = Router();
+  const cacheResponse = responseCache.createMiddleware();
+
+  router.get('/', cacheResponse, gzipResponse, async (request, response) => {
+    const {lang} = request.query;
+    const items = await listPublishedTopics(pool, {lang, now: clock.now()});
+    response.json({items});
   });
 
   return router;

@@ -1,7 +1,6 @@
 import {Router} from 'express';
-import {parseCursor} from '../../db/pagination.js';
 import {gzipResponse} from '../../middleware/gzipResponse.js';
-import {parseSearchQuery} from '../../text/search.js';
+import {parseListQuery} from '../contentItems/parseListQuery.js';
 import {listPublishedTestimonials} from './repository.js';
 
 export const createTestimonialRouter = ({pool, clock, responseCache}) => {
@@ -11,15 +10,8 @@ export const createTestimonialRouter = ({pool, clock, responseCache}) => {
   });
 
   router.get('/', cacheResponse, gzipResponse, async (request, response) => {
-    const {lang, productIds, q, cursor, limit} = request.query;
-    const page = await listPublishedTestimonials(pool, {
-      lang,
-      productIds,
-      searchTerms: parseSearchQuery(q),
-      pageKey: parseCursor(cursor, clock.now()),
-      limit,
-    });
-    response.json(page);
+    const query = parseListQuery(request.query, clock.now());
+    response.json(await listPublishedTestimonials(pool, query));
   });
 
   return router;
