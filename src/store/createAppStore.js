@@ -12,11 +12,13 @@ import {requestFailureListener} from './api/requestFailureListener';
 import {
   downloadsFormat,
   openedFormat,
+  readingFormat,
   savedFormat,
 } from './articles/articleFormats';
-import {downloadListeners} from './articles/downloadListeners';
+import {articleListeners} from './articles/articleListeners';
 import {downloadsSlice} from './articles/downloadsSlice';
 import {openedSlice} from './articles/openedSlice';
+import {readingSlice} from './articles/readingSlice';
 import {savedSlice} from './articles/savedSlice';
 import {deviceSlice} from './deviceSlice';
 import {languageListener} from './languageListener';
@@ -35,6 +37,7 @@ const PERSISTED_SLICES = [
   [savedSlice, savedFormat],
   [downloadsSlice, downloadsFormat],
   [openedSlice, openedFormat],
+  [readingSlice, readingFormat],
   [notificationsSlice, notificationsFormat],
   [studioDraftSlice, studioDraftFormat],
 ];
@@ -44,7 +47,7 @@ const LISTENERS = [
   reconnectListener,
   requestFailureListener,
   listCacheListener,
-  ...downloadListeners,
+  ...articleListeners,
   ...notificationListeners,
 ];
 

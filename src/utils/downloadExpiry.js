@@ -7,6 +7,12 @@ export const calculateExpiry = downloadedAt =>
 
 export const isExpired = ({expiresAt}, now) => now >= Date.parse(expiresAt);
 
-/** A started day counts, so an unexpired download has at least one day left. */
+/**
+ * A started day counts, so an unexpired download has at least one day left.
+ * `now` can precede the download, since screens read the clock only periodically.
+ */
 export const countDaysLeft = ({expiresAt}, now) =>
-  Math.ceil(moment.utc(expiresAt).diff(now, 'days', true));
+  Math.min(
+    Math.ceil(moment.utc(expiresAt).diff(now, 'days', true)),
+    DOWNLOAD_LIFETIME_DAYS,
+  );

@@ -63,10 +63,12 @@ export const setUpTestApp = () => {
         app.adapters.network.setConnected(!isEnabled);
       }),
 
-    returnToForeground: () =>
+    changeAppState: appState =>
       act(async () =>
-        appStateListeners.forEach(listener => listener('active')),
+        appStateListeners.forEach(listener => listener(appState)),
       ),
+
+    returnToForeground: () => app.changeAppState('active'),
   };
 
   beforeEach(async () => {

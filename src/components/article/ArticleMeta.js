@@ -9,17 +9,17 @@ import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {selectIsUnread} from '../../store/articles/openedSlice';
 
 /** The unread dot, topic, date and bookmark above a list item's title. */
-const ArticleMeta = ({newsletter, hasBookmark = false}) => {
+const ArticleMeta = ({newsletter, hasBookmark = false, isReadable = true}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {formatDate} = useDateFormatter();
-  const isUnread = useSelector(state =>
-    selectIsUnread(state, newsletter, Date.now()),
+  const hasUnreadDot = useSelector(
+    state => isReadable && selectIsUnread(state, newsletter, Date.now()),
   );
 
   return (
     <View style={styles.meta}>
-      {isUnread && (
+      {hasUnreadDot && (
         <View
           role="img"
           aria-label={t('news.unread')}
@@ -29,7 +29,7 @@ const ArticleMeta = ({newsletter, hasBookmark = false}) => {
       {newsletter.topic !== '' && (
         <AppText
           variant="labelSmall"
-          color={isUnread ? 'primary' : 'onSurfaceVariant'}>
+          color={hasUnreadDot ? 'primary' : 'onSurfaceVariant'}>
           {newsletter.topic}
         </AppText>
       )}

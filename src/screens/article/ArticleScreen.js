@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import FailureState from '../../components/FailureState';
 import StackScreen from '../../components/StackScreen';
+import {isOfflineCause} from '../../hooks/useFailureCause';
 import Reader from './components/Reader';
 import WithdrawnState from './components/WithdrawnState';
 import {useArticle} from './useArticle';
@@ -14,9 +15,11 @@ const ArticleScreen = ({route}) => {
   if (status === 'ready' || status === 'loading') {
     return (
       <Reader
+        id={id}
         summary={newsletter ?? summary}
         newsletter={newsletter}
         isOffline={isOffline}
+        onRetry={refetch}
       />
     );
   }
@@ -24,14 +27,18 @@ const ArticleScreen = ({route}) => {
   return (
     <StackScreen>
       {status === 'withdrawn' && <WithdrawnState newsletterId={id} />}
-      {status === 'failed' && (
+      {status === 'rejected' && (
         <FailureState isRetrying={isFetching} onRetry={refetch} />
       )}
-      {status === 'offline' && (
+      {isOfflineCause(status) && (
         <FailureState
           icon="cloud-off-outline"
           title={t('article.connectTitle')}
-          text={t('article.connectText')}
+          text={
+            status === 'unreachable'
+              ? t('article.unreachableText')
+              : t('article.connectText')
+          }
           isRetrying={isFetching}
           onRetry={refetch}
         />

@@ -5,6 +5,7 @@ import {createContext} from 'react';
  *
  * @type {import('react').Context<{
  *   photos: {url: string, caption: string}[],
+ *   mediaByUrl: Map<string, import('../../services/api/types').BodyMedia>,
  *   posterUrl: string | null,
  *   isOffline: boolean,
  * }>}

@@ -8,7 +8,6 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import StackScreen from '../../components/StackScreen';
-import {ROUTES} from '../../constants/routes';
 import {SPACE} from '../../constants/tokens';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useReadNewsAction} from '../../hooks/useReadNewsAction';
@@ -17,14 +16,16 @@ import {deleteDownloads} from '../../store/articles/downloadThunks';
 import {countDaysLeft} from '../../utils/downloadExpiry';
 import DeleteAllDialog from './components/DeleteAllDialog';
 import DownloadRow from './components/DownloadRow';
+import {useDeleteWithUndo} from './useDeleteWithUndo';
 
-const DownloadsScreen = ({navigation}) => {
+const DownloadsScreen = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const now = useCurrentTime();
   const downloads = useUnexpiredDownloads();
   const readNewsAction = useReadNewsAction();
+  const deleteWithUndo = useDeleteWithUndo();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const deleteAll = () => {
@@ -38,13 +39,7 @@ const DownloadsScreen = ({navigation}) => {
       daysLeft={countDaysLeft(item, now)}
       isFirst={index === 0}
       isLast={index === downloads.length - 1}
-      onOpen={() =>
-        navigation.navigate(ROUTES.article, {
-          id: item.newsletterId,
-          summary: item.summary,
-        })
-      }
-      onDelete={() => dispatch(deleteDownloads([item.newsletterId]))}
+      onDelete={() => deleteWithUndo(item)}
     />
   );
 

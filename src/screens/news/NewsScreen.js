@@ -7,11 +7,15 @@ import ContentList from '../../components/list/ContentList';
 import ListOfflineBanner from '../../components/list/ListOfflineBanner';
 import SearchField from '../../components/SearchField';
 import {SPACE} from '../../constants/tokens';
+import {usePrefetchedArticles} from '../../hooks/usePrefetchedArticles';
 import {useSearch} from '../../hooks/useSearch';
+import ContinueReading from './components/ContinueReading';
 import LeadCard from './components/LeadCard';
 import NewsEmptyState from './components/NewsEmptyState';
 import NewsSkeleton from './components/NewsSkeleton';
 import {useNewsList} from './useNewsList';
+
+const PREFETCH_COUNT = 5;
 
 const NewsScreen = () => {
   const {t} = useTranslation();
@@ -19,15 +23,31 @@ const NewsScreen = () => {
   const [isSavedOnly, setIsSavedOnly] = useState(false);
   const list = useNewsList({searchQuery: search.query, isSavedOnly});
 
-  const hasLeadCard = !list.isOffline && !isSavedOnly && !search.query;
+  const isUnfiltered = !isSavedOnly && !search.query;
+  usePrefetchedArticles(
+    isUnfiltered ? list.items.slice(0, PREFETCH_COUNT) : [],
+    {isOffline: list.isOffline},
+  );
+
+  const hasLeadCard = isUnfiltered && !list.isOffline;
   const getItemType = (item, index) =>
     hasLeadCard && index === 0 && item.coverUrl ? 'lead' : 'row';
 
+  const continueReading = isUnfiltered && (
+    <ContinueReading isOffline={list.isOffline} />
+  );
+
   const renderItem = ({item, index}) =>
     getItemType(item, index) === 'lead' ? (
-      <LeadCard newsletter={item} />
+      <>
+        <LeadCard newsletter={item} />
+        {continueReading}
+      </>
     ) : (
-      <ArticleRow newsletter={item} isOffline={list.isOffline} />
+      <>
+        {index === 0 && continueReading}
+        <ArticleRow newsletter={item} isOffline={list.isOffline} />
+      </>
     );
 
   return (

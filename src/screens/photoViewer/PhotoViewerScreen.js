@@ -16,16 +16,22 @@ import {CORNER, FIXED_COLORS, SPACE} from '../../constants/tokens';
 
 const renderNothing = () => null;
 
-const renderPhoto = ({source, style}) => (
-  <RemoteImage
-    testID="zoomable-photo"
-    url={source.uri}
-    resizeMode="contain"
-    style={[style, styles.photo]}
-  />
+// The previous screen has loaded `displayUrl`, which shows until the full size covers it.
+const renderPhoto = ({source, displayUrl, style}) => (
+  <View testID="zoomable-photo" style={style}>
+    {displayUrl && (
+      <RemoteImage url={displayUrl} resizeMode="contain" style={styles.photo} />
+    )}
+    <RemoteImage
+      testID="full-size-photo"
+      url={source.uri}
+      resizeMode="contain"
+      style={styles.photo}
+    />
+  </View>
 );
 
-/** Route params: `photos` of `{url, caption?}`, and optionally `initialIndex`. */
+/** Route params: `photos` of `{url, displayUrl?, caption?}`, and optionally `initialIndex`. */
 const PhotoViewerScreen = ({navigation, route}) => {
   const {photos, initialIndex = 0} = route.params;
   const {t} = useTranslation();
@@ -36,7 +42,13 @@ const PhotoViewerScreen = ({navigation, route}) => {
 
   // With a given size, the viewer skips its own request, whose failure shows nothing.
   const images = useMemo(
-    () => photos.map(({url}) => ({url, width, height})),
+    () =>
+      photos.map(({url, displayUrl}) => ({
+        url,
+        width,
+        height,
+        props: {displayUrl},
+      })),
     [photos, width, height],
   );
 
@@ -92,7 +104,7 @@ const PhotoViewerScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: FIXED_COLORS.scrim},
-  photo: {backgroundColor: FIXED_COLORS.scrim},
+  photo: {...StyleSheet.absoluteFill, backgroundColor: 'transparent'},
   closeButton: {position: 'absolute', left: SPACE.lg},
   label: {
     position: 'absolute',

@@ -9,14 +9,6 @@ import {sendRequest} from './sendRequest';
  * @property {string} [productIds] Comma-separated.
  */
 
-export const buildNewsletterRequest = id => ({
-  route: '/newsletters/{id}',
-  pathParams: {id},
-});
-
-/** A 404 with another code can come from a proxy, and says nothing about the article. */
-export const isWithdrawn = failure => failure?.code === 'newsletter_not_found';
-
 export const flattenPages = ({pages}) => pages.flatMap(page => page.items);
 
 export const contentApi = createApi({
@@ -36,13 +28,7 @@ export const contentApi = createApi({
         queryParams: {...filters, cursor: pageParam},
       }),
     }),
-
-    getNewsletter: builder.query({
-      query: buildNewsletterRequest,
-      // Only a download keeps a body after the reader closes.
-      keepUnusedDataFor: 0,
-    }),
   }),
 });
 
-export const {useGetListInfiniteQuery, useGetNewsletterQuery} = contentApi;
+export const {useGetListInfiniteQuery} = contentApi;

@@ -8,6 +8,7 @@ import {
   migrateNewsletterSummary,
 } from '../persistence/contentMigrations';
 import {
+  buildArraySchema,
   buildEntityStateSchema,
   buildRecordSchema,
   buildSliceSchema,
@@ -60,4 +61,25 @@ export const downloadFileFormat = {
 export const openedFormat = {
   version: 1,
   schema: buildSliceSchema({openedAtById: buildRecordSchema(v.string())}),
+};
+
+const anchorSchema = v.object({
+  blockKey: v.string(),
+  blockIndex: v.number(),
+  blockFraction: v.number(),
+});
+
+export const readingFormat = {
+  version: 1,
+  schema: buildSliceSchema({
+    positions: buildArraySchema(
+      v.object({
+        summary: newsletterSummarySchema,
+        anchor: anchorSchema.nullable(),
+        progress: v.number(),
+        readingMinutes: v.number(),
+        isDismissed: v.boolean(),
+      }),
+    ),
+  }),
 };

@@ -1,4 +1,4 @@
-import {extractPlainText} from '../../utils/articleBody';
+import {extractPlainText} from '../../utils/markdown';
 import {normalizeSearchText} from '../../utils/search';
 import {readJsonFile, writeJsonFile} from '../persistence/jsonFiles';
 import {downloadFileFormat} from './articleFormats';

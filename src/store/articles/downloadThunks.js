@@ -1,7 +1,4 @@
 import {calculateExpiry, isExpired} from '../../utils/downloadExpiry';
-import {summarizeNewsletter} from '../../utils/summarizeNewsletter';
-import {buildNewsletterRequest, isWithdrawn} from '../api/contentApi';
-import {sendRequest} from '../api/sendRequest';
 import {
   listDownloadFileIds,
   readDownloadFile,
@@ -16,16 +13,16 @@ import {
   selectDownloads,
   selectUnexpiredDownload,
 } from './downloadsSlice';
+import {summarizeNewsletter} from './summarizeNewsletter';
 
 /**
- * Stores `newsletter` for 30 days from now, and resolves to the download. When
- * the file cannot be written, it rejects and records nothing.
+ * Stores `newsletter` for 30 days from `downloadedAt`, and resolves to the
+ * download. When the file cannot be written, it rejects and records nothing.
  */
 export const downloadArticle =
-  newsletter =>
+  (newsletter, downloadedAt = new Date().toISOString()) =>
   async (dispatch, getState, {adapters}) => {
     await writeDownloadFile(adapters.fileStorage, newsletter);
-    const downloadedAt = new Date().toISOString();
     const download = {
       newsletterId: newsletter.id,
       downloadedAt,
@@ -92,11 +89,20 @@ export const purgeDownloads =
 export const correctDownload =
   newsletter =>
   async (dispatch, getState, {adapters}) => {
-    if (!selectUnexpiredDownload(getState(), newsletter.id, Date.now())) {
+    const download = selectUnexpiredDownload(
+      getState(),
+      newsletter.id,
+      Date.now(),
+    );
+    if (!download) {
       return;
     }
     const file = await readDownloadFile(adapters.fileStorage, newsletter.id);
-    if (JSON.stringify(file?.newsletter) !== JSON.stringify(newsletter)) {
+    // The index and the file are written separately, so either can be outdated.
+    const isCurrent =
+      download.summary.updatedAt === newsletter.updatedAt &&
+      JSON.stringify(file?.newsletter) === JSON.stringify(newsletter);
+    if (!isCurrent) {
       await writeDownloadFile(adapters.fileStorage, newsletter);
       dispatch(
         downloadCorrected({
@@ -106,19 +112,3 @@ export const correctDownload =
       );
     }
   };
-
-/** Requests one download at a time, and stops when the server fails to answer. */
-export const revalidateDownloads = () => async (dispatch, getState) => {
-  for (const {newsletterId} of selectDownloads(getState())) {
-    const {data, error} = await dispatch(
-      sendRequest({...buildNewsletterRequest(newsletterId), isSilent: true}),
-    );
-    if (data) {
-      await dispatch(correctDownload(data));
-    } else if (isWithdrawn(error)) {
-      await dispatch(deleteDownloads([newsletterId]));
-    } else {
-      return;
-    }
-  }
-};

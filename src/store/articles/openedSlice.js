@@ -23,10 +23,11 @@ export const openedSlice = createSlice({
     },
   },
   selectors: {
+    selectWasOpenedRecently: (state, id) => id in state.openedAtById,
     selectIsUnread: (state, {id, publishedAt}, now) =>
       !state.openedAtById[id] && isInUnreadPeriod(publishedAt, now),
   },
 });
 
 export const {articleOpened} = openedSlice.actions;
-export const {selectIsUnread} = openedSlice.selectors;
+export const {selectWasOpenedRecently, selectIsUnread} = openedSlice.selectors;

@@ -1,6 +1,7 @@
 import {createEntityAdapter, createSlice} from '@reduxjs/toolkit';
 import {showErrorToast} from '../../feedback/toast';
-import {summarizeNewsletter} from '../../utils/summarizeNewsletter';
+import {articlesWithdrawn, summariesReceived} from './articleActions';
+import {summarizeNewsletter} from './summarizeNewsletter';
 
 // The slice is one AsyncStorage row, and Android cannot read a row over 2 MB.
 const MAX_SAVED_COUNT = 1000;
@@ -10,6 +11,7 @@ const MAX_SAVED_COUNT = 1000;
  * @property {string} newsletterId
  * @property {string} savedAt
  * @property {import('../../services/api/types').NewsletterSummary} summary
+ * @property {boolean} [isWithdrawn]
  */
 
 const savedItems = createEntityAdapter({
@@ -24,6 +26,24 @@ export const savedSlice = createSlice({
     articleSaved: savedItems.setOne,
     articleUnsaved: savedItems.removeOne,
   },
+  extraReducers: builder =>
+    builder
+      .addCase(summariesReceived, (state, {payload: summaries}) => {
+        for (const summary of summaries) {
+          const item = state.entities[summary.id];
+          if (item) {
+            // Equal values keep the state's identity, so it is not stored again.
+            Object.assign(item.summary, summary);
+            delete item.isWithdrawn;
+          }
+        }
+      })
+      .addCase(articlesWithdrawn, (state, {payload: ids}) =>
+        savedItems.updateMany(
+          state,
+          ids.map(id => ({id, changes: {isWithdrawn: true}})),
+        ),
+      ),
 });
 
 export const {articleSaved, articleUnsaved} = savedSlice.actions;
@@ -36,6 +56,11 @@ export const selectSavedItems = selectors.selectAll;
 export const selectIsSaved = (state, newsletterId) =>
   Boolean(selectors.selectById(state, newsletterId));
 
+/** Only saved items are kept after a withdrawal. */
+export const selectIsWithdrawn = (state, newsletterId) =>
+  Boolean(selectors.selectById(state, newsletterId)?.isWithdrawn);
+
+/** Returns whether the newsletter is saved afterwards. */
 export const toggleSaved =
   newsletter =>
   (dispatch, getState, {i18n}) => {
@@ -52,4 +77,5 @@ export const toggleSaved =
         }),
       );
     }
+    return selectIsSaved(getState(), newsletter.id);
   };

@@ -2,7 +2,7 @@ import {
   matches,
   mismatches,
 } from '../../../server/test/support/searchCases.json';
-import {extractPlainText} from '../articleBody';
+import {extractPlainText} from '../markdown';
 import {
   filterBySearchQuery,
   isSearchable,

@@ -1,8 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {
   launchAndDownload,
+  launchAndSave,
   launchOnArticle,
+  listDownloadFiles,
 } from '../../../../test/support/articles';
+import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {waitUntil} from '../../../../test/support/time';
 import {findText, pressButton} from '../../../../test/support/user';
@@ -11,11 +14,6 @@ import {selectDownloads} from '../../../store/articles/downloadsSlice';
 const app = setUpTestApp();
 
 const getDownloads = () => selectDownloads(app.store.getState());
-
-const listDownloadFiles = () =>
-  [...app.adapters.fileStorage.files.keys()].filter(path =>
-    path.startsWith('downloads/'),
-  );
 
 const restartOffline = async () => {
   await app.setAirplaneMode(true);
@@ -56,7 +54,7 @@ describe('offline', () => {
   });
 });
 
-it('opens a download before a slow server answers', async () => {
+it('opens a download before a slow server responds', async () => {
   await launchAndDownload(app, {title: 'Harvest', bodyMarkdown: 'Body text'});
   app.backend.delayMs = 60_000;
   await app.restart();
@@ -95,13 +93,22 @@ describe('when the file write fails', () => {
 });
 
 describe('at launch', () => {
-  it('purges an expired download and its file', async () => {
+  it('removes the file of an expired download', async () => {
     await launchAndDownload(app);
     jest.setSystemTime(new Date('2027-07-09T10:00:00Z'));
 
     await restartOffline();
 
-    expect([getDownloads(), listDownloadFiles()]).toEqual([[], []]);
+    expect(listDownloadFiles(app)).toEqual([]);
+  });
+
+  it('removes an expired download from the index', async () => {
+    await launchAndDownload(app);
+    jest.setSystemTime(new Date('2027-07-09T10:00:00Z'));
+
+    await restartOffline();
+
+    expect(getDownloads()).toEqual([]);
   });
 
   it('removes a file that no download refers to', async () => {
@@ -109,59 +116,55 @@ describe('at launch', () => {
 
     await app.launch();
 
-    expect(listDownloadFiles()).toEqual([]);
+    expect(listDownloadFiles(app)).toEqual([]);
+  });
+});
+
+describe('saving', () => {
+  it('downloads the open article', async () => {
+    await launchAndSave(app, {title: 'Harvest', bodyMarkdown: 'Body text'});
+    await restartOffline();
+
+    await pressButton('Harvest');
+
+    expect(await findText('Body text')).toBeOnTheScreen();
   });
 
-  describe('a corrected article', () => {
-    let originalExpiry;
+  it('keeps the download when the article is removed from saved', async () => {
+    await launchAndSave(app);
 
-    beforeEach(async () => {
-      const newsletter = await launchAndDownload(app, {
-        title: 'Harvset',
-        bodyMarkdown: 'Old text',
-      });
-      originalExpiry = getDownloads()[0].expiresAt;
-      Object.assign(newsletter, {title: 'Harvest', bodyMarkdown: 'New text'});
-      await app.restart();
-      await waitUntil(() =>
-        expect(getDownloads()[0].summary.title).toBe('Harvest'),
-      );
-    });
+    await pressButton('Remove from saved');
 
-    it('replaces the downloaded text', async () => {
-      await restartOffline();
-      await pressButton(/Harv/);
-
-      expect(await findText('New text')).toBeOnTheScreen();
-    });
-
-    it('keeps its expiry', () => {
-      expect(getDownloads()[0].expiresAt).toBe(originalExpiry);
-    });
+    expect(listDownloadFiles(app)).toHaveLength(1);
   });
 
-  it('removes a withdrawn article', async () => {
-    await launchAndDownload(app);
-    app.backend.content.newsletters = [];
+  describe('from the lead card', () => {
+    beforeEach(() => {
+      app.backend.content.newsletters = [
+        buildNewsletter({coverUrl: '/media/a.jpg'}),
+      ];
+    });
 
-    await app.restart();
+    it('downloads the article', async () => {
+      await app.launch();
 
-    await waitUntil(() =>
-      expect([getDownloads(), listDownloadFiles()]).toEqual([[], []]),
-    );
-  });
+      await pressButton('Save for later');
 
-  it('keeps a download on a 404 with another code', async () => {
-    await launchAndDownload(app);
-    app.backend.failureStatus = 404;
+      expect(
+        await findText('Downloaded. Read it offline until 8 July'),
+      ).toBeOnTheScreen();
+    });
 
-    await app.restart();
+    it('says when the body could not be loaded', async () => {
+      app.backend.interceptor = (request, response, next) =>
+        request.path.startsWith('/newsletters/')
+          ? response.sendStatus(502)
+          : next();
+      await app.launch();
 
-    await waitUntil(() =>
-      expect(app.adapters.crashReporter.errors).toContainEqual(
-        new Error('GET /newsletters/{id} failed: 404'),
-      ),
-    );
-    expect(getDownloads()).toHaveLength(1);
+      await pressButton('Save for later');
+
+      expect(await findText(/Saved, but not downloaded/)).toBeOnTheScreen();
+    });
   });
 });

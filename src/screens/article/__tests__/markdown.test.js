@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {launchOnArticle} from '../../../../test/support/articles';
@@ -14,19 +15,45 @@ it('marks a heading', async () => {
   expect(await findRole('heading', 'Picked by hand')).toBeOnTheScreen();
 });
 
-it('draws a divider in addition to the one below the title', async () => {
+it('draws a divider in addition to those before and after the body', async () => {
   await renderMarkdown('---\n\nAfter');
 
   await findText('After');
-  expect(screen.getAllByTestId('leaf-divider')).toHaveLength(2);
+  expect(screen.getAllByTestId('leaf-divider')).toHaveLength(3);
 });
 
-it('numbers an ordered list inside a bullet list', async () => {
-  await renderMarkdown('- Steps\n  1. Pick\n  2. Dry');
+it('shows the written numbers of an ordered list', async () => {
+  await renderMarkdown('18. September\n2. Oktober');
 
-  await findText('Dry');
+  await findText('Oktober');
   expect(screen.getByTestId('article-body')).toHaveTextContent(
-    /•Steps1\.Pick2\.Dry/,
+    /18\.September2\.Oktober/,
+  );
+});
+
+it('shows typed text character for character', async () => {
+  const typedText = readFileSync('server/test/samples/typed-text.txt', 'utf8');
+
+  await renderMarkdown(String.raw`18\. September: Verkostung
+2\. Oktober: Webinar
+30\. Oktober: Erntefest
+1\. 5. 2027 öffnet der Laden.
+Liebe Kund\*innen und Berater\*innen, der Tee ist fertig.Es gibt genug.
+\* Nur solange der Vorrat reicht.`);
+
+  await findText(/Verkostung/);
+  expect(screen.getByTestId('article-body')).toHaveTextContent(
+    typedText.trim(),
+    {exact: false, normalizer: text => text},
+  );
+});
+
+it('does not scroll to selectable text that takes the focus', async () => {
+  await renderMarkdown('Body text');
+
+  expect(screen.getByTestId('article-body')).toHaveProp(
+    'scrollsChildToFocus',
+    false,
   );
 });
 

@@ -95,6 +95,15 @@ describe('a video', () => {
     expect(getPlayer()).toHaveProp('isPaused', true);
   });
 
+  it('pauses when the app leaves the foreground', async () => {
+    await launchOnArticle(app, {bodyMarkdown: '![](/media/a.mp4)'});
+    await pressButton('Play video');
+
+    await app.changeAppState('background');
+
+    expect(getPlayer()).toHaveProp('isPaused', true);
+  });
+
   it('keeps playing when the font size changes', async () => {
     await launchOnArticle(app, {bodyMarkdown: '![](/media/a.mp4)'});
     await pressButton('Play video');

@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import {READER_TYPE, SPACE} from '../../../constants/tokens';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {selectFontSize} from '../../../store/settingsSlice';
-import LeafDivider from './LeafDivider';
+import LeafDivider from '../../../components/LeafDivider';
 import MediaPlaceholder from './MediaPlaceholder';
 
 const ArticleHeader = ({summary, readingMinutes, hasCoverPlaceholder}) => {

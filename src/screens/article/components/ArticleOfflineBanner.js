@@ -1,22 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import OfflineBanner from '../../../components/OfflineBanner';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {selectUnexpiredDownload} from '../../../store/articles/downloadsSlice';
+import {useDownload} from '../../../hooks/useDownload';
 
-const ArticleOfflineBanner = ({newsletterId}) => {
+const ArticleOfflineBanner = ({newsletterId, onRetry}) => {
   const {t} = useTranslation();
   const {formatDate} = useDateFormatter();
-  const download = useSelector(state =>
-    selectUnexpiredDownload(state, newsletterId, Date.now()),
-  );
+  const download = useDownload(newsletterId);
   return (
     <OfflineBanner
       message={
-        download
-          ? t('article.availableUntil', {date: formatDate(download.expiresAt)})
-          : t('lists.offlineEmpty')
+        download &&
+        t('article.availableUntil', {date: formatDate(download.expiresAt)})
       }
+      onRetry={onRetry}
     />
   );
 };

@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AppState, StyleSheet, View} from 'react-native';
 import Icon from '../../../components/Icon';
 import RemoteImage from '../../../components/RemoteImage';
 import Touchable from '../../../components/Touchable';
 import {CORNER} from '../../../constants/tokens';
 import {useAdapters, useConfig} from '../../../context/RuntimeContext';
+import {useMediaFailure} from '../../../hooks/useMediaFailure';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {resolveMediaUrl} from '../../../utils/urls';
 import {ReaderContext} from '../ReaderContext';
-import MediaFigure from './MediaFigure';
+import MediaFigure, {getAspectRatio} from './MediaFigure';
 
 /** Mounts the player on the first tap, so an unwatched video costs no data. */
 const ArticleVideo = ({url, caption}) => {
@@ -19,8 +20,9 @@ const ArticleVideo = ({url, caption}) => {
   const {apiUrl} = useConfig();
   const {VideoPlayer} = useAdapters();
   const navigation = useNavigation();
-  const {posterUrl} = useContext(ReaderContext);
-  const [status, setStatus] = useState('pending');
+  const {mediaByUrl, posterUrl} = useContext(ReaderContext);
+  const {hasFailed, recordFailure, clearFailure} = useMediaFailure(url);
+  const [isStarted, setIsStarted] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
 
   useEffect(
@@ -28,23 +30,41 @@ const ArticleVideo = ({url, caption}) => {
     [navigation],
   );
 
+  // When the app returns, Android resumes a video that its own controls paused.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState !== 'active') {
+        setIsPaused(true);
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
   const startPlayback = () => {
-    setStatus('loaded');
+    clearFailure();
+    setIsStarted(true);
     setIsPaused(false);
+  };
+
+  const handleError = () => {
+    recordFailure();
+    setIsStarted(false);
   };
 
   return (
     <MediaFigure
       kind="video"
-      status={status}
+      aspectRatio={getAspectRatio(mediaByUrl.get(url), 16 / 9)}
       caption={caption}
+      isLoaded={isStarted}
+      hasFailed={hasFailed}
       onRetry={startPlayback}>
-      {status === 'loaded' ? (
+      {isStarted ? (
         <VideoPlayer
           url={resolveMediaUrl(apiUrl, url)}
           isPaused={isPaused}
           onPlay={() => setIsPaused(false)}
-          onError={() => setStatus('failed')}
+          onError={handleError}
           style={styles.player}
         />
       ) : (

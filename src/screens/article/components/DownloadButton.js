@@ -1,30 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
 import RoundButton from '../../../components/RoundButton';
-import {showErrorToast, showSuccessToast} from '../../../feedback/toast';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {selectUnexpiredDownload} from '../../../store/articles/downloadsSlice';
-import {downloadArticle} from '../../../store/articles/downloadThunks';
+import {useDownload} from '../../../hooks/useDownload';
+import {useDownloadAction} from '../../../hooks/useDownloadAction';
 
 /** Disabled until `newsletter`, with its body, has loaded. */
 const DownloadButton = ({newsletterId, newsletter, variant}) => {
   const {t} = useTranslation();
-  const {formatDate} = useDateFormatter();
-  const dispatch = useDispatch();
-  const download = useSelector(state =>
-    selectUnexpiredDownload(state, newsletterId, Date.now()),
-  );
-
-  const startDownload = async () => {
-    try {
-      const {expiresAt} = await dispatch(downloadArticle(newsletter));
-      showSuccessToast(
-        t('article.downloadSucceeded', {date: formatDate(expiresAt)}),
-      );
-    } catch {
-      showErrorToast(t('article.downloadFailed'));
-    }
-  };
+  const download = useDownload(newsletterId);
+  const startDownload = useDownloadAction();
 
   return (
     <RoundButton
@@ -33,7 +16,7 @@ const DownloadButton = ({newsletterId, newsletter, variant}) => {
       iconColor={download && variant === 'surface' ? 'secondary' : undefined}
       variant={variant}
       disabled={!newsletter}
-      onPress={startDownload}
+      onPress={() => startDownload(newsletter)}
     />
   );
 };

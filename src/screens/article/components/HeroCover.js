@@ -19,7 +19,13 @@ const HeroCover = ({summary, onLoad}) => {
 
   const openPhotoViewer = () =>
     navigation.navigate(ROUTES.photoViewer, {
-      photos: [{url: summary.coverUrl, caption: summary.title}],
+      photos: [
+        {
+          url: summary.coverUrl,
+          displayUrl: summary.coverDisplayUrl,
+          caption: summary.title,
+        },
+      ],
     });
 
   return (
@@ -29,7 +35,7 @@ const HeroCover = ({summary, onLoad}) => {
       onPress={openPhotoViewer}
       style={styles.hero}>
       <RemoteImage
-        url={summary.coverUrl}
+        url={summary.coverDisplayUrl ?? summary.coverUrl}
         onLoad={onLoad}
         style={styles.cover}
       />

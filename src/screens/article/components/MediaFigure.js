@@ -6,21 +6,47 @@ import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {ReaderContext} from '../ReaderContext';
 import MediaPlaceholder from './MediaPlaceholder';
 
+export const MIN_ASPECT_RATIO = 9 / 16;
+
 /**
- * A 16:9 frame with its caption, or a placeholder. Loaded media stays when the
+ * Media of unknown size is fitted into a frame of `defaultRatio`, so the text
+ * does not move when it loads.
+ *
+ * @param {import('../../../services/api/types').BodyMedia} [media]
+ */
+export const getAspectRatio = (media, defaultRatio) =>
+  media?.width && media.height ? media.width / media.height : defaultRatio;
+
+/**
+ * A frame with its caption, or a placeholder. Loaded media stays when the
  * connection is lost.
  *
- * @param {{kind: 'photo' | 'video', status: 'pending' | 'loaded' | 'failed'}} props
+ * @param {{kind: 'photo' | 'video'}} props
  */
-const MediaFigure = ({kind, status, caption, onRetry, children}) => {
+const MediaFigure = ({
+  kind,
+  aspectRatio,
+  caption,
+  isLoaded,
+  hasFailed,
+  onRetry,
+  children,
+}) => {
   const styles = useThemedStyles(createStyles);
   const {isOffline} = useContext(ReaderContext);
-  const isAvailable = isOffline ? status === 'loaded' : status !== 'failed';
+  const isAvailable = !hasFailed && (isLoaded || !isOffline);
 
   return (
     <View style={styles.figure}>
       {isAvailable ? (
-        <View style={styles.frame}>{children}</View>
+        <View
+          testID="media-frame"
+          style={[
+            styles.frame,
+            {aspectRatio: Math.max(aspectRatio, MIN_ASPECT_RATIO)},
+          ]}>
+          {children}
+        </View>
       ) : (
         <MediaPlaceholder
           kind={kind}
@@ -40,7 +66,6 @@ const createStyles = colors =>
   StyleSheet.create({
     figure: {gap: SPACE.sm, marginVertical: SPACE.xs},
     frame: {
-      aspectRatio: 16 / 9,
       overflow: 'hidden',
       borderRadius: CORNER.lg,
       backgroundColor: colors.surfaceVariant,

@@ -1,48 +1,111 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BAR_HEIGHT, SPACE} from '../../../constants/tokens';
 import {useFontSizeControl} from '../../../hooks/useFontSizeControl';
-import {parseArticleBody} from '../../../utils/articleBody';
+import MarkdownBlock from '../markdown/MarkdownBlock';
+import {parseArticleBody} from '../markdown/parseArticleBody';
 import {ReaderContext} from '../ReaderContext';
-import {useReaderScroll} from '../useReaderScroll';
+import {useNextArticles} from '../useNextArticles';
+import {useReadingPosition} from '../useReadingPosition';
+import ArticleFooter from './ArticleFooter';
 import ArticleHeader from './ArticleHeader';
 import ArticleOfflineBanner from './ArticleOfflineBanner';
 import BodySkeleton from './BodySkeleton';
 import HeroCover, {HERO_VISIBLE_HEIGHT} from './HeroCover';
-import MarkdownBlock from './MarkdownBlock';
 import ReaderToolbar from './ReaderToolbar';
 
 // Blocks stay mounted this far outside the screen, so a video plays on while
 // the reader scrolls through the text around it.
 const DRAW_DISTANCE = 1500;
 
-const renderBlock = ({item}) => <MarkdownBlock node={item} />;
+// FlashList keeps the text in place when an item above it changes its height,
+// but not when its ListHeaderComponent does.
+const HEADER_BLOCK = {key: 'header', type: 'header'};
+const FOOTER_BLOCK = {key: 'footer', type: 'footer'};
 
 /**
  * @param {object} props
  * @param {import('../../../services/api/types').NewsletterSummary} [props.summary]
  * @param {import('../../../services/api/types').Newsletter} [props.newsletter] Absent while it loads.
  */
-const Reader = ({summary, newsletter, isOffline}) => {
-  const insets = useSafeAreaInsets();
+const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
   const fontSizeControl = useFontSizeControl();
+  const toolbarHeight = useSafeAreaInsets().top + BAR_HEIGHT;
   const [isCoverLoaded, setIsCoverLoaded] = useState(false);
-  const coverUrl = summary?.coverUrl;
+  const [isPastCover, setIsPastCover] = useState(false);
+  const coverUrl = summary?.coverDisplayUrl ?? summary?.coverUrl;
   const hasHero = Boolean(coverUrl) && (isCoverLoaded || !isOffline);
-  const toolbarHeight = insets.top + BAR_HEIGHT;
-  const scroll = useReaderScroll(
-    hasHero ? HERO_VISIBLE_HEIGHT - toolbarHeight : 0,
-  );
 
   const body = useMemo(
     () => newsletter && parseArticleBody(newsletter),
     [newsletter],
   );
-  const context = useMemo(
-    () => ({photos: body?.photos, posterUrl: coverUrl, isOffline}),
-    [body, coverUrl, isOffline],
+  const blocks = useMemo(
+    () => [HEADER_BLOCK, ...(body ? [...body.blocks, FOOTER_BLOCK] : [])],
+    [body],
   );
+  const context = useMemo(
+    () => ({
+      photos: body?.photos,
+      mediaByUrl: new Map(newsletter?.media?.map(media => [media.url, media])),
+      posterUrl: coverUrl,
+      isOffline,
+    }),
+    [body, newsletter, coverUrl, isOffline],
+  );
+  const nextArticles = useNextArticles(newsletter, {isOffline});
+  const position = useReadingPosition({
+    id,
+    newsletter,
+    body,
+    topInset: toolbarHeight,
+  });
+
+  const handleScroll = ({nativeEvent}) => {
+    const coverEnd = hasHero ? HERO_VISIBLE_HEIGHT - toolbarHeight : 0;
+    setIsPastCover(nativeEvent.contentOffset.y > coverEnd);
+    position.handleScroll(nativeEvent);
+  };
+
+  const header = (
+    <>
+      {hasHero ? (
+        <HeroCover summary={summary} onLoad={() => setIsCoverLoaded(true)} />
+      ) : (
+        <View style={{height: toolbarHeight + SPACE.xs}} />
+      )}
+      {isOffline && (
+        <ArticleOfflineBanner newsletterId={id} onRetry={onRetry} />
+      )}
+      {summary && (
+        <ArticleHeader
+          summary={summary}
+          readingMinutes={body?.readingMinutes}
+          hasCoverPlaceholder={Boolean(coverUrl) && !hasHero}
+        />
+      )}
+      {!body && <BodySkeleton />}
+    </>
+  );
+
+  const renderBlock = ({item}) => {
+    switch (item) {
+      case HEADER_BLOCK:
+        return header;
+      case FOOTER_BLOCK:
+        return (
+          <ArticleFooter
+            summary={summary}
+            nextArticles={nextArticles}
+            isOffline={isOffline}
+          />
+        );
+      default:
+        return <MarkdownBlock node={item.node} />;
+    }
+  };
 
   return (
     <ReaderContext value={context}>
@@ -50,43 +113,22 @@ const Reader = ({summary, newsletter, isOffline}) => {
         summary={summary}
         newsletter={newsletter}
         fontSizeControl={fontSizeControl}
-        isOverCover={hasHero && !scroll.isPastThreshold}
-        progress={scroll.isPastThreshold ? scroll.progress : null}
+        isOverCover={hasHero && !isPastCover}
+        progress={isPastCover ? position.animatedProgress : null}
       />
       <FlashList
+        ref={position.listRef}
         testID="article-body"
-        data={body?.blocks}
+        data={blocks}
         renderItem={renderBlock}
-        keyExtractor={node => node.key}
-        getItemType={node => node.type}
+        keyExtractor={block => block.key}
+        getItemType={block => block.type}
         drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={{disabled: true}}
-        onScroll={scroll.handleScroll}
+        onScroll={handleScroll}
         onScrollBeginDrag={fontSizeControl.closeBar}
         scrollEventThrottle={16}
-        ListHeaderComponent={
-          summary && (
-            <>
-              {hasHero && (
-                <HeroCover
-                  summary={summary}
-                  onLoad={() => setIsCoverLoaded(true)}
-                />
-              )}
-              {isOffline && <ArticleOfflineBanner newsletterId={summary.id} />}
-              <ArticleHeader
-                summary={summary}
-                readingMinutes={body?.readingMinutes}
-                hasCoverPlaceholder={Boolean(coverUrl) && !hasHero}
-              />
-            </>
-          )
-        }
-        ListFooterComponent={body ? null : <BodySkeleton />}
-        contentContainerStyle={{
-          paddingTop: hasHero ? undefined : toolbarHeight + SPACE.xs,
-          paddingBottom: insets.bottom + SPACE.xxl,
-        }}
+        // Selectable text takes the focus on Android, which would scroll to it.
+        scrollsChildToFocus={false}
       />
     </ReaderContext>
   );

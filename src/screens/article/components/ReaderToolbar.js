@@ -1,13 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {Animated, StatusBar, StyleSheet, View} from 'react-native';
+import SaveButton from '../../../components/article/SaveButton';
 import BackButton from '../../../components/BackButton';
 import FontSizeBar from '../../../components/FontSizeBar';
 import FontSizeButton from '../../../components/FontSizeButton';
 import HeaderBar from '../../../components/HeaderBar';
-import SaveButton from '../../../components/SaveButton';
+import RoundButton from '../../../components/RoundButton';
+import {useShareContent} from '../../../hooks/useShareContent';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import DownloadButton from './DownloadButton';
-import ShareButton from './ShareButton';
 
 const ReaderToolbar = ({
   summary,
@@ -16,7 +18,9 @@ const ReaderToolbar = ({
   isOverCover,
   progress,
 }) => {
+  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const {shareArticle} = useShareContent();
   const isFocused = useIsFocused();
   const isTransparent = isOverCover && !fontSizeControl.isBarOpen;
   const variant = isTransparent ? 'overlay' : 'surface';
@@ -28,13 +32,22 @@ const ReaderToolbar = ({
         {summary && (
           <>
             <FontSizeButton control={fontSizeControl} variant={variant} />
-            <SaveButton newsletter={summary} variant={variant} />
+            <SaveButton
+              summary={summary}
+              newsletter={newsletter}
+              variant={variant}
+            />
             <DownloadButton
               newsletterId={summary.id}
               newsletter={newsletter}
               variant={variant}
             />
-            <ShareButton summary={summary} variant={variant} />
+            <RoundButton
+              label={t('common.share')}
+              icon="share-variant-outline"
+              variant={variant}
+              onPress={() => shareArticle(summary)}
+            />
           </>
         )}
       </HeaderBar>

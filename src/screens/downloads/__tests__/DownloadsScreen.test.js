@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
+import {advanceTime} from '../../../../test/support/time';
 import {
   findRole,
   findText,
@@ -76,6 +77,36 @@ it('deletes one download', async () => {
   await pressButton('Delete “First article”');
 
   expect(screen.getByText(/ article$/)).toHaveTextContent('Second article');
+});
+
+describe('Undo after deleting', () => {
+  beforeEach(async () => {
+    await openDownloads(['Harvest'], '2027-06-15T11:00:00Z');
+    await pressButton('Delete “Harvest”');
+    await pressButton('Undo');
+  });
+
+  it('restores the text', async () => {
+    await pressButton('Harvest');
+
+    expect(await findText('Harvest body')).toBeOnTheScreen();
+  });
+
+  it('keeps the expiry', async () => {
+    expect(await findText('Until 8 July')).toBeOnTheScreen();
+  });
+});
+
+it('shows 30 days for a download that was just renewed', async () => {
+  await openDownloads(['Harvest'], '2027-06-15T11:00:00Z');
+  await pressButton('Harvest');
+  await findText('Harvest body');
+  await advanceTime(1000);
+
+  await pressButton(/Download again/);
+  await pressButton('Back');
+
+  expect(await findRole('button', 'Harvest')).toHaveTextContent(/^30days/);
 });
 
 it('deletes every file after the confirmation', async () => {

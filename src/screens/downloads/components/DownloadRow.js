@@ -5,6 +5,7 @@ import Icon from '../../../components/Icon';
 import Separator from '../../../components/Separator';
 import Touchable from '../../../components/Touchable';
 import {CORNER, SPACE} from '../../../constants/tokens';
+import {useArticleLink} from '../../../hooks/useArticleLink';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import DaysLeftRing from './DaysLeftRing';
@@ -12,16 +13,10 @@ import DaysLeftRing from './DaysLeftRing';
 const EXPIRY_WARNING_DAYS = 3;
 
 /** The rows draw one card together: `isFirst` and `isLast` round its corners. */
-const DownloadRow = ({
-  download,
-  daysLeft,
-  isFirst,
-  isLast,
-  onOpen,
-  onDelete,
-}) => {
+const DownloadRow = ({download, daysLeft, isFirst, isLast, onDelete}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const linkProps = useArticleLink(download.summary);
   const date = useDateFormatter().formatDate(download.expiresAt);
   const isExpiringSoon = daysLeft <= EXPIRY_WARNING_DAYS;
   const {title} = download.summary;
@@ -34,7 +29,7 @@ const DownloadRow = ({
         isLast && styles.cardBottom,
       ]}>
       <View style={styles.row}>
-        <Touchable hitSlop={0} onPress={onOpen} style={styles.article}>
+        <Touchable hitSlop={0} {...linkProps} style={styles.article}>
           <DaysLeftRing
             daysLeft={daysLeft}
             color={isExpiringSoon ? 'tertiary' : 'primary'}

@@ -2,9 +2,9 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import ArticleMeta from '../../../components/article/ArticleMeta';
+import SaveButton from '../../../components/article/SaveButton';
 import Card from '../../../components/Card';
 import RemoteImage from '../../../components/RemoteImage';
-import SaveButton from '../../../components/SaveButton';
 import Touchable from '../../../components/Touchable';
 import {SPACE} from '../../../constants/tokens';
 import {useArticleLink} from '../../../hooks/useArticleLink';
@@ -38,7 +38,7 @@ const LeadCard = ({newsletter}) => {
         </Card>
       </Touchable>
       <SaveButton
-        newsletter={newsletter}
+        summary={newsletter}
         variant="overlay"
         style={styles.saveButton}
       />

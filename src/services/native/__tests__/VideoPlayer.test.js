@@ -13,7 +13,7 @@ it.each([
   [true, 1],
   [false, 0],
 ])(
-  'answers isPlaying %p from the native controls with %i onPlay calls',
+  'responds to isPlaying %p from the native controls with %i onPlay calls',
   (isPlaying, callCount) => {
     const onPlay = jest.fn();
     render(<VideoPlayer url="https://api.example/a.mp4" onPlay={onPlay} />);

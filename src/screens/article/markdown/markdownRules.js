@@ -1,8 +1,8 @@
 import {PixelRatio, ScrollView, Text, View} from 'react-native';
-import {isVideoUrl} from '../../../utils/articleBody';
-import ArticlePhoto from './ArticlePhoto';
-import ArticleVideo from './ArticleVideo';
-import LeafDivider from './LeafDivider';
+import ArticlePhoto from '../components/ArticlePhoto';
+import ArticleVideo from '../components/ArticleVideo';
+import LeafDivider from '../../../components/LeafDivider';
+import {describeMediaNode, isVideoUrl} from './parseArticleBody';
 
 const MIN_COLUMN_WIDTH_EM = 6.5;
 
@@ -11,6 +11,23 @@ const renderHeading = (node, children, parents, styles) => (
     {children}
   </View>
 );
+
+/** The parts of a node that `splitNode` has divided join without a margin. */
+const renderContainer = (node, children, parents, styles) => (
+  <View
+    key={node.key}
+    style={[
+      styles[`_VIEW_SAFE_${node.type}`],
+      node.hasPreviousPart && styles.joinedTop,
+      node.hasNextPart && styles.joinedBottom,
+    ]}>
+    {children}
+  </View>
+);
+
+/** An ordered list shows the numbers that were written, which may be dates. */
+const getListMarker = (item, list) =>
+  list.type === 'ordered_list' ? `${item.sourceInfo}.` : '•';
 
 /** The render rules that replace the defaults of react-native-markdown-display. */
 export const MARKDOWN_RULES = {
@@ -26,25 +43,29 @@ export const MARKDOWN_RULES = {
   heading5: renderHeading,
   heading6: renderHeading,
 
+  paragraph: renderContainer,
+  blockquote: renderContainer,
+  bullet_list: renderContainer,
+  ordered_list: renderContainer,
+
   hr: (node, children, parents, styles) => (
     <LeafDivider key={node.key} style={styles.hr} />
   ),
 
-  image: ({key, attributes: {src, alt}}) =>
-    isVideoUrl(src) ? (
-      <ArticleVideo key={key} url={src} caption={alt} />
-    ) : (
-      <ArticlePhoto key={key} url={src} caption={alt} />
-    ),
+  image: node => {
+    const media = describeMediaNode(node);
+    const Figure = isVideoUrl(media.url) ? ArticleVideo : ArticlePhoto;
+    return <Figure key={node.key} {...media} />;
+  },
+
+  // An escaped character in a caption. The image rule reads it from the node.
+  text_special: () => null,
 
   textgroup: (node, children) => (
     <Text key={node.key} selectable>
       {children}
     </Text>
   ),
-
-  // The parser already ends the text group at a hard break.
-  hardbreak: () => null,
 
   link: (node, children, parents, styles, onLinkPress) => (
     <Text
@@ -75,17 +96,20 @@ export const MARKDOWN_RULES = {
     </View>
   ),
 
-  // The default rule puts bullets on a numbered list inside a bullet list.
-  list_item: (node, children, [list], styles) => (
-    <View key={node.key} style={styles.list_item}>
-      <Text style={styles.listMarker}>
-        {list.type === 'ordered_list'
-          ? `${(list.attributes.start ?? 1) + node.index}.`
-          : '•'}
-      </Text>
-      <View style={styles.listContent}>{children}</View>
-    </View>
-  ),
+  list_item: (node, children, parents, styles) =>
+    renderContainer(
+      node,
+      <>
+        <Text
+          aria-hidden={node.hasPreviousPart}
+          style={[styles.listMarker, node.hasPreviousPart && styles.invisible]}>
+          {getListMarker(node, parents[0])}
+        </Text>
+        <View style={styles.listContent}>{children}</View>
+      </>,
+      parents,
+      styles,
+    ),
 
   table: (node, children, parents, styles) => {
     const headerRow = node.children[0].children[0];
@@ -95,7 +119,6 @@ export const MARKDOWN_RULES = {
       <ScrollView
         key={node.key}
         horizontal
-        tabIndex={0}
         contentContainerStyle={styles.tableScroll}>
         <View style={[styles.tableFrame, {width}]}>{children}</View>
       </ScrollView>

@@ -34,6 +34,8 @@ export const createMarkdownStyles = (colors, fontSize) => {
     bodyBlock: {paddingHorizontal: SPACE.xl},
     paragraph: {marginVertical: SPACE.sm},
     hr: {marginVertical: SPACE.sm},
+    joinedTop: {marginTop: 0},
+    joinedBottom: {marginBottom: 0},
 
     headingBlock: {marginTop: SPACE.lg},
     heading1: majorHeading,
@@ -63,6 +65,7 @@ export const createMarkdownStyles = (colors, fontSize) => {
       color: colors.primary,
       textAlign: 'center',
     },
+    invisible: {opacity: 0},
     listContent: {flex: 1},
 
     code_inline: code,

@@ -5,12 +5,12 @@ import {useSelector} from 'react-redux';
 import {useConfig} from '../../../context/RuntimeContext';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {selectFontSize} from '../../../store/settingsSlice';
-import {markdownParser} from '../../../utils/articleBody';
+import {markdownParser} from '../../../utils/markdown';
 import {resolveMediaUrl} from '../../../utils/urls';
 import {MARKDOWN_RULES} from './markdownRules';
 import {createMarkdownStyles} from './markdownStyles';
 
-/** Renders one top-level node of `parseArticleBody`. */
+/** Renders the node of one block of `parseArticleBody`. */
 const MarkdownBlock = ({node}) => {
   const {colors} = useTheme();
   const {apiUrl} = useConfig();
