@@ -1,4 +1,5 @@
 import {CONTENT_SCENARIOS} from './contentScenarios.mjs';
+import {LIST_SCENARIOS} from './listScenarios.mjs';
 import {NEWS_SCENARIOS} from './newsScenarios.mjs';
 import {NOTIFICATION_SCENARIOS} from './notificationScenarios.mjs';
 import {READER_SCENARIOS} from './readerScenarios.mjs';
@@ -9,6 +10,7 @@ import {WEB_SCENARIOS} from './webScenarios.mjs';
 export const SCENARIOS = {
   ...NEWS_SCENARIOS,
   ...READER_SCENARIOS,
+  ...LIST_SCENARIOS,
   ...CONTENT_SCENARIOS,
   ...STUDIO_SCENARIOS,
   ...WEB_SCENARIOS,
@@ -44,16 +46,6 @@ export const showScenario = async (name, {theme, ...fixtures}) => {
       localStorage.settings ??= storedSettings;
     },
     JSON.stringify({theme: JSON.stringify(theme)}),
-  );
-
-  // The seed has these lists in four languages only, so every variant shows the English ones.
-  await page.route(/\/(testimonials|advice)\?/, route =>
-    route.continue({
-      url: route
-        .request()
-        .url()
-        .replace(/lang=\w+/, 'lang=en'),
-    }),
   );
 
   await SCENARIOS[name](fixtures);
