@@ -40,12 +40,50 @@ export class BackOfficeDriver {
     await this.page.waitForLoadState();
   }
 
-  openLanguageTab(name) {
-    return this.page.getByRole('tab', {name}).click();
+  getLanguageTab(name) {
+    return this.page.getByRole('tab', {name});
+  }
+
+  async openLanguageTab(name) {
+    if (await this.getLanguageTab(name).isHidden()) {
+      await this.page.getByRole('button', {name: /^\d+ more$/}).click();
+    }
+    await this.getLanguageTab(name).click();
+  }
+
+  openDropdown(name) {
+    return this.page.getByRole('group', {name}).getByText('Change').click();
+  }
+
+  /** Opens the item of the list at `path` whose title contains `title`. */
+  async openItem(path, title) {
+    await this.openPage(`${path}?q=${title}`);
+    await this.followLink(title);
+    await this.page.waitForURL(`/admin/${path}/*`);
+  }
+
+  /** Presses `name`, and waits until the saved page has replaced the form. */
+  async saveWith(name) {
+    const form = await this.page.locator('.record-form').elementHandle();
+    await this.pressButton(name);
+    await form.waitForElementState('hidden');
+  }
+
+  /** Opens the current page in another tab of the same browser. */
+  async openSecondTab() {
+    const secondTab = new BackOfficeDriver(await this.page.context().newPage());
+    await secondTab.page.goto(this.page.url());
+    return secondTab;
+  }
+
+  /** Presses the page's button `name`, then that of the dialog that it opens. */
+  async pressAndConfirm(name) {
+    await this.pressButton(name);
+    await this.dialog.getByRole('button', {name, exact: true}).click();
   }
 
   async publishItem() {
-    await this.pressButton('Publish');
+    await this.pressAndConfirm('Publish');
     await expect(this.toast).toHaveText('Published in the app');
   }
 

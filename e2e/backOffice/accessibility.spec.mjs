@@ -16,7 +16,9 @@ for (const [name, showScenario] of Object.entries(SCENARIOS)) {
     const {page} = backOffice;
     await showScenario({backOffice, server});
     await page.waitForLoadState();
-    await expect(page.locator('.preview-screen:empty')).toHaveCount(0);
+    await expect(page.locator('[data-pane-content]:empty:visible')).toHaveCount(
+      0,
+    );
 
     for (const {width, height, colorScheme} of DISPLAYS) {
       await page.setViewportSize({width, height});

@@ -6,9 +6,9 @@ for (const [name, showScenario] of Object.entries(SCENARIOS)) {
   test(`back-office ${name}`, async ({backOffice, server}) => {
     await showScenario({backOffice, server});
     await backOffice.page.waitForLoadState('networkidle');
-    await expect(backOffice.page.locator('.preview-screen:empty')).toHaveCount(
-      0,
-    );
+    await expect(
+      backOffice.page.locator('[data-pane-content]:empty:visible'),
+    ).toHaveCount(0);
 
     await backOffice.page.screenshot({
       path: `build/screenshots/back-office/${name.replace(/\W/g, '-')}.png`,

@@ -1,6 +1,7 @@
 // Each scenario brings the back office into one state.
 import {once} from 'node:events';
 import {createApp} from '../../server/src/createApp.js';
+import {EDITING_SCENARIOS} from './editingScenarios.mjs';
 import {MANAGEMENT_SCENARIOS} from './managementScenarios.mjs';
 
 const EDITABLE_SECTIONS = [
@@ -104,14 +105,7 @@ export const SCENARIOS = {
     await backOffice.chooseAction('Delete');
   },
 
-  'edit conflict': async ({backOffice, server}) => {
-    await openFirstRecord('advice')({backOffice});
-    await server.pool.query('UPDATE content_items SET revision = revision + 1');
-    await backOffice.pressButton('Save changes');
-    await backOffice.alert.waitFor();
-    await backOffice.pressButton('19 more');
-  },
-
+  ...EDITING_SCENARIOS,
   ...MANAGEMENT_SCENARIOS,
 
   'failed sign-in': async ({backOffice}) => {

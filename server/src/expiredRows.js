@@ -1,16 +1,21 @@
+import {purgeDeletedItems} from './admin/content/deletedItems.js';
 import {deleteExpiredSessions} from './resources/editors/sessionRepository.js';
 import {deleteExpiredAttempts} from './resources/editors/signInAttemptRepository.js';
 
 const INTERVAL_MS = 60 * 60_000;
 
 // Each is idempotent, because every instance runs it.
-const DELETIONS = [deleteExpiredSessions, deleteExpiredAttempts];
+const DELETIONS = [
+  deleteExpiredSessions,
+  deleteExpiredAttempts,
+  purgeDeletedItems,
+];
 
 /** A deletion that fails is logged, and does not stop the others. */
-export const deleteExpiredRows = async ({pool, clock, logger}) => {
+export const deleteExpiredRows = async ({config, pool, clock, logger}) => {
   for (const deleteRows of DELETIONS) {
     try {
-      await deleteRows(pool, clock.now());
+      await deleteRows(pool, clock.now(), config);
     } catch (error) {
       logger.warn({reason: error.message}, `${deleteRows.name} failed`);
     }

@@ -4,6 +4,7 @@ import {requireCsrfToken} from './access/csrf.js';
 import {createRouteGuard} from './access/routeGuard.js';
 import {createSessionMiddleware, requireEditor} from './access/session.js';
 import {createSignInRouter} from './access/signInRoutes.js';
+import {createActivityRouter} from './activity/routes.js';
 import {CONTENT_TYPES} from './content/contentTypes.js';
 import {createContentRouter} from './content/routes.js';
 import {PageError} from './errorPages.js';
@@ -49,6 +50,7 @@ export const createAdminRouter = dependencies => {
   router.use(createMediaLibraryRouter(dependencies));
   router.use(createMemberRouter(dependencies));
   router.use(createNotificationRouter(dependencies));
+  router.use(createActivityRouter(dependencies));
   router.use(createAccountRouter(dependencies));
   router.use(() => {
     throw new PageError(404);

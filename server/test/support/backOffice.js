@@ -59,10 +59,11 @@ export const createBrowser = app => {
 
     isSignedIn: async () => (await agent.get('/admin/account')).status === 200,
 
-    /** Submits a content form in the time zone of Prague, by default with Publish. */
+    /** Submits a content form in the time zone of Prague, by default with a confirmed Publish. */
     submitContent: (url, fields) =>
       browser.submitForm(url, {
         intent: 'publish',
+        isConfirmed: 'true',
         timeZone: 'Europe/Prague',
         ...fields,
       }),

@@ -26,6 +26,11 @@ import {testimonialType} from './types/testimonial.js';
  * @property {object} section
  * @property {string} description Shown under the list's heading.
  * @property {boolean} canNotify
+ * @property {boolean} [isErasable] It holds personal data, whose consent can be withdrawn.
+ * @property {boolean} [hasLanguageFallback] Readers without a translation see it too.
+ * @property {(shared: object, time: Date) => boolean} hasEnded
+ * @property {(shared: object) => string | undefined} findProblem A note on a live item.
+ * @property {(listItem: object, now: Date) => string} buildSubtitle
  * @property {object} repository Its editingRepository module, whose SQL reads the
  *   rows `item` and `original`.
  * @property {VersionField[]} versionFields The first one names the item.
@@ -59,6 +64,9 @@ export const CONTENT_TYPES = [
 ].map(({sharedFields = [], ...contentType}) => ({
   subject: upperFirst(contentType.section.noun),
   sharedFields: [...sharedFields, ...PUBLICATION_FIELDS],
+  hasEnded: () => false,
+  findProblem: () => undefined,
+  buildSubtitle: ({subtitle}) => subtitle,
   listMediaPaths: () => [],
   checkItem: async () => ({}),
   schema: z.object({}),

@@ -3,7 +3,6 @@ import {
   findContentItem,
 } from '../../resources/contentItems/repository.js';
 import {hasRole} from '../access/roles.js';
-import {hasErrors} from '../forms/formValues.js';
 import {listTimeZoneOptions} from '../forms/localTime.js';
 import {
   buildSharedValues,
@@ -13,9 +12,7 @@ import {
   parseVersions,
 } from './contentValues.js';
 import {buildLanguageTabs} from './languageTabs.js';
-import {buildSaveToast} from './saving/buildSaveToast.js';
-import {saveContent} from './saving/saveContent.js';
-import pickBy from 'lodash-es/pickBy.js';
+import {submitContentForm} from './submitContentForm.js';
 
 /**
  * @param {import('../../createApp.js').Dependencies} dependencies
@@ -65,38 +62,7 @@ export const createContentForm = (dependencies, contentType) => {
       };
     },
 
-    saveRecord: async (form, {id, identity, editor}) => {
-      const {controls} = form;
-      const request = {
-        contentType,
-        id,
-        editor,
-        intent: controls.intent === 'saveDraft' ? 'save' : controls.intent,
-        shared: form.shared,
-        versions: form.versions,
-        baseRevision: identity.revision,
-        formId: identity.formId,
-        resolutions: controls.resolutions,
-        claimReview: controls.claimReview,
-      };
-      const result = await saveContent(
-        dependencies,
-        request,
-        () => !hasErrors(form.errors),
-      );
-      if (result.isSaved) {
-        return {
-          url: `${section.url}/${id}?lang=${controls.activeLang ?? result.item.shared.originalLang}`,
-          toast: buildSaveToast(result),
-        };
-      }
-      return {
-        errors: {...result.errors, ...pickBy(form.errors)},
-        conflict: result.conflicts.length > 0 && {
-          units: result.conflicts,
-          intent: controls.intent,
-        },
-      };
-    },
+    saveRecord: (form, context) =>
+      submitContentForm(dependencies, form, {...context, contentType}),
   };
 };

@@ -1,5 +1,6 @@
 import sortBy from 'lodash-es/sortBy.js';
 import {canEditLanguage} from '../access/roles.js';
+import {hasErrors} from '../forms/formValues.js';
 import {LANGUAGE_OPTIONS} from '../languages.js';
 import {isOutdated} from './versions.js';
 
@@ -31,8 +32,10 @@ export const buildLanguageTabs = ({form, versions, stored, editor}) => {
     tabs.find(({lang}) => lang === form.controls.activeLang) ??
     tabs.find(({isEditable}) => isEditable) ??
     tabs[0];
+  // Some shared fields are shown only beside the original.
   const activeTab =
-    [requestedTab, ...tabs].find(({hasError}) => hasError) ?? requestedTab;
+    [requestedTab, ...tabs].find(({hasError}) => hasError) ??
+    (hasErrors(form.errors) ? tabs[0] : requestedTab);
   return {
     activeLang: activeTab.lang,
     tabs: tabs.map((tab, index) => ({

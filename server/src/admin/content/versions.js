@@ -1,7 +1,12 @@
 import {LANGUAGE_CODES} from '../../apiSpec.js';
+import {SHARED_UNIT} from '../../resources/contentItems/historyRepository.js';
 
 const MAX_TITLE_LENGTH = 300;
 const MAX_SUMMARY_LENGTH = 500;
+
+/** Returns the item's shared fields or one of its versions, and null for a missing language. */
+export const getUnit = (item, unit) =>
+  (unit === SHARED_UNIT ? item.shared : item.versions[unit]) ?? null;
 
 /** Returns exactly the type's fields, with '' for an absent one. */
 export const normalizeFields = (contentType, fields = {}) =>

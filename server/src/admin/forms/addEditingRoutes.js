@@ -69,7 +69,8 @@ export const addEditingRoutes = (router, recordForm) => {
     const identity = readFormIdentity(body);
     const id = params.id ?? identity.formId;
     const stored = await findRecord(id);
-    const context = {id, stored, identity, editor: response.locals.editor};
+    const {editor} = response.locals;
+    const context = {id, stored, identity, editor, isSubmitted: true};
     const form = await recordForm.parseBody(body, context);
     if (params.id && !stored) {
       return sendForm(response.status(409), form, {
@@ -77,6 +78,10 @@ export const addEditingRoutes = (router, recordForm) => {
         identity: createFormIdentity(),
         isDeleted: true,
       });
+    }
+    // The browser's backup of unsaved changes is shown, not saved.
+    if (body.isBackup) {
+      return sendForm(response, {...form, errors: {}}, context);
     }
     const outcome = await recordForm.saveRecord(form, context);
     const {url, toast, confirmation, errors = form.errors, conflict} = outcome;

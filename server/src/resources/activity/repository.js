@@ -1,4 +1,4 @@
-import {buildSearchText} from '../../text/search.js';
+import {buildLikePatterns, buildSearchText} from '../../text/search.js';
 
 /**
  * @typedef {object} ActivityEntry
@@ -31,3 +31,64 @@ export const recordActivity = (
       buildSearchText(subject, title, detail),
     ],
   );
+
+/** Replaces the title in an item's entries, which keep who did what and when. */
+export const anonymizeActivity = (client, {itemId, title}) =>
+  client.query(
+    'UPDATE activity SET title = $2, search_text = $3 WHERE item_id = $1',
+    [itemId, title, buildSearchText(title)],
+  );
+
+/** Steps through the index from one actor to the next; DISTINCT would read every entry. */
+export const listActors = async pool => {
+  const {rows} = await pool.query(
+    `WITH RECURSIVE actors (actor) AS (
+       SELECT min(actor) FROM activity
+       UNION ALL
+       SELECT (SELECT min(actor) FROM activity WHERE actor > actors.actor)
+       FROM actors WHERE actor IS NOT NULL
+     )
+     SELECT actor FROM actors WHERE actor IS NOT NULL`,
+  );
+  return rows.map(({actor}) => actor);
+};
+
+const MAX_LOOKAHEAD_COUNT = 1000;
+
+/**
+ * Lists one page of entries, latest first. Counting stops MAX_LOOKAHEAD_COUNT
+ * entries after `offset`, and `hasMore` then tells that the count is a minimum.
+ */
+export const listActivity = async (
+  pool,
+  {actions, actor, searchTerms, limit, offset},
+) => {
+  const {rows: matches} = await pool.query(
+    `SELECT id FROM activity
+     WHERE ($1::text[] IS NULL OR action = ANY ($1))
+       AND ($2::text IS NULL OR actor = $2)
+       AND search_text LIKE ALL ($3)
+     ORDER BY id DESC LIMIT $4 OFFSET $5`,
+    [
+      actions,
+      actor,
+      buildLikePatterns(searchTerms),
+      MAX_LOOKAHEAD_COUNT,
+      offset,
+    ],
+  );
+  const {rows: items} = await pool.query(
+    `SELECT occurred_at AS "occurredAt", actor, action, subject, title, detail,
+       item_id AS "itemId", item.type AS "itemType", item.deleted_at AS "itemDeletedAt",
+       action = 'deleted' AND occurred_at = item.deleted_at AS "isCurrentDeletion"
+     FROM activity LEFT JOIN content_items item ON item.id = item_id
+     WHERE activity.id = ANY ($1)
+     ORDER BY activity.id DESC`,
+    [matches.slice(0, limit).map(({id}) => id)],
+  );
+  return {
+    items,
+    totalCount: matches.length > 0 ? offset + matches.length : 0,
+    hasMore: matches.length === MAX_LOOKAHEAD_COUNT,
+  };
+};

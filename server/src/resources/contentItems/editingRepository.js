@@ -91,3 +91,16 @@ export const replaceMediaReferences = async (client, itemId, sharedPaths) => {
     [itemId, sharedPaths],
   );
 };
+
+/** Blocks concurrent saves until the transaction ends. Returns false for an unknown item. */
+export const lockItem = async (client, id) => {
+  const {rowCount} = await client.query(
+    'SELECT FROM content_items WHERE id = $1 FOR UPDATE',
+    [id],
+  );
+  return rowCount > 0;
+};
+
+/** Removes an item's rows for good, its history included. */
+export const purgeItem = (client, id) =>
+  client.query('DELETE FROM content_items WHERE id = $1', [id]);

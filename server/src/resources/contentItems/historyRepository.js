@@ -79,3 +79,62 @@ export const findConcurrentChanges = async (
   );
   return Object.fromEntries(rows.map(change => [change.unit, change]));
 };
+
+const REVISION_COLUMNS =
+  'revision, saved_at AS "savedAt", saved_by AS "savedBy", description';
+
+/** Lists one page of an item's saves, latest first. */
+export const listRevisions = async (pool, {itemId, limit, offset}) => {
+  const {rows: items} = await pool.query(
+    `SELECT ${REVISION_COLUMNS} FROM content_revisions
+     WHERE item_id = $1 ORDER BY revision DESC LIMIT $2 OFFSET $3`,
+    [itemId, limit, offset],
+  );
+  // Revisions are consecutive, so two index entries give their count.
+  const {rows} = await pool.query(
+    `SELECT max(revision) - min(revision) + 1 AS count
+     FROM content_revisions WHERE item_id = $1`,
+    [itemId],
+  );
+  return {items, totalCount: rows[0].count};
+};
+
+/**
+ * Returns a save with the claims that were reviewed in it. `units` lists those
+ * of `candidateUnits` that the item had by then, each with `isChanged`.
+ */
+export const findRevision = async (
+  pool,
+  {itemId, revision, candidateUnits},
+) => {
+  const {rows} = await pool.query(
+    `SELECT ${REVISION_COLUMNS},
+       NOT EXISTS (
+         SELECT FROM content_revisions WHERE item_id = $1 AND revision = $2 - 1
+       ) AS "isFirst",
+       ARRAY(
+         SELECT json_build_object('unit', candidate, 'isChanged', latest.revision = $2)
+         FROM unnest($3::text[]) candidate, LATERAL (
+           SELECT revision FROM content_snapshots
+           WHERE item_id = $1 AND unit = candidate AND revision <= $2
+           ORDER BY revision DESC LIMIT 1
+         ) latest
+       ) AS units,
+       ARRAY(
+         SELECT json_build_object('lang', lang, 'sentence', sentence)
+         FROM claim_reviews WHERE item_id = $1 AND revision = $2
+       ) AS "reviewedClaims"
+     FROM content_revisions WHERE item_id = $1 AND revision = $2`,
+    [itemId, revision, candidateUnits],
+  );
+  return rows[0];
+};
+
+/** Lists everything that `unit` has ever held. */
+export const listSnapshots = async (pool, {itemId, unit}) => {
+  const {rows} = await pool.query(
+    'SELECT content FROM content_snapshots WHERE item_id = $1 AND unit = $2',
+    [itemId, unit],
+  );
+  return rows.map(({content}) => content);
+};

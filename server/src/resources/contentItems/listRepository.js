@@ -1,6 +1,6 @@
 import mapValues from 'lodash-es/mapValues.js';
 import {buildLikePatterns} from '../../text/search.js';
-import {ITEM_COLUMNS, ITEMS_WITH_ORIGINAL} from './repository.js';
+import {ITEMS_WITH_ORIGINAL, selectItemColumns} from './repository.js';
 
 /**
  * @typedef {object} ContentFilter
@@ -81,10 +81,7 @@ const matchItems = async (pool, {contentType, filter}) => {
 export const listContentItems = async (pool, {contentType, filter}) => {
   const {ids, counts} = await matchItems(pool, {contentType, filter});
   const {rows: items} = await pool.query(
-    `SELECT ${ITEM_COLUMNS}, type_columns.*,
-       json_build_object(
-         'originalLang', original_lang, 'audience', audience, 'timeZone', time_zone
-       ) AS shared,
+    `SELECT ${selectItemColumns(contentType)}, type_columns.*,
        (SELECT json_object_agg(lang, json_build_object(
           'isReady', is_ready, 'sourceRevision', source_revision))
         FROM content_versions WHERE item_id = item.id) AS versions
@@ -95,4 +92,12 @@ export const listContentItems = async (pool, {contentType, filter}) => {
     [filter.now, ids],
   );
   return {items, counts, totalCount: counts[filter.state ?? 'all']};
+};
+
+export const listItemsDeletedBefore = async (pool, time) => {
+  const {rows} = await pool.query(
+    'SELECT id, type FROM content_items WHERE deleted_at <= $1',
+    [time],
+  );
+  return rows;
 };

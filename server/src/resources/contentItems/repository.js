@@ -1,4 +1,5 @@
 import {selectIsoTime} from '../../db/selectIsoTime.js';
+import {selectNotificationState} from '../notifications/repository.js';
 
 /**
  * The text of an item in one language.
@@ -31,6 +32,7 @@ import {selectIsoTime} from '../../db/selectIsoTime.js';
  * @property {string} title That of the original.
  * @property {Date | null} publishedAt
  * @property {Date | null} deletedAt
+ * @property {'planned' | 'sent' | 'withdrawn' | null} notificationState
  * @property {SharedFields} shared
  * @property {Record<string, Version>} versions By language.
  */
@@ -40,15 +42,25 @@ export const ITEMS_WITH_ORIGINAL = `
   JOIN content_versions original
     ON original.item_id = item.id AND original.lang = item.original_lang`;
 
-/** Reads ITEMS_WITH_ORIGINAL, and the current time in $1. */
-export const ITEM_COLUMNS = `
-  item.id, original.title, get_content_state(item.published_at, $1) AS state,
-  nullif(item.published_at, 'infinity') AS "publishedAt", item.updated_at AS "updatedAt",
-  (SELECT send_at FROM notifications WHERE item_id = item.id) AS "notificationSendAt"`;
-
 const PUBLISH_AT = selectIsoTime(
   `date_trunc('minute', coalesce(nullif(item.published_at, 'infinity'), planned_at))`,
 );
+
+/** Selects a ContentItem without its versions from ITEMS_WITH_ORIGINAL, at the time in $1. */
+export const selectItemColumns = contentType => `
+  item.id, item.type, revision, original.title,
+  get_content_state(item.published_at, $1) AS state,
+  nullif(item.published_at, 'infinity') AS "publishedAt", item.updated_at AS "updatedAt",
+  deleted_at AS "deletedAt",
+  (SELECT send_at FROM notifications WHERE item_id = item.id) AS "notificationSendAt",
+  (SELECT ${selectNotificationState('$1')} FROM notifications
+   WHERE item_id = item.id) AS "notificationState",
+  jsonb_build_object(
+    'originalLang', original_lang, 'audience', audience, 'timeZone', time_zone,
+    'notifyReaders', notify_readers, 'publishAt', ${PUBLISH_AT}
+  ) || (
+    SELECT to_jsonb(type_fields) FROM (${contentType.repository.SHARED_FIELDS_SQL}) type_fields
+  ) AS shared`;
 
 /**
  * Finds the item that holds `id`, even if it is deleted or of another type. One
@@ -58,16 +70,11 @@ const PUBLISH_AT = selectIsoTime(
  */
 export const findAnyContentItem = async (pool, {contentType, id, now}) => {
   const {rows} = await pool.query(
-    `SELECT ${ITEM_COLUMNS}, item.type, revision, deleted_at AS "deletedAt",
-       to_jsonb(type_fields) || jsonb_build_object(
-         'originalLang', original_lang, 'audience', audience, 'timeZone', time_zone,
-         'notifyReaders', notify_readers, 'publishAt', ${PUBLISH_AT}
-       ) AS shared,
+    `SELECT ${selectItemColumns(contentType)},
        (SELECT json_object_agg(lang, json_build_object(
           'fields', fields, 'isReady', is_ready, 'sourceRevision', source_revision))
         FROM content_versions WHERE item_id = item.id) AS versions
      FROM ${ITEMS_WITH_ORIGINAL}
-     LEFT JOIN LATERAL (${contentType.repository.SHARED_FIELDS_SQL}) type_fields ON true
      WHERE item.id = $2`,
     [now, id],
   );
@@ -82,10 +89,11 @@ export const findContentItem = async (pool, options) => {
     : undefined;
 };
 
-/** @returns {Promise<Record<string, {updatedAt: Date, updatedBy: string | null}>>} By language. */
+/** Returns `updatedAt`, `updatedBy` and `sourceRevision` by language. */
 export const findLastEdits = async (pool, itemId) => {
   const {rows} = await pool.query(
-    `SELECT lang, updated_at AS "updatedAt", updated_by AS "updatedBy"
+    `SELECT lang, updated_at AS "updatedAt", updated_by AS "updatedBy",
+       source_revision AS "sourceRevision"
      FROM content_versions WHERE item_id = $1`,
     [itemId],
   );

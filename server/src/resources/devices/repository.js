@@ -85,3 +85,16 @@ export const findDeviceWithNotifications = async (pool, {id, now}) => {
   });
   return rows[0];
 };
+
+/** Counts the devices in `langs` that subscribe to the topic of the content type `type`. */
+export const countNotifiedDevices = async (pool, {type, langs}) => {
+  const {rows} = await pool.query(
+    `SELECT count(*)::integer FROM devices
+     WHERE lang = ANY ($2) AND CASE $1::text
+       WHEN 'newsletter' THEN news_subscribed_at
+       WHEN 'event' THEN events_subscribed_at
+       WHEN 'advice' THEN advice_subscribed_at END IS NOT NULL`,
+    [type, langs],
+  );
+  return rows[0].count;
+};

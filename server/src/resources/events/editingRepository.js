@@ -5,10 +5,7 @@ export const SHARED_FIELDS_SQL = `
     link_urls AS "linkUrls"
   FROM events WHERE item_id = item.id`;
 
-export const LIST_COLUMNS_SQL = `
-  SELECT starts_at AS "startsAt", ends_at AS "endsAt",
-    coalesce(nullif(original.fields ->> 'location', ''), 'Online') AS subtitle
-  FROM events WHERE item_id = item.id`;
+export const LIST_COLUMNS_SQL = `SELECT original.fields ->> 'location' AS subtitle`;
 
 export const writeSharedFields = (client, itemId, shared) =>
   client.query(

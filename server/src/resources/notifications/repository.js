@@ -17,6 +17,12 @@ export const planNotification = async (client, {itemId, now}) => {
   );
 };
 
+/** Reads the rows `notifications` and `item`. */
+export const selectNotificationState = nowPlaceholder => `
+  CASE WHEN send_at > ${nowPlaceholder} THEN 'planned'
+       WHEN item.published_at <= ${nowPlaceholder} THEN 'sent'
+       ELSE 'withdrawn' END`;
+
 /**
  * Lists one page of notifications, latest first, with the count of each state.
  * A sent notification is withdrawn while its item is not published.
@@ -24,9 +30,7 @@ export const planNotification = async (client, {itemId, now}) => {
 export const listNotifications = async (pool, {state, limit, offset, now}) => {
   const notificationSql = `
     SELECT item_id, type, original_lang, send_at,
-      CASE WHEN send_at > $1 THEN 'planned'
-           WHEN published_at <= $1 THEN 'sent'
-           ELSE 'withdrawn' END AS state
+      ${selectNotificationState('$1')} AS state
     FROM notifications JOIN content_items item ON item.id = item_id`;
 
   const {rows: items} = await pool.query(

@@ -11,12 +11,13 @@ export const SHARED_FIELDS_SQL = `
   FROM testimonials WHERE item_id = item.id`;
 
 export const LIST_COLUMNS_SQL = `
-  SELECT testimonial.*, first_photo.thumbnail_path AS "thumbnailPath",
+  SELECT first_photo.thumbnail_path AS "thumbnailPath",
     (SELECT string_agg(name, ', ' ORDER BY position)
      FROM testimonial_products JOIN products ON products.id = product_id
      WHERE item_id = item.id) AS subtitle
-  FROM (${SHARED_FIELDS_SQL}) testimonial
-  LEFT JOIN media first_photo ON first_photo.path = "photoPaths"[1]`;
+  FROM testimonials
+  LEFT JOIN media first_photo ON first_photo.path = photo_paths[1]
+  WHERE item_id = item.id`;
 
 export const PRIVATE_SEARCH_TEXT_SQL =
   'SELECT author_search_text FROM testimonials WHERE item_id = item.id';

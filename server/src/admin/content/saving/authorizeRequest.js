@@ -2,7 +2,7 @@ import {canEditLanguage, hasRole} from '../../access/roles.js';
 import {AccessDeniedError} from '../../errorPages.js';
 import {LANGUAGES} from '../../languages.js';
 
-const TRANSLATOR_INTENTS = ['save', 'import', 'revert'];
+const TRANSLATOR_INTENTS = ['save', 'import'];
 
 /**
  * Throws an AccessDeniedError unless the request's editor may make all of it.

@@ -4,10 +4,7 @@ import mapValues from 'lodash-es/mapValues.js';
 import omit from 'lodash-es/omit.js';
 import pickBy from 'lodash-es/pickBy.js';
 import {SHARED_UNIT} from '../../../resources/contentItems/historyRepository.js';
-import {listMissingFields, normalizeFields} from '../versions.js';
-
-const getUnit = (item, unit) =>
-  (unit === SHARED_UNIT ? item.shared : item.versions[unit]) ?? null;
+import {getUnit, listMissingFields, normalizeFields} from '../versions.js';
 
 /** Returns null for a language without any text, which removes it. */
 const buildVersion = (contentType, {requested, base, originalRevision}) => {

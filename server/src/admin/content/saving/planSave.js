@@ -102,7 +102,7 @@ export const planSave = async ({pool, clock}, request) => {
     concurrentChanges,
   });
   const publication = resolvePublication(intent, {
-    publishAt: shared.publishAt,
+    shared,
     storedItem,
     now,
   });
@@ -113,7 +113,7 @@ export const planSave = async ({pool, clock}, request) => {
     state: publication.state,
     publishedAt: publication.publishedAt,
     deletedAt: intent === 'delete' ? now : null,
-    shared: {...shared, publishAt: publication.publishAt},
+    shared: publication.shared,
     versions,
   };
   const plan = {item, storedItem, changedLangs, conflicts, now};

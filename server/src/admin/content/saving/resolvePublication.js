@@ -42,14 +42,22 @@ const checkTransition = (intent, {from, to}) => {
   return undefined;
 };
 
-/** Returns an item's publication after a save, and the error of `publishAt`, if any. */
-export const resolvePublication = (intent, {publishAt, storedItem, now}) => {
+/** Returns an item's publication and shared fields after a save, and the error of `publishAt`. */
+export const resolvePublication = (intent, {shared, storedItem, now}) => {
+  const {publishAt} = shared;
   const publishedAt = resolvePublishedAt(intent, {publishAt, storedItem, now});
   const state = getState(publishedAt, now);
+  // Notifying readers a second time takes a new decision.
+  const withdrawsNotification =
+    state === 'draft' && storedItem.notificationState === 'sent';
   return {
     state,
     publishedAt,
-    publishAt: truncateToMinute(publishedAt) ?? publishAt,
+    shared: {
+      ...shared,
+      publishAt: truncateToMinute(publishedAt) ?? publishAt,
+      notifyReaders: shared.notifyReaders && !withdrawsNotification,
+    },
     error: checkTransition(intent, {from: storedItem.state, to: state}),
   };
 };

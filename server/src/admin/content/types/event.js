@@ -3,6 +3,7 @@ import {z} from 'zod';
 import {LANGUAGE_CODES} from '../../../apiSpec.js';
 import * as repository from '../../../resources/events/editingRepository.js';
 import {HTTP_URL_MESSAGE, isHttpUrl} from '../../../text/httpUrl.js';
+import {formatDateTime} from '../../formatters.js';
 import {
   checkLocalTime,
   formatLocalTime,
@@ -50,12 +51,25 @@ const checkLinks = ({shared, versions}) => {
   return errors;
 };
 
+const hasEnded = ({startsAt, endsAt}, time) =>
+  new Date(endsAt ?? startsAt) <= time;
+
+const buildSubtitle = ({shared, subtitle: location}, now) => {
+  const {startsAt, timeZone} = shared;
+  const start = formatDateTime(new Date(startsAt), {now, timeZone});
+  const status = hasEnded(shared, now) ? 'Ended' : timeZone;
+  return `${start} (${status}) · ${location || 'Online'}`;
+};
+
 /** @type {import('../contentTypes.js').ContentType} */
 export const eventType = {
   name: 'event',
   section: SECTIONS.event,
   description: 'Each reader’s calendar shows their two nearest events.',
   canNotify: true,
+  hasLanguageFallback: true,
+  hasEnded,
+  buildSubtitle,
   repository,
 
   versionFields: [

@@ -10,6 +10,7 @@ import {
   CONSENT_FIELDS,
   CONSENT_METHODS,
   consentSchema,
+  lacksConsent,
 } from './consent.js';
 
 const MAX_PHOTO_COUNT = 10;
@@ -29,6 +30,9 @@ export const testimonialType = {
   section: SECTIONS.testimonial,
   description: 'Keep each experience in its own words, then translate it.',
   canNotify: false,
+  isErasable: true,
+  findProblem: shared =>
+    lacksConsent(shared) ? 'No consent on file' : undefined,
   repository,
 
   versionFields: [

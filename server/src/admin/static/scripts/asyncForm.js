@@ -1,8 +1,11 @@
 // A form is submitted in the background, so what was typed stays on the page
 // when the sign-in has expired or the server is unavailable.
+import {DIALOG_CONTENT, openDialog, waitForClose} from './dialogs.js';
 import {encodeForm, reportRequestErrors, selectFromResponse} from './http.js';
 import {sendEditorRequest} from './session.js';
 import {sendUpload} from './uploads.js';
+
+const CONFIRMATION_REQUIRED = 428;
 
 /** Returns a function that restores the focus, the caret and the scroll positions by ID. */
 const captureEditingPosition = () => {
@@ -23,7 +26,7 @@ const captureEditingPosition = () => {
   };
 };
 
-const replacePage = response => {
+export const replacePage = response => {
   const main = selectFromResponse(response, 'main:not(:has(.error-page))');
   document.querySelector('dialog')?.close();
   document.querySelector('main').replaceWith(main);
@@ -39,11 +42,44 @@ const replacePage = response => {
   document.dispatchEvent(new Event('pagereplace'));
 };
 
-const sendForm = (form, submitter) => {
+const sendWithProgress = async (url, body) => {
+  const indicator = Object.assign(document.createElement('p'), {
+    className: 'save-progress',
+    textContent: 'Saving…',
+  });
+  document.querySelector('.toast-region').replaceChildren(indicator);
+  try {
+    return await sendEditorRequest(url, {body});
+  } finally {
+    indicator.remove();
+  }
+};
+
+/**
+ * Shows each confirmation that the server asks for, and submits again with the
+ * dialog's fields. Declining fires "decline" with the dialog's return value.
+ */
+const submitFields = async (form, fields) => {
+  const response = await sendWithProgress(form.action, fields);
+  if (response.status !== CONFIRMATION_REQUIRED) {
+    return replacePage(response);
+  }
+  const question = selectFromResponse(response, DIALOG_CONTENT);
+  const returnValue = await waitForClose(openDialog(question));
+  if (returnValue !== 'confirmed') {
+    return form.dispatchEvent(
+      new CustomEvent('decline', {detail: returnValue}),
+    );
+  }
+  encodeForm(question).forEach((value, name) => fields.set(name, value));
+  return submitFields(form, fields);
+};
+
+const submitForm = async (form, submitter) => {
   const fileInput = form.querySelector('[type="file"]');
   return fileInput
-    ? sendUpload(form.action, new FormData(form), fileInput)
-    : sendEditorRequest(form.action, {body: encodeForm(form, submitter)});
+    ? replacePage(await sendUpload(form.action, new FormData(form), fileInput))
+    : submitFields(form, encodeForm(form, submitter));
 };
 
 export const setUpAsyncForm = form =>
@@ -51,7 +87,7 @@ export const setUpAsyncForm = form =>
     event.preventDefault();
     // The browser would submit a half-entered date as an empty one.
     const incompleteInput = [...form.elements].find(
-      element => element.validity.badInput,
+      ({validity}) => validity.badInput || validity.valueMissing,
     );
     if (incompleteInput) {
       incompleteInput.reportValidity();
@@ -60,12 +96,15 @@ export const setUpAsyncForm = form =>
 
     const restoreEditingPosition = captureEditingPosition();
     form.inert = true;
-    await reportRequestErrors(form, async () =>
-      replacePage(await sendForm(form, event.submitter)),
-    );
-    form.inert = false;
+    try {
+      await reportRequestErrors(form, () => submitForm(form, event.submitter), {
+        onRetry: () => form.requestSubmit(event.submitter),
+      });
+    } finally {
+      form.inert = false;
+    }
     restoreEditingPosition();
     [...document.querySelectorAll('[aria-invalid]')]
-      .find(element => !element.closest('[hidden]'))
+      .find(element => element.offsetParent)
       ?.focus();
   });

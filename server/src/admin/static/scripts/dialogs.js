@@ -7,9 +7,10 @@ export const openDialog = content => {
   dialog.append(content);
   dialog.addEventListener('close', () => dialog.remove());
   dialog.addEventListener('click', event => {
-    if (event.target.closest('[data-close-dialog]')) {
+    const closeButton = event.target.closest('[data-close-dialog]');
+    if (closeButton) {
       event.preventDefault();
-      dialog.close();
+      dialog.close(closeButton.dataset.closeDialog);
     }
   });
   document.body.append(dialog);

@@ -24,35 +24,79 @@ export const setUpImageField = field => {
   });
 };
 
-/** A list of photos or links, whose new entries come from its <template>. */
-export const setUpEntryList = fieldset => {
-  const list = fieldset.querySelector('ul');
-  const addButton = fieldset.querySelector('[data-add]');
-  const appendEntry = () => {
-    list.append(fieldset.querySelector('template').content.cloneNode(true));
-    return list.lastElementChild;
-  };
+/** New entries come from the list's <template>. */
+export const setUpPhotoList = container => {
+  const list = container.querySelector('ul');
+  const addButton = container.querySelector('[data-add]');
 
-  addButton.addEventListener('click', () => {
-    if (fieldset.dataset.entryList === 'photo') {
-      pickMedia(fieldset, 'image', media => {
-        showImage(appendEntry(), media);
-        notifyChange(fieldset);
-      });
-    } else {
-      appendEntry().querySelector('input').focus();
-    }
-  });
+  addButton.addEventListener('click', () =>
+    pickMedia(container, 'image', media => {
+      list.append(container.querySelector('template').content.cloneNode(true));
+      showImage(list.lastElementChild, media);
+      notifyChange(container);
+    }),
+  );
 
   list.addEventListener('click', ({target}) => {
     const entry = target.closest('li');
     if (target.closest('[data-remove]')) {
       entry.remove();
       addButton.focus();
-      notifyChange(fieldset);
+      notifyChange(container);
     } else if (target.closest('[data-move]')) {
       entry.after(entry.previousElementSibling);
-      notifyChange(fieldset);
+      notifyChange(container);
     }
   });
+};
+
+/** Every link has a fixed row, which is hidden while it is unused. */
+export const setUpLinkList = fieldset => {
+  const addButton = fieldset.querySelector('[data-add]');
+  const findUnusedRow = () => fieldset.querySelector('.link-row[hidden]');
+  const listVisibleInputs = row =>
+    [...row.querySelectorAll('input')].filter(input => input.offsetParent);
+
+  addButton.hidden = !findUnusedRow();
+  addButton.addEventListener('click', () => {
+    const row = findUnusedRow();
+    row.hidden = false;
+    listVisibleInputs(row)[0].focus();
+    addButton.hidden = !findUnusedRow();
+  });
+
+  for (const row of fieldset.querySelectorAll('.link-row')) {
+    row.querySelector('[data-remove]').addEventListener('click', () => {
+      for (const input of listVisibleInputs(row)) {
+        input.value = '';
+      }
+      row.hidden = true;
+      addButton.hidden = false;
+      addButton.focus();
+      notifyChange(fieldset);
+    });
+  }
+};
+
+/** Shows what is selected in a dropdown, as images or else as names. */
+export const setUpDropdown = dropdown => {
+  const selection = dropdown.querySelector('[data-selection]');
+  const showSelection = () => {
+    const entries = [
+      ...dropdown.querySelectorAll('.photo-tile, label:has(:checked)'),
+    ];
+    const images = entries
+      .filter(entry => entry.querySelector('img'))
+      .map(entry => {
+        const image = entry.querySelector('img').cloneNode();
+        image.alt ||= entry.textContent.trim();
+        return Object.assign(image, {title: image.alt});
+      });
+    const names = entries.map(entry => entry.textContent.trim()).join(', ');
+    selection.replaceChildren(
+      ...(images.length > 0 ? images : [names || selection.dataset.emptyText]),
+    );
+  };
+  dropdown.addEventListener('input', showSelection);
+  showSelection();
 };

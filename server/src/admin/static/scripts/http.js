@@ -1,12 +1,28 @@
+const IDLE_TIMEOUT_MS = 30_000;
+
 /** A failure whose message is written for editors. */
 export class RequestError extends Error {}
 
 export const readCsrfToken = page =>
   page.querySelector('meta[name="csrf-token"]').content;
 
+/** Calls `onTimeout` when `request` has transferred nothing for IDLE_TIMEOUT_MS. */
+const watchForIdleTimeout = (request, onTimeout) => {
+  let timer;
+  const restartTimer = () => {
+    clearTimeout(timer);
+    timer = setTimeout(onTimeout, IDLE_TIMEOUT_MS);
+  };
+  request.addEventListener('loadstart', restartTimer);
+  request.upload.addEventListener('progress', restartTimer);
+  request.addEventListener('progress', restartTimer);
+  request.addEventListener('loadend', () => clearTimeout(timer));
+};
+
 /**
  * Sends a GET request, or a POST request when there is a `body`. It uses
- * XMLHttpRequest because fetch reports no upload progress.
+ * XMLHttpRequest because fetch reports no upload progress. A request with
+ * `onProgress` has no timeout: a file can take minutes to process.
  *
  * @returns {Promise<{status: number, url: string, text: string, page: Document}>}
  */
@@ -37,6 +53,16 @@ export const sendRequest = (
         ),
       ),
     );
+    if (!onProgress) {
+      watchForIdleTimeout(request, () => {
+        reject(
+          new RequestError(
+            'The server did not respond in time. Nothing on this page is lost, and it is safe to try again.',
+          ),
+        );
+        request.abort();
+      });
+    }
     signal?.throwIfAborted();
     signal?.addEventListener('abort', () => {
       reject(signal.reason);
@@ -49,7 +75,7 @@ export const sendRequest = (
 export const createResponseError = ({page, status}) =>
   new RequestError(
     page.querySelector('.error-page [data-message]')?.textContent ??
-      `The server answered with error ${status}. Try again in a moment.`,
+      `The server responded with error ${status}. Try again in a moment.`,
   );
 
 /** Returns the element of the response's page, or throws the response's error. */
@@ -61,12 +87,24 @@ export const selectFromResponse = (response, selector) => {
   return element;
 };
 
-/** Runs `action`, and shows its RequestError in the dialog or page around `element`. */
-export const reportRequestErrors = async (element, action) => {
+const createRetryButton = onRetry =>
+  Object.assign(document.createElement('button'), {
+    type: 'button',
+    className: 'button compact',
+    textContent: 'Retry',
+    onclick: onRetry,
+  });
+
+/**
+ * Runs `action`, and shows its RequestError in the dialog or page around
+ * `element`, with a Retry button if there is an `onRetry`.
+ */
+export const reportRequestErrors = async (element, action, {onRetry} = {}) => {
   const banner = element
     .closest('dialog, main')
     .querySelector('[data-request-error]');
   banner.hidden = true;
+  banner.querySelector('button')?.remove();
   try {
     await action();
   } catch (error) {
@@ -75,6 +113,9 @@ export const reportRequestErrors = async (element, action) => {
     }
     banner.hidden = false;
     banner.querySelector('p').textContent = error.message;
+    if (onRetry) {
+      banner.append(createRetryButton(onRetry));
+    }
     banner.scrollIntoView({block: 'nearest'});
   }
 };

@@ -1,5 +1,4 @@
-import {openDialog, waitForClose} from './dialogs.js';
-import {notifyChange} from './recordForm.js';
+import {getLanguageState, getTab} from './versionFields.js';
 
 const STEPS_BY_KEY = {ArrowLeft: -1, ArrowRight: 1};
 
@@ -7,33 +6,53 @@ const listTabs = form => [...form.querySelectorAll('[role="tab"]')];
 
 const listVisibleTabs = form => listTabs(form).filter(tab => tab.offsetParent);
 
-const listControls = (form, lang) => [
-  ...form.querySelectorAll(`[data-language="${lang}"] :is(input, textarea)`),
-];
+const showTabState = (tab, state) => {
+  if (tab.dataset.state !== state) {
+    const template = tab.form.querySelector(`[data-state-template="${state}"]`);
+    const [icon, label] = template.content.cloneNode(true).children;
+    tab.dataset.state = state;
+    tab.firstElementChild.replaceWith(icon);
+    tab.lastElementChild.replaceWith(label);
+  }
+};
 
-const hasText = (form, lang) =>
-  listControls(form, lang).some(control => /\S/.test(control.value));
+const getDisplayedState = tab => {
+  if ('hasError' in tab.dataset) {
+    return 'error';
+  }
+  return tab.value === tab.form.elements.originalLang.value
+    ? 'original'
+    : getLanguageState(tab.form, tab.value);
+};
 
 const refreshBar = form => {
   const tabs = listTabs(form);
-  for (const tab of tabs) {
-    tab.classList.toggle('has-text', hasText(form, tab.value));
-  }
-  const filledCount = form.querySelectorAll('.has-text').length;
-  form.querySelector('[data-language-count]').textContent =
-    `${filledCount} of ${tabs.length} languages`;
-  form.querySelector('[data-remove-language]').disabled = !hasText(
-    form,
-    form.elements.activeLang.value,
+  tabs.forEach(tab => showTabState(tab, getDisplayedState(tab)));
+
+  const audience = [...form.querySelectorAll('[name="audience"]:checked')];
+  const states = (audience.length > 0 ? audience : tabs).map(({value}) =>
+    getLanguageState(form, value),
   );
+  const readyCount = states.filter(state => state === 'ready').length;
+  form.querySelector('[data-language-count]').textContent =
+    `${readyCount} of ${states.length} ready`;
 
   const hiddenCount = tabs.length - listVisibleTabs(form).length;
-  form.querySelector('[aria-expanded] span').textContent =
+  form.querySelector('.language-bar [aria-expanded] span').textContent =
     hiddenCount > 0 ? `${hiddenCount} more` : 'Show fewer';
+};
+
+/** The styles choose the panes by this value. */
+const getView = (form, lang) => {
+  if ('readOnly' in getTab(lang).dataset) {
+    return 'readOnly';
+  }
+  return lang === form.elements.originalLang.value ? 'original' : 'translation';
 };
 
 const activateLanguage = (form, lang) => {
   form.elements.activeLang.value = lang;
+  form.dataset.view = getView(form, lang);
   for (const tab of listTabs(form)) {
     tab.setAttribute('aria-selected', tab.value === lang);
     tab.tabIndex = tab.value === lang ? 0 : -1;
@@ -55,16 +74,6 @@ const moveToAdjacentTab = (tab, step) => {
   nextTab.focus();
 };
 
-const removeActiveLanguage = async (form, confirmationTemplate) => {
-  const dialog = openDialog(confirmationTemplate.content.cloneNode(true));
-  if ((await waitForClose(dialog)) === 'confirmed') {
-    for (const control of listControls(form, form.elements.activeLang.value)) {
-      control.value = '';
-    }
-    notifyChange(form);
-  }
-};
-
 export const setUpLanguageTabs = bar => {
   const form = bar.closest('form');
   for (const tab of listTabs(form)) {
@@ -84,24 +93,15 @@ export const setUpLanguageTabs = bar => {
     );
     refreshBar(form);
   });
-  bar
-    .querySelector('[data-remove-language]')
-    .addEventListener('click', () =>
-      removeActiveLanguage(form, bar.querySelector('template')),
-    );
 
+  const {activeLang, originalLang} = form.elements;
+  originalLang.addEventListener('change', () =>
+    activateLanguage(form, originalLang.value),
+  );
+  // "Edit" beside a claim closes the confirmation with that claim's language.
+  form.addEventListener('decline', ({detail: lang}) =>
+    activateLanguage(form, lang || activeLang.value),
+  );
   form.addEventListener('input', () => refreshBar(form));
-  activateLanguage(form, form.elements.activeLang.value);
+  activateLanguage(form, activeLang.value);
 };
-
-/** Choosing a testimonial's original language opens and relabels that tab. */
-export const setUpOriginalLanguage = select =>
-  select.addEventListener('change', () => {
-    for (const container of select.form.querySelectorAll('[data-language]')) {
-      container.querySelector('label').textContent =
-        container.dataset.language === select.value
-          ? 'Original text'
-          : 'Translation';
-    }
-    activateLanguage(select.form, select.value);
-  });

@@ -1,28 +1,40 @@
 import {setUpAsyncForm} from './asyncForm.js';
+import {backUpUnsavedChanges} from './backup.js';
 import {setUpDialogLink} from './confirmation.js';
-import {setUpEntryList, setUpImageField} from './fields.js';
-import {setUpLanguageTabs, setUpOriginalLanguage} from './languageTabs.js';
-import {setUpMarkdownEditor} from './markdownEditor.js';
+import {
+  setUpDropdown,
+  setUpImageField,
+  setUpLinkList,
+  setUpPhotoList,
+} from './fields.js';
+import {setUpLanguageTabs} from './languageTabs.js';
 import {setUpMediaLibrary} from './mediaLibrary.js';
 import {closeMenusOnDismissal} from './menus.js';
-import {setUpPreview} from './preview.js';
+import {setUpPreview, setUpSourcePane} from './preview.js';
 import {setUpPublishLabel} from './publishLabel.js';
 import {guardUnsavedChanges, setUpRecordForm} from './recordForm.js';
+import {setUpRichText} from './richText/field.js';
 import {setUpSignInForm} from './session.js';
+import {setUpTranslationActions} from './translation.js';
 
 const SETUP_BY_SELECTOR = {
   '[data-sign-in]': setUpSignInForm,
   '[data-async-form]': setUpAsyncForm,
   '[data-record-form]': setUpRecordForm,
   '[data-language-tabs]': setUpLanguageTabs,
-  '[name="originalLang"]': setUpOriginalLanguage,
-  '[data-markdown-editor]': setUpMarkdownEditor,
+  '.version-pane': setUpTranslationActions,
+  '[data-rich-text]': setUpRichText,
   '[data-image-field]': setUpImageField,
-  '[data-entry-list]': setUpEntryList,
+  '[data-photo-list]': setUpPhotoList,
+  '[data-link-list]:has([data-add])': setUpLinkList,
+  '[data-dropdown]': setUpDropdown,
   '[data-publish-label]': setUpPublishLabel,
   '[data-preview-url]': setUpPreview,
+  '[data-source-url]': setUpSourcePane,
   '[data-media-library]': setUpMediaLibrary,
   '[data-dialog-link]': setUpDialogLink,
+  '[data-scroll-into-view]': element =>
+    element.scrollIntoView({block: 'nearest'}),
   '[data-submit-on-change]': select =>
     select.addEventListener('change', () => select.form.requestSubmit()),
 };
@@ -37,3 +49,4 @@ setUpPage();
 document.addEventListener('pagereplace', setUpPage);
 closeMenusOnDismissal();
 guardUnsavedChanges();
+backUpUnsavedChanges();

@@ -1,5 +1,7 @@
 const listOpenMenus = () => document.querySelectorAll('.menu[open]');
 
+const listOpenDropdowns = () => document.querySelectorAll('.dropdown[open]');
+
 const closeMenu = menu => {
   if (menu.contains(document.activeElement)) {
     menu.querySelector('summary').focus();
@@ -16,9 +18,16 @@ export const closeMenusOnDismissal = () => {
       }
     }
   });
+  // A dropdown stays open while it, or a dialog that it opened, is in use.
+  document.addEventListener('pointerdown', ({target}) => {
+    for (const dropdown of listOpenDropdowns()) {
+      dropdown.open =
+        dropdown.contains(target) || target.closest('dialog') !== null;
+    }
+  });
   document.addEventListener('keydown', event => {
     if (event.key === 'Escape') {
-      listOpenMenus().forEach(closeMenu);
+      [...listOpenMenus(), ...listOpenDropdowns()].forEach(closeMenu);
     }
   });
 };

@@ -1,20 +1,21 @@
-import {encodeForm, sendRequest} from './http.js';
+import {sendRequest} from './http.js';
+import {listVersionFields} from './versionFields.js';
 
 const DEBOUNCE_DELAY_MS = 300;
 
 // Kept while saving replaces the page.
 let currentTheme = 'dark';
 
-/** The shared fields and those of the active language. */
-const encodeVisibleFields = form => {
-  const fields = encodeForm(form);
-  for (const {name} of form.querySelectorAll(
-    '[data-language][hidden] [name]',
-  )) {
-    fields.delete(name);
-  }
-  return fields;
-};
+/** The shared fields and those of `lang`, also where that language is read-only. */
+const encodePaneFields = (form, lang) =>
+  new URLSearchParams([
+    ...[...new FormData(form)].filter(([name]) => !name.includes('.')),
+    ...listVersionFields(form, lang).map(({control}) => [
+      control.name,
+      control.value,
+    ]),
+    ['sourceLang', lang],
+  ]);
 
 const setUpThemeButtons = screen => {
   const buttons = screen.parentElement.querySelectorAll('[data-preview-theme]');
@@ -36,16 +37,18 @@ const setUpThemeButtons = screen => {
   selectTheme(currentTheme);
 };
 
-export const setUpPreview = screen => {
-  const form = screen.closest('form');
-  const failureNotice = form.querySelector('.preview-paused');
-  let timer;
+/** Returns a function that fills `pane`, while it is displayed, with the server's rendering of a language. */
+const createPaneLoader = (pane, url) => {
+  const form = pane.closest('form');
+  const content = pane.querySelector('[data-pane-content]');
+  const failureNotice = pane.querySelector('[data-pane-failure]');
   let latestRequest;
 
-  const updatePreview = async () => {
-    const request = sendRequest(screen.dataset.previewUrl, {
-      body: encodeVisibleFields(form),
-    });
+  return async lang => {
+    if (!pane.offsetParent) {
+      return;
+    }
+    const request = sendRequest(url, {body: encodePaneFields(form, lang)});
     latestRequest = request;
     const response = await request.catch(() => undefined);
     if (request !== latestRequest) {
@@ -53,18 +56,37 @@ export const setUpPreview = screen => {
     }
     failureNotice.hidden = response?.status === 200;
     if (failureNotice.hidden) {
-      screen.replaceChildren(...response.page.body.childNodes);
-      for (const link of screen.querySelectorAll('a')) {
+      content.replaceChildren(...response.page.body.childNodes);
+      for (const link of content.querySelectorAll('a')) {
         link.target = '_blank';
       }
     }
   };
+};
 
+export const setUpPreview = pane => {
+  const form = pane.closest('form');
+  const loadPane = createPaneLoader(pane, pane.dataset.previewUrl);
+  const updatePreview = () => loadPane(form.elements.activeLang.value);
+  let timer;
   form.addEventListener('input', () => {
     clearTimeout(timer);
     timer = setTimeout(updatePreview, DEBOUNCE_DELAY_MS);
   });
   form.addEventListener('tabchange', updatePreview);
-  setUpThemeButtons(screen);
+  setUpThemeButtons(pane.querySelector('[data-pane-content]'));
   updatePreview();
+};
+
+/** The original beside a translation, or a language that the editor cannot change. */
+export const setUpSourcePane = pane => {
+  const form = pane.closest('form');
+  const {activeLang, originalLang} = form.elements;
+  const loadPane = createPaneLoader(pane, pane.dataset.sourceUrl);
+  const updateSource = () =>
+    loadPane(
+      (form.dataset.view === 'readOnly' ? activeLang : originalLang).value,
+    );
+  form.addEventListener('tabchange', updateSource);
+  updateSource();
 };

@@ -17,7 +17,7 @@ export const setUpRecordForm = form => {
   form.addEventListener('keydown', event => {
     if (getShortcutKey(event) === 's') {
       event.preventDefault();
-      form.requestSubmit(form.querySelector('[name="intent"][value="save"]'));
+      form.requestSubmit(form.querySelector('[name="intent"][value^="save"]'));
     }
   });
 };

@@ -140,6 +140,7 @@ label:is(.button, .chip):has(:focus-visible) {
   z-index: 2;
   top: 100%;
   right: 0;
+  width: max-content;
   min-width: 10.5rem;
   padding: 6px;
   border: 1px solid var(--outline);
@@ -159,6 +160,13 @@ label:is(.button, .chip):has(:focus-visible) {
   text-decoration: none;
 }
 
+.menu-items hr {
+  margin: 6px 10px;
+  border: 0;
+  border-top: var(--border);
+}
+
+.text-button.destructive,
 .menu-items .destructive {
   color: var(--error);
 }

@@ -19,10 +19,6 @@
   flex-basis: 14rem;
 }
 
-.field-row > .field:has(.image-field) {
-  flex-basis: 11.5rem;
-}
-
 .label {
   font: var(--label-medium);
 }
@@ -148,8 +144,7 @@ textarea.input {
 /* iOS zooms in on a focused field whose text is smaller. */
 @media (pointer: coarse) {
   .input,
-  .search input,
-  .markdown-editor .markdown-source textarea {
+  .search input {
     font-size: 1rem;
   }
 }

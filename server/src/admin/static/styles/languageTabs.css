@@ -3,8 +3,6 @@
   flex-wrap: wrap;
   align-items: start;
   gap: 4px;
-  padding-bottom: 16px;
-  border-bottom: var(--border);
 }
 
 .language-bar > .chips {
@@ -15,32 +13,52 @@
   line-height: var(--compact-control-size);
 }
 
-.language-bar > .icon-button {
-  color: var(--on-surface-variant);
-}
-
 .language-tabs {
   display: contents;
 }
 
-.language-tabs .chip[aria-selected='false']:not(.has-text) {
-  border: 1px dashed var(--outline);
-  color: var(--on-surface-variant);
+.language-tabs .chip {
+  padding-inline: 12px;
+}
 
-  &:not(:hover) {
+.language-tabs
+  .chip:is(
+    [aria-selected='true'],
+    [data-state='outdated'],
+    [data-state='error']
+  )
+  small {
+  color: inherit;
+}
+
+.language-tabs [aria-selected='false'] {
+  &[data-state='missing'] {
+    border: 1px dashed var(--outline);
+    color: var(--on-surface-variant);
+  }
+
+  &[data-state='missing']:not(:hover) {
     background: none;
+  }
+
+  &[data-state='outdated'] {
+    border-color: transparent;
+    background: var(--tertiary-container);
+    color: var(--on-tertiary-container);
+  }
+
+  &[data-state='error'] {
+    border-color: var(--error);
+    background: var(--error-container);
+    color: var(--on-error-container);
   }
 }
 
-.language-tabs .chip.has-error[aria-selected='false'] {
-  border: 1px solid var(--error);
-  background: var(--error-container);
-  color: var(--on-error-container);
-}
-
-.chip.has-text .without-text,
-.chip:not(.has-text) .with-text,
-.language-bar:not(.expanded) .overflow[aria-selected='false']:not(.has-error) {
+.language-bar:not(.expanded)
+  .overflow[aria-selected='false']:not(
+    [data-state='error'],
+    [data-state='original']
+  ) {
   display: none;
 }
 

@@ -98,13 +98,43 @@
 
 .coverage-bars span {
   width: 6px;
-  height: 10px;
+  height: 12px;
   border-radius: 2px;
-  background: var(--outline-variant);
+  background: var(--secondary);
+
+  &[data-state='outdated'] {
+    background: linear-gradient(
+      var(--tertiary) 7px,
+      transparent 7px 9px,
+      var(--tertiary) 9px
+    );
+  }
+
+  &[data-state='inProgress'] {
+    border: 1px solid var(--secondary);
+    background: none;
+  }
+
+  &[data-state='missing'] {
+    background: linear-gradient(transparent 10px, var(--outline) 10px);
+  }
 }
 
-.coverage-bars .filled {
-  background: var(--secondary);
+.coverage-legend,
+.coverage-legend li {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+
+.coverage-legend {
+  column-gap: 20px;
+}
+
+.item-problem {
+  margin-top: 4px;
+  color: var(--error);
 }
 
 @container main (width < 34rem) {

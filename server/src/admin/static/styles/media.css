@@ -138,13 +138,6 @@
   user-select: all;
 }
 
-.product-choices {
-  max-height: 13rem;
-  margin: -4px;
-  padding: 4px;
-  overflow-y: auto;
-}
-
 .product-chip {
   padding-left: 4px;
 }

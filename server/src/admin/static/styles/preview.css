@@ -6,7 +6,7 @@
   gap: 8px;
   width: 100%;
   max-width: 390px;
-  min-height: 36rem;
+  min-height: 34rem;
   max-height: calc(100dvh - 32px);
   margin-inline: auto;
 }

@@ -1,0 +1,52 @@
+import {LANGUAGE_CODES} from '../../../apiSpec.js';
+import {countNotifiedDevices} from '../../../resources/devices/repository.js';
+import {PRIMARY_LANGUAGE} from '../../languages.js';
+import {
+  getItemTitle,
+  groupLanguagesByState,
+  listReadyLanguages,
+} from '../versions.js';
+
+/** What publishing `item` will do. */
+export const describePublication = async (pool, contentType, {item, now}) => {
+  const {shared, publishedAt} = item;
+  const readyLangs = listReadyLanguages(item);
+  const fallbackLang =
+    contentType.hasLanguageFallback &&
+    (readyLangs.includes(PRIMARY_LANGUAGE)
+      ? PRIMARY_LANGUAGE
+      : shared.originalLang);
+  const readerLangs = fallbackLang
+    ? (shared.audience ?? LANGUAGE_CODES)
+    : readyLangs;
+  const hasEnded = contentType.hasEnded(
+    shared,
+    publishedAt > now ? publishedAt : now,
+  );
+  return {
+    langsByState: groupLanguagesByState(item),
+    fallbackLang,
+    hasEnded,
+    canNotify: contentType.canNotify,
+    deviceCount:
+      shared.notifyReaders && !hasEnded
+        ? await countNotifiedDevices(pool, {
+            type: item.type,
+            langs: readerLangs,
+          })
+        : undefined,
+  };
+};
+
+/** The dialog that asks before `plan` is saved, with a review of its claims. */
+export const buildConfirmation = (
+  contentType,
+  {item, claims, claimDigest},
+) => ({
+  view: 'content/saveConfirmation',
+  section: contentType.section,
+  title: getItemTitle(contentType, item),
+  item,
+  claims,
+  claimDigest,
+});
