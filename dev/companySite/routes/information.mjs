@@ -29,15 +29,16 @@ addPage(
   `,
 );
 
-for (const {title, description, location, links} of EVENTS) {
-  for (const {label, path} of links) {
+for (const {versions, linkPaths} of EVENTS) {
+  const {title, description, location, ...labels} = versions[0];
+  for (const [index, path] of linkPaths.entries()) {
     addPage(
       path,
       title,
       html`
         ${renderCover('scene-garden-picnic.jpg')}
         <p><strong>${location ?? 'Online'}</strong><br />${description}</p>
-        ${renderRegistrationForm(label)}
+        ${renderRegistrationForm(labels[`linkLabel${index + 1}`])}
       `,
     );
   }
