@@ -13,7 +13,7 @@ const PATHS_BY_KIND = {
   'configured address': configuredPaths,
   product: PRODUCTS.map(({slug}) => `/p/${slug}`),
   'referral link': MEMBERS.map(({memberId}) => `/r/${memberId}`),
-  'event link': EVENTS.flatMap(({links}) => links.map(({path}) => path)),
+  'event link': EVENTS.flatMap(({linkPaths}) => linkPaths),
 };
 
 for (const [kind, paths] of Object.entries(PATHS_BY_KIND)) {
