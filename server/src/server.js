@@ -1,12 +1,14 @@
 import {once} from 'node:events';
 import {mkdir} from 'node:fs/promises';
 import pino from 'pino';
+import {upgradeStoredMedia} from './admin/media/upgradeStoredMedia.js';
 import {systemClock} from './clock.js';
 import {runCommand} from './commands/runCommand.js';
 import {parseConfig} from './config.js';
 import {createApp} from './createApp.js';
 import {createPool} from './db/createPool.js';
 import {scheduleExpiredRowDeletion} from './expiredRows.js';
+import {runHourly} from './runHourly.js';
 
 // Node's default of 5 minutes would cut off a 500 MB video on a slow uplink.
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
@@ -43,9 +45,14 @@ await runCommand(async () => {
   await once(server, 'listening');
   logger.info(server.address(), 'server listening');
   const stopExpiredRowDeletion = scheduleExpiredRowDeletion(dependencies);
+  const taskController = new AbortController();
+  const tasks = [upgradeStoredMedia].map(task =>
+    runHourly(task, dependencies, taskController.signal),
+  );
 
   const signal = await shutdownSignal;
   logger.info({signal}, 'server shutting down');
-  await Promise.all([closeServer(server), stopExpiredRowDeletion()]);
+  taskController.abort();
+  await Promise.all([closeServer(server), stopExpiredRowDeletion(), ...tasks]);
   await pool.end();
 });

@@ -17,8 +17,7 @@ const isPlayable = async track =>
 
 // mediabunny reads a truncated file up to its last complete packet, without an error.
 const isTruncated = async track => {
-  const trimmedDuration = Math.max(0, -(await track.getFirstTimestamp()));
-  const storedDuration = trimmedDuration + (await track.computeDuration());
+  const storedDuration = await track.computeDuration();
   const declaredDuration = await track.getDurationFromMetadata();
   return declaredDuration - storedDuration > DURATION_TOLERANCE_SECONDS;
 };
