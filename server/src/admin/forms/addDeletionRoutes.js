@@ -12,7 +12,7 @@ import {redirectWithToast, sendView} from '../rendering.js';
  * @param {string} options.view
  * @param {(id: string) => Promise<object | undefined>} options.findRecord
  * @param {(record: object) => Promise<import('../../resources/contentItems/usageRepository.js').Usage>} [options.findUsage]
- * @param {(record: object) => Promise<unknown>} options.deleteRecord
+ * @param {(record: object, editor: object) => Promise<unknown>} options.deleteRecord
  */
 export const addDeletionRoutes = (
   router,
@@ -40,7 +40,7 @@ export const addDeletionRoutes = (
       if (context.isInUse) {
         return sendView(response.status(409), view, context);
       }
-      await deleteRecord(context.record);
+      await deleteRecord(context.record, response.locals.editor);
       const toast = `The ${section.noun} was removed`;
       return redirectWithToast(
         response,

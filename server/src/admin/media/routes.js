@@ -1,4 +1,5 @@
 import {Router} from 'express';
+import {recordActivity} from '../../resources/activity/repository.js';
 import {findMediaUsage} from '../../resources/contentItems/usageRepository.js';
 import {removeMedia} from '../../resources/media/removeMedia.js';
 import {findMediaByPaths, listMedia} from '../../resources/media/repository.js';
@@ -19,7 +20,7 @@ const listOptions = {
 
 // The ID of a library entry is its file name, so its page is at "/admin" + path.
 export const createMediaLibraryRouter = dependencies => {
-  const {pool} = dependencies;
+  const {pool, clock} = dependencies;
   const router = Router();
 
   const loadList = request =>
@@ -32,6 +33,15 @@ export const createMediaLibraryRouter = dependencies => {
 
   const findUsage = ({path}) => findMediaUsage(pool, path);
 
+  const recordChange = (action, media, editor) =>
+    recordActivity(pool, {
+      actor: editor.email,
+      action,
+      subject: section.title,
+      title: media.originalName,
+      now: clock.now(),
+    });
+
   router.get('/media', async (request, response) =>
     sendPage(response, 'media/list', {section, list: await loadList(request)}),
   );
@@ -43,9 +53,11 @@ export const createMediaLibraryRouter = dependencies => {
     }),
   );
 
-  router.post('/media', async (request, response) =>
-    response.status(201).json(await storeUpload(dependencies, request)),
-  );
+  router.post('/media', async (request, response) => {
+    const media = await storeUpload(dependencies, request);
+    await recordChange('uploaded', media, response.locals.editor);
+    response.status(201).json(media);
+  });
 
   router.get('/media/:id', async (request, response) => {
     const media = requireRecord(await findRecord(request.params.id));
@@ -58,7 +70,10 @@ export const createMediaLibraryRouter = dependencies => {
     view: 'media/delete',
     findRecord,
     findUsage,
-    deleteRecord: media => removeMedia(dependencies, media.path),
+    deleteRecord: async (media, editor) => {
+      await removeMedia(dependencies, media.path);
+      await recordChange('deleted', media, editor);
+    },
   });
 
   return router;

@@ -1,12 +1,9 @@
 import {InvalidMediaError} from '../../resources/media/InvalidMediaError.js';
 import {MAX_MEGABYTES_BY_KIND} from '../../resources/media/limits.js';
 import {storeMedia} from '../../resources/media/storeMedia.js';
-import {cleanText} from '../forms/formValues.js';
-import {withUploadedFile} from '../forms/withUploadedFile.js';
+import {getUploadName, withUploadedFile} from '../forms/withUploadedFile.js';
 import {JobMemoryError} from '../jobs/jobErrors.js';
 import {runJob} from '../jobs/runJob.js';
-
-const MAX_FILE_NAME_LENGTH = 255;
 
 const prepareInJob = async (options, {signal, logger}) => {
   try {
@@ -30,10 +27,7 @@ export const storeUpload = (dependencies, request) =>
     (file, signal) =>
       storeMedia(dependencies, {
         sourcePath: file.path,
-        originalName: cleanText(file.originalname).slice(
-          0,
-          MAX_FILE_NAME_LENGTH,
-        ),
+        originalName: getUploadName(file),
         prepareFiles: options =>
           prepareInJob(options, {signal, logger: dependencies.logger}),
       }),
