@@ -7,12 +7,14 @@ import {setUpTestServer} from '../support/testServer.js';
 describe('products', () => {
   const server = setUpTestServer();
 
-  it('lists by name', async () => {
+  it('are sorted by name, whatever its case and accents', async () => {
     await createProduct(server, {name: 'Room Mist'});
-    await createProduct(server, {name: 'Day Cream'});
+    await createProduct(server, {name: 'day cream'});
+    await createProduct(server, {name: 'Äpfel'});
 
     assert.deepEqual(await fetchFieldValues(server, '/products', 'name'), [
-      'Day Cream',
+      'Äpfel',
+      'day cream',
       'Room Mist',
     ]);
   });

@@ -1,12 +1,10 @@
 import {z} from 'zod';
 import {findMediaByPaths} from '../../resources/media/repository.js';
-import {
-  findProduct,
-  saveProduct,
-} from '../../resources/products/editingRepository.js';
+import {findProduct} from '../../resources/products/editingRepository.js';
 import {hasErrors, parseForm} from '../forms/formValues.js';
 import {checkImagePaths, createTextSchema} from '../forms/schemas.js';
 import {SECTIONS} from '../sections.js';
+import {storeProduct} from './productChanges.js';
 
 const productSchema = z.object({
   name: createTextSchema(80).min(1, 'Enter a name.'),
@@ -15,10 +13,11 @@ const productSchema = z.object({
     /^\/(?!\/)[^\s\p{C}\\]*$/u,
     'Enter only the part after the shop’s address, without spaces, such as /p/evening-tea.',
   ),
+  isArchived: z.string(),
 });
 
 /** @returns {import('../forms/addEditingRoutes.js').RecordForm} */
-export const createProductForm = pool => ({
+export const createProductForm = ({pool, clock}) => ({
   section: SECTIONS.product,
   view: 'products/form',
 
@@ -40,12 +39,24 @@ export const createProductForm = pool => ({
     mediaByPath: await findMediaByPaths(pool, [values.imagePath]),
   }),
 
-  saveRecord: async ({values, errors}, {id, identity}) => {
+  saveRecord: async ({values, errors}, {id, identity, stored, editor}) => {
     if (hasErrors(errors)) {
       return {errors};
     }
-    const savedProduct = await saveProduct(pool, {...values, ...identity, id});
-    return savedProduct
+    const isSaved = await storeProduct(
+      {pool, clock},
+      {
+        product: {
+          ...values,
+          ...identity,
+          id,
+          isArchived: Boolean(values.isArchived),
+        },
+        stored,
+        editor,
+      },
+    );
+    return isSaved
       ? {url: SECTIONS.product.url, toast: 'Product saved'}
       : {conflict: await findProduct(pool, id)};
   },

@@ -1,37 +1,44 @@
 import {Router} from 'express';
+import partition from 'lodash-es/partition.js';
 import {findProductUsage} from '../../resources/contentItems/usageRepository.js';
 import {
   countProductTestimonials,
-  deleteProduct,
   findProduct,
 } from '../../resources/products/editingRepository.js';
 import {listProducts} from '../../resources/products/repository.js';
 import {buildSearchText} from '../../text/search.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
 import {addEditingRoutes} from '../forms/addEditingRoutes.js';
-import {loadListPage} from '../listPage.js';
+import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
+import {removeProduct} from './productChanges.js';
 import {createProductForm} from './productForm.js';
 
 const section = SECTIONS.product;
 
+const filterFields = {state: createFilterSchema(['active', 'archived'])};
+
 // The app loads the whole catalog at once, so it is small enough to filter here.
-const searchProducts = async (pool, {searchTerms, limit, offset}) => {
-  const products = (await listProducts(pool)).filter(({name}) =>
+const searchProducts = async (pool, {state, searchTerms, limit, offset}) => {
+  const all = (await listProducts(pool)).filter(({name}) =>
     searchTerms.every(term => buildSearchText(name).includes(term)),
   );
+  const [archived, active] = partition(all, 'isArchived');
+  const products = {active, archived}[state] ?? all;
   return {
     items: products.slice(offset, offset + limit),
+    counts: {all: all.length, active: active.length, archived: archived.length},
     totalCount: products.length,
   };
 };
 
-export const createProductEditingRouter = ({pool}) => {
+export const createProductEditingRouter = dependencies => {
+  const {pool} = dependencies;
   const router = Router();
 
   router.get(section.path, async (request, response) => {
-    const list = await loadListPage(request, {}, filter =>
+    const list = await loadListPage(request, {filterFields}, filter =>
       searchProducts(pool, filter),
     );
     const testimonialCounts = await countProductTestimonials(
@@ -41,13 +48,14 @@ export const createProductEditingRouter = ({pool}) => {
     sendPage(response, 'products/list', {section, list, testimonialCounts});
   });
 
-  addEditingRoutes(router, createProductForm(pool));
+  addEditingRoutes(router, createProductForm(dependencies));
   addDeletionRoutes(router, {
     section,
     view: 'products/delete',
     findRecord: id => findProduct(pool, id),
     findUsage: ({id}) => findProductUsage(pool, id),
-    deleteRecord: ({id}) => deleteProduct(pool, id),
+    deleteRecord: (product, editor) =>
+      removeProduct(dependencies, {product, editor}),
   });
 
   return router;

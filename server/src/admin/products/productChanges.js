@@ -1,0 +1,46 @@
+// Each change is stored in one transaction with its entry in Activity.
+import {withTransaction} from '../../db/withTransaction.js';
+import {recordActivity} from '../../resources/activity/repository.js';
+import {
+  deleteProduct,
+  saveProduct,
+} from '../../resources/products/editingRepository.js';
+
+const describeSave = (product, stored) => {
+  if (!stored) {
+    return 'Added';
+  }
+  if (product.isArchived === stored.isArchived) {
+    return '';
+  }
+  return product.isArchived ? 'Archived' : 'Taken out of the archive';
+};
+
+/** Returns false when a concurrent editor has saved the product. */
+export const storeProduct = ({pool, clock}, {product, stored, editor}) =>
+  withTransaction(pool, async client => {
+    if (!(await saveProduct(client, product))) {
+      return false;
+    }
+    await recordActivity(client, {
+      actor: editor.email,
+      action: 'edited',
+      subject: 'Product',
+      title: product.name,
+      detail: describeSave(product, stored),
+      now: clock.now(),
+    });
+    return true;
+  });
+
+export const removeProduct = ({pool, clock}, {product, editor}) =>
+  withTransaction(pool, async client => {
+    await deleteProduct(client, product.id);
+    await recordActivity(client, {
+      actor: editor.email,
+      action: 'deleted',
+      subject: 'Product',
+      title: product.name,
+      now: clock.now(),
+    });
+  });
