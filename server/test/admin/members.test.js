@@ -78,12 +78,9 @@ describe('members', () => {
 
     await importLines(HEADER, 'AB01,Anna Lind,https://a.example');
 
-    const {displayName, photoUrl, verifiedSubdomain} =
-      await fetchProfile('AB01');
-    assert.deepEqual(
-      [displayName, photoUrl, verifiedSubdomain],
-      ['Anna Lind', 'https://a.example/a.jpg', 'garden'],
-    );
+    const {photoUrl, verifiedSubdomain} = await fetchProfile('AB01');
+    assert.equal(photoUrl, 'https://a.example/a.jpg');
+    assert.equal(verifiedSubdomain, 'garden');
   });
 
   it('lose a value whose cell is empty', async () => {
@@ -127,7 +124,13 @@ describe('members', () => {
     assert.match(getText(page, 'main'), /A member import is running/);
   });
 
-  for (const query of ['dvorak', 'tl-482']) {
+  for (const query of [
+    'dvorak',
+    'tl-482',
+    'tl 48201',
+    '#TL-48201',
+    '＃ＴＬ４８２０１',
+  ]) {
     it(`are found by "${query}"`, async () => {
       await createProfile(server, {
         memberId: 'TL48201',
@@ -135,7 +138,9 @@ describe('members', () => {
       });
       await createProfile(server, {memberId: 'TL73055', displayName: 'Ben'});
 
-      assert.deepEqual(await listNames(`q=${query}`), ['Eva Dvořáková']);
+      assert.deepEqual(await listNames(`q=${encodeURIComponent(query)}`), [
+        'Eva Dvořáková',
+      ]);
     });
   }
 

@@ -1,6 +1,7 @@
 import {InvalidMediaError} from '../../resources/media/InvalidMediaError.js';
 import {ProfilesLockedError} from '../../resources/profiles/editingRepository.js';
 import {InvalidImportError} from '../../resources/profiles/import/InvalidImportError.js';
+import {RemovalLimitError} from '../../resources/profiles/import/RemovalLimitError.js';
 
 /** The job process was killed, by its memory watchdog or by the system's. */
 export class JobMemoryError extends Error {}
@@ -9,6 +10,7 @@ const ERROR_CLASSES = {
   InvalidImportError,
   InvalidMediaError,
   ProfilesLockedError,
+  RemovalLimitError,
 };
 
 // A message between processes keeps neither an error's class nor its own properties.

@@ -96,8 +96,5 @@ export const listProfiles = async (pool, {searchTerms, limit, offset}) => {
   return {items, totalCount};
 };
 
-/** Throws a ProfilesLockedError during an import. */
-export const deleteProfile = (pool, memberId) =>
-  withProfileLock(pool, client =>
-    client.query('DELETE FROM profiles WHERE member_id = $1', [memberId]),
-  );
+export const deleteProfile = (client, memberId) =>
+  client.query('DELETE FROM profiles WHERE member_id = $1', [memberId]);

@@ -2,14 +2,12 @@ import {MEMBER_ID_PATTERN, SUBDOMAIN_PATTERN} from '../../../apiSpec.js';
 import {HTTP_URL_MESSAGE, isHttpUrl} from '../../../text/httpUrl.js';
 
 const MAX_NAME_LENGTH = 100;
-// U+FFFD marks a letter that an earlier conversion of the file has lost.
-const UNREADABLE_CHARACTER = /[\p{Cc}\uFFFD]/u;
 
 /** Converts full-width characters and removes invisible ones. */
 const normalizeCode = text => text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 
 // Must accept what the app's Studio accepts.
-const cleanMemberId = text =>
+const normalizeMemberId = text =>
   normalizeCode(text)
     .replace(/[\s\p{Pd}]/gu, '')
     .replace(/^#/, '')
@@ -22,7 +20,7 @@ export const extractHostname = text =>
     .toLowerCase()
     .replace(/^(?:https?:\/\/)?([^/?#.]*\.[^/?#]*).*$/, '$1');
 
-const cleanSubdomain = (text, {businessDomain}) => {
+const normalizeSubdomain = (text, {businessDomain}) => {
   const hostname = extractHostname(text);
   const suffix = `.${businessDomain}`;
   return businessDomain && hostname.endsWith(suffix)
@@ -30,7 +28,7 @@ const cleanSubdomain = (text, {businessDomain}) => {
     : hostname;
 };
 
-const cleanUrl = text => text.replace(/\p{Cf}/gu, '').trim();
+const normalizeUrl = text => text.replace(/\p{Cf}/gu, '').trim();
 
 /** The columns of the member file, in the order of its template. */
 export const COLUMNS = [
@@ -38,7 +36,7 @@ export const COLUMNS = [
     name: 'member_id',
     field: 'memberId',
     isRequired: true,
-    cleanValue: cleanMemberId,
+    normalizeValue: normalizeMemberId,
     isValid: value => MEMBER_ID_PATTERN.test(value),
     message: 'A member ID has 4 to 20 letters or digits.',
   },
@@ -46,16 +44,15 @@ export const COLUMNS = [
     name: 'display_name',
     field: 'displayName',
     isRequired: true,
-    cleanValue: text => text.normalize().replace(/\s+/g, ' ').trim(),
-    isValid: value =>
-      value.length <= MAX_NAME_LENGTH && !UNREADABLE_CHARACTER.test(value),
-    message: `A name has at most ${MAX_NAME_LENGTH} characters, and no control characters or “\uFFFD”.`,
+    normalizeValue: text => text.normalize().replace(/\s+/g, ' ').trim(),
+    isValid: value => value.length <= MAX_NAME_LENGTH && !/\p{Cc}/u.test(value),
+    message: `A name has at most ${MAX_NAME_LENGTH} characters, and no control characters.`,
   },
   {
     name: 'referral_url',
     field: 'referralUrl',
     isRequired: true,
-    cleanValue: cleanUrl,
+    normalizeValue: normalizeUrl,
     isValid: isHttpUrl,
     message: HTTP_URL_MESSAGE,
   },
@@ -63,7 +60,7 @@ export const COLUMNS = [
     name: 'photo_url',
     field: 'photoUrl',
     isRequired: false,
-    cleanValue: cleanUrl,
+    normalizeValue: normalizeUrl,
     isValid: isHttpUrl,
     message: HTTP_URL_MESSAGE,
   },
@@ -71,7 +68,7 @@ export const COLUMNS = [
     name: 'verified_subdomain',
     field: 'verifiedSubdomain',
     isRequired: false,
-    cleanValue: cleanSubdomain,
+    normalizeValue: normalizeSubdomain,
     isValid: value => SUBDOMAIN_PATTERN.test(value),
     message:
       'A subdomain has 3 to 30 letters, digits or hyphens. A full address must be on the business domain that you enter with the file.',

@@ -7,36 +7,25 @@ import {InvalidImportError} from './InvalidImportError.js';
 const MAX_ROW_KILOBYTES = 64;
 const MAX_ROW_BYTES = MAX_ROW_KILOBYTES * 1024;
 
-const ENCODING_MESSAGE =
-  'This file is not a CSV file in UTF-8. In Excel, choose File > Save As > “CSV UTF-8”. In LibreOffice, save as “Text CSV” with the character set “Unicode (UTF-8)”.';
+export const UTF8_HINT =
+  'In Excel, choose File > Save As > “CSV UTF-8”. In LibreOffice, save as “Text CSV” with the character set “Unicode (UTF-8)”.';
 
-const createFileError = message => new InvalidImportError([{message}]);
-
-/** Passes the bytes on while they are UTF-8 text. */
-async function* validateChunks(chunks) {
-  const decoder = new TextDecoder('utf-8', {fatal: true});
-  try {
-    for await (const chunk of chunks) {
-      const text = decoder.decode(chunk, {stream: true});
-      // max_record_size does not count delimiters, so it misses a row of empty cells.
-      if (chunk.length === MAX_ROW_BYTES && !/[\r\n]/.test(text)) {
-        throw createFileError(
-          `A row is longer than the limit of ${MAX_ROW_KILOBYTES} KB.`,
-        );
-      }
-      yield chunk;
+// max_record_size does not count delimiters, so it misses a row of empty cells.
+async function* rejectEndlessRow(chunks) {
+  for await (const chunk of chunks) {
+    const hasLineEnd = chunk.includes('\n') || chunk.includes('\r');
+    if (chunk.length === MAX_ROW_BYTES && !hasLineEnd) {
+      throw new InvalidImportError([
+        {message: `A row is longer than the limit of ${MAX_ROW_KILOBYTES} KB.`},
+      ]);
     }
-    decoder.decode();
-  } catch (error) {
-    throw error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA'
-      ? createFileError(ENCODING_MESSAGE)
-      : error;
+    yield chunk;
   }
 }
 
 /**
- * Streams the file's rows, empty ones included. Iteration throws an
- * InvalidImportError, or a CsvError for malformed quoting.
+ * Streams the file's rows, empty ones included. Bytes that are not UTF-8 become
+ * U+FFFD. Iteration throws an InvalidImportError, or a CsvError for malformed quoting.
  *
  * @param {string} filePath
  * @param {import('csv-parse').Options & {start?: number}} options `start` is a byte offset.
@@ -45,9 +34,8 @@ async function* validateChunks(chunks) {
 export const readCsvRows = (filePath, {start, ...options}) =>
   pipeline(
     createReadStream(filePath, {start, highWaterMark: MAX_ROW_BYTES}),
-    validateChunks,
+    rejectEndlessRow,
     parse({
-      bom: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       max_record_size: MAX_ROW_BYTES,
       relax_column_count: true,

@@ -1,6 +1,6 @@
 import {CsvError} from 'csv-parse';
 import {COLUMNS} from './columns.js';
-import {readCsvRows} from './csvFile.js';
+import {readCsvRows, UTF8_HINT} from './csvFile.js';
 import {InvalidImportError} from './InvalidImportError.js';
 
 /**
@@ -9,6 +9,7 @@ import {InvalidImportError} from './InvalidImportError.js';
  * @property {number} rowNumber
  * @property {number} endOffset The byte offset of the first row below the header.
  * @property {number} cellCount
+ * @property {boolean} isBinary
  * @property {(typeof COLUMNS[number] & {index: number})[]} columns
  */
 
@@ -36,6 +37,7 @@ const listCandidates = async (filePath, delimiter) => {
       rowNumber: records,
       endOffset: bytes,
       cellCount: cells.length,
+      isBinary: cells.some(cell => cell.includes('\0')),
       columns: matchColumns(cells),
     });
   };
@@ -84,6 +86,12 @@ export const findHeader = async filePath => {
         throw new InvalidImportError(problems);
       }
       return header;
+    }
+    // UTF-16 text and Excel workbooks contain NUL bytes.
+    if (candidates.some(({isBinary}) => isBinary)) {
+      throw new InvalidImportError([
+        {message: `This file is not a CSV file in UTF-8. ${UTF8_HINT}`},
+      ]);
     }
   }
   throw new InvalidImportError([

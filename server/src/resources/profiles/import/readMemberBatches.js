@@ -1,11 +1,22 @@
 import {CsvError} from 'csv-parse';
-import {readCsvRows} from './csvFile.js';
+import {readCsvRows, UTF8_HINT} from './csvFile.js';
 import {findHeader} from './findHeader.js';
 import {InvalidImportError} from './InvalidImportError.js';
 
 const BATCH_ROW_COUNT = 500;
 
 const isBlank = cell => cell.trim() === '';
+
+/** Returns what is wrong with `cell`, whose normalized form is `value`, if anything. */
+const checkCell = (cell, {value, column}) => {
+  if (cell.includes('\uFFFD')) {
+    return `This cell is not in UTF-8. ${UTF8_HINT}`;
+  }
+  if (value ? column.isValid(value) : !column.isRequired) {
+    return undefined;
+  }
+  return isBlank(cell) ? 'This cell is empty.' : column.message;
+};
 
 /** Returns the row's member, which is usable only if the row has no problems. */
 const parseRow = (cells, {rowNumber, header, options}) => {
@@ -18,10 +29,10 @@ const parseRow = (cells, {rowNumber, header, options}) => {
   const problems = [];
   for (const column of header.columns) {
     const cell = cells[column.index] ?? '';
-    const value = column.cleanValue(cell, options);
+    const value = column.normalizeValue(cell, options);
     member[column.field] = value || null;
-    if (value ? !column.isValid(value) : column.isRequired) {
-      const message = isBlank(cell) ? 'This cell is empty.' : column.message;
+    const message = checkCell(cell, {value, column});
+    if (message) {
       problems.push({rowNumber, column: column.name, value: cell, message});
     }
   }
