@@ -3,6 +3,7 @@ import OpenApiValidator from 'express-openapi-validator';
 import {API_SPEC} from './apiSpec.js';
 import {rejectUnknownPath} from './middleware/errorHandler.js';
 import {createAdviceRouter} from './resources/advice/routes.js';
+import {createClaimTermRouter} from './resources/claimTerms/routes.js';
 import {createDeviceRouter} from './resources/devices/routes.js';
 import {createEventRouter} from './resources/events/routes.js';
 import {createHealthRouter} from './resources/health/routes.js';
@@ -50,6 +51,7 @@ export const createApiRouter = dependencies => {
   router.use('/advice', createAdviceRouter(dependencies));
   router.use('/products', createProductRouter(dependencies));
   router.use('/events', createEventRouter(dependencies));
+  router.use('/claim-terms', createClaimTermRouter(dependencies));
   router.use('/profiles', createProfileRouter(dependencies));
   router.use('/devices', createDeviceRouter(dependencies));
   router.use('/health', createHealthRouter(dependencies));

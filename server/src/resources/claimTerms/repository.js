@@ -1,3 +1,5 @@
+import difference from 'lodash-es/difference.js';
+import union from 'lodash-es/union.js';
 import {getStarterTerms} from './starterTerms.js';
 
 /** @returns {Promise<string[]>} */
@@ -9,9 +11,16 @@ export const findClaimTerms = async (pool, lang) => {
   return rows[0]?.terms ?? getStarterTerms(lang);
 };
 
-export const saveClaimTerms = (pool, lang, terms) =>
-  pool.query(
+/** Call it in a transaction. */
+export const changeClaimTerms = async (
+  client,
+  {lang, addedTerms, removedTerms},
+) => {
+  await client.query('LOCK TABLE claim_term_lists IN EXCLUSIVE MODE');
+  const storedTerms = await findClaimTerms(client, lang);
+  await client.query(
     `INSERT INTO claim_term_lists (lang, terms) VALUES ($1, $2)
      ON CONFLICT (lang) DO UPDATE SET terms = $2`,
-    [lang, terms],
+    [lang, union(difference(storedTerms, removedTerms), addedTerms)],
   );
+};
