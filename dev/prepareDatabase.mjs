@@ -4,7 +4,7 @@ import {runMigrations} from '../server/src/db/runMigrations.js';
 import {withClient} from '../server/src/db/withClient.js';
 import {createDatabase} from '../server/test/support/database.js';
 import {seedDatabase} from './seed/seedDatabase.mjs';
-import {DEMO_EDITOR} from './seed/seedEditor.mjs';
+import {DEMO_ACCOUNTS} from './seed/seedEditor.mjs';
 
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
@@ -26,7 +26,7 @@ export const prepareDatabase = (environment, siteUrl) =>
     await createDatabaseIfAbsent(config.databaseUrl);
     await runMigrations(config.databaseUrl);
     await seedDatabase(config, siteUrl);
-    console.log(
-      `Back office login: ${DEMO_EDITOR.email} / ${DEMO_EDITOR.password}`,
-    );
+    for (const [role, {email, password}] of Object.entries(DEMO_ACCOUNTS)) {
+      console.log(`Back office ${role}: ${email} / ${password}`);
+    }
   });

@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {systemClock} from '../../server/src/clock.js';
 import {createPool} from '../../server/src/db/createPool.js';
 import {seedContent} from './seedContent.mjs';
-import {seedEditor} from './seedEditor.mjs';
+import {seedAccounts} from './seedEditor.mjs';
 import {seedMedia} from './seedMedia.mjs';
 
 const isDatabaseEmpty = async pool => {
@@ -23,7 +23,7 @@ export const seedDatabase = async (config, siteUrl) => {
   try {
     if (await isDatabaseEmpty(pool)) {
       await seedContent(dependencies, {siteUrl});
-      await seedEditor(dependencies);
+      await seedAccounts(dependencies);
     } else if (!existsSync(config.mediaDirectory)) {
       // Another checkout seeded this database. The files get the same hashed names.
       await seedMedia(dependencies);

@@ -2,6 +2,7 @@ import {
   convertToHttpError,
   logRequestError,
 } from '../middleware/errorHandler.js';
+import {LastAdministratorError} from '../resources/editors/teamRepository.js';
 import {InvalidMediaError} from '../resources/media/InvalidMediaError.js';
 import {MediaDirectoryError} from '../resources/media/MediaDirectoryError.js';
 import {ProfilesLockedError} from '../resources/profiles/editingRepository.js';
@@ -31,6 +32,12 @@ const PAGES_BY_STATUS = {
     icon: 'file-search-outline',
     title: 'Page not found',
     message: 'It may have been deleted, or the address is incomplete.',
+  },
+  410: {
+    icon: 'link-variant-off',
+    title: 'This link no longer works',
+    message:
+      'A link works once, for 7 days, and a newer one replaces it. If you have chosen a password, sign in. Otherwise ask an administrator for a new link.',
   },
   413: {
     icon: 'weight',
@@ -96,6 +103,12 @@ const convertToPageError = error => {
     return new PageError(
       409,
       'A member import is running. Try again when it has finished.',
+    );
+  }
+  if (error instanceof LastAdministratorError) {
+    return new PageError(
+      409,
+      'The team needs an administrator. Give that role to someone else first.',
     );
   }
   // Routes check references first, so this is a colleague's concurrent change.

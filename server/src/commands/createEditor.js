@@ -12,5 +12,8 @@ await runEditorCommand(async (client, email) => {
       `The editor ${email} already exists. Use editor:reset-password for a new password.`,
     );
   }
-  console.log(`Created the editor ${email}.\nPassword: ${password}`);
+  return {
+    activity: {action: 'invited', detail: 'Administrator'},
+    output: `Created the administrator ${email}.\nPassword: ${password}`,
+  };
 });

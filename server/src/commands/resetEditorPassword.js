@@ -12,7 +12,8 @@ await runEditorCommand(async (client, email) => {
   if (!(await changePassword(client, {email, password}))) {
     throw createUnknownEditorError(email);
   }
-  console.log(
-    `Reset the password of ${email} and ended their sessions.\nPassword: ${password}`,
-  );
+  return {
+    activity: {action: 'edited', detail: 'Password reset'},
+    output: `Reset the password of ${email} and ended their sessions.\nPassword: ${password}`,
+  };
 });

@@ -3,6 +3,7 @@ import {execFile} from 'node:child_process';
 import {describe, it} from 'node:test';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
+import {createEditor} from '../../src/resources/editors/passwords.js';
 import {
   createBrowser,
   EDITOR,
@@ -45,14 +46,14 @@ describe('editor commands', () => {
     );
   });
 
-  it('refuse to create an editor twice', async () => {
+  it('reject an editor that exists', async () => {
     await assert.rejects(runCommand('createEditor', EDITOR.email), {
       code: 1,
       stderr: /already exists/,
     });
   });
 
-  it('refuse an argument that is not an email address', async () => {
+  it('reject an argument that is not an email address', async () => {
     await assert.rejects(runCommand('createEditor', 'ben'), {
       code: 1,
       stderr: /an email address/,
@@ -65,8 +66,17 @@ describe('editor commands', () => {
     assert.equal(await canSignIn(server, {password}), true);
   });
 
+  it('keep the last administrator', async () => {
+    await assert.rejects(runCommand('removeEditor', EDITOR.email), {
+      code: 1,
+      stderr: /last administrator/,
+    });
+  });
+
   for (const name of ['resetEditorPassword', 'removeEditor']) {
     it(`sign the editor out on ${name}`, async () => {
+      await createEditor(server.pool, {...EDITOR, email: 'ben@example.com'});
+
       await runCommand(name, EDITOR.email);
 
       assert.equal(await browser.isSignedIn(), false);
@@ -107,10 +117,8 @@ describe('changing one’s password', () => {
 
     await submitChange();
 
-    assert.deepEqual(
-      [await browser.isSignedIn(), await otherBrowser.isSignedIn()],
-      [true, false],
-    );
+    assert.equal(await browser.isSignedIn(), true);
+    assert.equal(await otherBrowser.isSignedIn(), false);
   });
 
   for (const [name, value, expectedError] of [
@@ -118,7 +126,7 @@ describe('changing one’s password', () => {
     ['newPassword', 'short', /at least 12 characters/],
     ['repeatedPassword', 'linden in the evening', /not the same/],
   ]) {
-    it(`refuses "${value}" as ${name}`, async () => {
+    it(`rejects "${value}" as ${name}`, async () => {
       const page = await submitChange({[name]: value});
 
       assert.match(getFieldError(page, name), expectedError);

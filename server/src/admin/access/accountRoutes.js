@@ -2,26 +2,12 @@ import {Router} from 'express';
 import {z} from 'zod';
 import {changePassword} from '../../resources/editors/passwords.js';
 import {hasErrors, parseForm} from '../forms/formValues.js';
-import {createTextSchema} from '../forms/schemas.js';
 import {redirectWithToast, sendPage} from '../rendering.js';
 import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
+import {createNewPasswordSchema, MIN_PASSWORD_LENGTH} from './newPassword.js';
 import {startSession} from './session.js';
 
-const MIN_PASSWORD_LENGTH = 12;
-
-const passwordSchema = z
-  .object({
-    currentPassword: z.string(),
-    newPassword: createTextSchema(200).min(
-      MIN_PASSWORD_LENGTH,
-      `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
-    ),
-    repeatedPassword: z.string(),
-  })
-  .refine(values => values.repeatedPassword === values.newPassword, {
-    path: ['repeatedPassword'],
-    error: 'This is not the same as the new password.',
-  });
+const passwordSchema = createNewPasswordSchema({currentPassword: z.string()});
 
 // Passwords are never sent back to the browser.
 const sendAccountPage = (response, errors) =>
@@ -55,7 +41,10 @@ export const createAccountRouter = dependencies => {
       email,
       password: values.newPassword,
     });
-    await startSession(request, {editor, timeZone: request.session.timeZone});
+    await startSession(dependencies, request, {
+      editor,
+      timeZone: request.session.timeZone,
+    });
     return redirectWithToast(response, '/admin/account', 'Password changed');
   });
 

@@ -18,7 +18,7 @@ const allowRole = role => (request, response, next) => {
  */
 export const createRouteGuard = () => {
   const guard = Router();
-  guard.all(['/', '/account', '/sign-out'], allowRole('translator'));
+  guard.all(['/', '/account'], allowRole('translator'));
 
   for (const {path, role} of Object.values(SECTIONS)) {
     if (role === 'translator') {

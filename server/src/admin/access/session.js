@@ -1,8 +1,12 @@
 import {promisify} from 'node:util';
 import connectPgSimple from 'connect-pg-simple';
 import expressSession from 'express-session';
-import {findSessionEditor} from '../../resources/editors/repository.js';
+import {
+  findSessionEditor,
+  recordSignIn,
+} from '../../resources/editors/repository.js';
 import {PageError, requireRecord} from '../errorPages.js';
+import {isTimeZone} from '../forms/localTime.js';
 import {buildCookieOptions} from './cookies.js';
 import {getCsrfToken} from './csrf.js';
 import {listEditableLanguages} from './roles.js';
@@ -73,8 +77,14 @@ export const endSession = ({session}) =>
   promisify(session.destroy).call(session);
 
 /** Replaces the request's session with one that has a new ID. */
-export const startSession = async (request, {editor, timeZone}) => {
-  await promisify(request.session.regenerate).call(request.session);
+export const startSession = async (
+  {pool, clock},
+  request,
+  {editor, timeZone},
+) => {
   const {id, passwordRevision} = editor;
-  Object.assign(request.session, {account: {id, passwordRevision}, timeZone});
+  await recordSignIn(pool, {id, now: clock.now()});
+  await promisify(request.session.regenerate).call(request.session);
+  request.session.account = {id, passwordRevision};
+  request.session.timeZone = isTimeZone(timeZone) ? timeZone : 'UTC';
 };

@@ -1,7 +1,6 @@
 import express from 'express';
 import {z} from 'zod';
 import {readFormValues} from '../forms/formValues.js';
-import {isTimeZone} from '../forms/localTime.js';
 import {redirectWithToast, sendView} from '../rendering.js';
 import {checkCredentials, THROTTLED_MESSAGE} from './checkCredentials.js';
 import {createAnonymousCsrf} from './csrf.js';
@@ -10,7 +9,7 @@ import {endSession, startSession} from './session.js';
 const signInSchema = z.object({
   email: z.string(),
   password: z.string(),
-  timeZone: z.string().refine(isTimeZone).catch('UTC'),
+  timeZone: z.string(),
   returnTo: z
     .string()
     .regex(/^\/admin\/[!-~]*$/)
@@ -62,7 +61,10 @@ export const createSignInRouter = dependencies => {
     if (!editor) {
       return rejectSignIn(401, 'The email address or the password is wrong.');
     }
-    await startSession(request, {editor, timeZone: values.timeZone});
+    await startSession(dependencies, request, {
+      editor,
+      timeZone: values.timeZone,
+    });
     return redirectWithToast(response, values.returnTo);
   });
 

@@ -28,7 +28,7 @@ export const changePassword = async (pool, {email, password}) =>
 /** Returns the editor with these credentials, or undefined. */
 export const authenticateEditor = async (pool, {email, password}) => {
   const editor = await findEditorByEmail(pool, email);
-  if (!editor) {
+  if (!editor?.passwordHash) {
     // The response time must not reveal whether the account exists.
     await hashPassword(password);
     return undefined;

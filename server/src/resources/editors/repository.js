@@ -44,20 +44,19 @@ export const findSessionEditor = (pool, {id, passwordRevision}) =>
     [id, passwordRevision],
   );
 
-/** Invalidates the editor's sessions. Returns undefined for an unknown `email`. */
+/** Invalidates the editor's sessions and link. Returns undefined for an unknown `email`. */
 export const updatePasswordHash = (pool, {email, passwordHash}) =>
   queryEditor(
     pool,
-    `UPDATE editors SET password_hash = $2, password_revision = password_revision + 1
+    `UPDATE editors SET password_hash = $2, password_revision = password_revision + 1,
+       link_token_hash = NULL
      WHERE email = $1
      RETURNING ${EDITOR_COLUMNS}`,
     [email.toLowerCase(), passwordHash],
   );
 
-/** Returns undefined for an unknown `email`. */
-export const deleteEditor = (pool, email) =>
-  queryEditor(
-    pool,
-    `DELETE FROM editors WHERE email = $1 RETURNING ${EDITOR_COLUMNS}`,
-    [email.toLowerCase()],
-  );
+export const recordSignIn = (pool, {id, now}) =>
+  pool.query('UPDATE editors SET last_sign_in_at = $2 WHERE id = $1', [
+    id,
+    now,
+  ]);

@@ -11,9 +11,13 @@ import {
 // It redirects a signed-in editor to the account page, which is the cheapest one.
 const SIGN_IN_URL = '/admin/sign-in?returnTo=/admin/account';
 
-export const setUpSignInForm = form => {
+export const fillTimeZone = form => {
   form.elements.timeZone.value =
     Intl.DateTimeFormat().resolvedOptions().timeZone;
+};
+
+export const setUpSignInForm = form => {
+  fillTimeZone(form);
   // After a failed attempt, the server fills in the email address.
   const {email, password} = form.elements;
   if (!form.contains(document.activeElement)) {
