@@ -5,7 +5,12 @@ import {useThemedStyles} from '../hooks/useThemedStyles';
 import AppText from './AppText';
 
 /** Sets the `<accent>` part of the string at `i18nKey` in italic accent color. */
-const AccentHeadline = ({i18nKey, variant = 'headlineLarge', style}) => {
+const AccentHeadline = ({
+  i18nKey,
+  values,
+  variant = 'headlineLarge',
+  style,
+}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <AppText
@@ -15,6 +20,7 @@ const AccentHeadline = ({i18nKey, variant = 'headlineLarge', style}) => {
       style={style}>
       <Trans
         i18nKey={i18nKey}
+        values={values}
         components={{accent: <Text style={styles.accent} />}}
       />
     </AppText>

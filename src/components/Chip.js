@@ -45,7 +45,8 @@ const Chip = ({
         <AppText
           variant="labelMedium"
           color={color}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.label}>
           {label}
         </AppText>
       )}
@@ -67,6 +68,7 @@ const createStyles = colors =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
+    label: {flexShrink: 1},
     iconOnly: {aspectRatio: 1, justifyContent: 'center', paddingHorizontal: 0},
     withLeading: {paddingLeft: 3},
     selected: {borderColor: colors.primary, backgroundColor: colors.primary},

@@ -10,9 +10,6 @@ import Button from './Button';
 import Icon from './Icon';
 import LeafMark from './LeafMark';
 
-// In less height, the artwork would push the button out of view.
-const ARTWORK_MIN_HEIGHT = 370;
-
 const IconArtwork = ({icon}) => {
   const {colors} = useTheme();
   return (
@@ -25,8 +22,18 @@ const IconArtwork = ({icon}) => {
   );
 };
 
-/** Fills its parent. `action` holds the props of its one Button. */
-const EmptyState = ({icon, title, text, action}) => {
+/**
+ * Fills its parent. `action` holds the props of its one Button. In less than
+ * `artworkMinHeight`, the artwork would push that button out of view.
+ */
+const EmptyState = ({
+  icon,
+  artwork = <IconArtwork icon={icon} />,
+  artworkMinHeight = 370,
+  title,
+  text,
+  action,
+}) => {
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const {fontScale} = useWindowDimensions();
   const [height, setHeight] = useState(Infinity);
@@ -38,9 +45,7 @@ const EmptyState = ({icon, title, text, action}) => {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}>
-      {!isKeyboardOpen && height >= ARTWORK_MIN_HEIGHT * fontScale && (
-        <IconArtwork icon={icon} />
-      )}
+      {!isKeyboardOpen && height >= artworkMinHeight * fontScale && artwork}
       <AppText role="heading" variant="headlineMedium" style={styles.title}>
         {title}
       </AppText>

@@ -11,7 +11,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** Without a `message`, it tells whether the connection or the server is missing. */
-const OfflineBanner = ({message, onRetry}) => {
+const OfflineBanner = ({message, onRetry, style}) => {
   const {t} = useTranslation();
   const isConnected = useSelector(selectIsConnected);
   const explanation =
@@ -21,7 +21,7 @@ const OfflineBanner = ({message, onRetry}) => {
   useAnnouncement(`${t('common.offline')}. ${explanation}`);
 
   return (
-    <FadeIn style={styles.banner}>
+    <FadeIn style={[styles.banner, style]}>
       <Icon name="cloud-off-outline" size={18} color="tertiary" />
       <AppText
         role="alert"

@@ -19,7 +19,11 @@ const QuestionCard = ({question, detail, answer, isExpanded, onToggle}) => {
         onPress={onToggle}
         style={styles.header}>
         <View style={styles.texts}>
-          <AppText variant="titleMedium">{question}</AppText>
+          <AppText
+            variant="titleMedium"
+            style={fontSize === 'l' && styles.largeQuestion}>
+            {question}
+          </AppText>
           {detail && (
             <AppText variant="bodySmall" color="onSurfaceVariant">
               {detail}
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     padding: SPACE.lg,
   },
   texts: {flex: 1, gap: SPACE.xs},
+  largeQuestion: {fontSize: READER_TYPE.l.body.fontSize, lineHeight: 28},
   answer: {
     gap: SPACE.md,
     marginTop: -SPACE.xs,

@@ -14,11 +14,16 @@ import Notice from './Notice';
 import Touchable from './Touchable';
 
 /** @param {{label: string, search: ReturnType<typeof import('../hooks/useSearch').useSearch>}} props */
-const SearchField = ({label, search, style}) => {
+const SearchField = ({label, search, onFocusChange, style}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+
+  const handleFocusChange = hasFocus => {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  };
 
   return (
     <View style={[styles.container, style]}>
@@ -36,8 +41,8 @@ const SearchField = ({label, search, style}) => {
           placeholderTextColor={colors.onSurfaceVariant}
           value={search.text}
           onChangeText={search.setText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           hitSlop={SPACE.xs}
           autoCapitalize="none"
           autoCorrect={false}

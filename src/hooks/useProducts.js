@@ -1,21 +1,14 @@
-import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {
+  PRODUCTS_QUERY,
+  selectAvailableProducts,
+  selectProductFinder,
+} from '../store/api/productSelectors';
 import {useContentList} from './useContentList';
 
-/** The product list of `useContentList`, with a lookup by IDs. */
-export const useProducts = () => {
-  const list = useContentList({resource: 'products'});
-
-  /**
-   * Keeps the order of `productIds`, and omits those that no longer exist.
-   *
-   * @type {(productIds: string[]) => import('../services/api/types').Product[]}
-   */
-  const findProducts = useMemo(() => {
-    const productsById = new Map(
-      list.items.map(product => [product.id, product]),
-    );
-    return productIds => productIds.flatMap(id => productsById.get(id) ?? []);
-  }, [list.items]);
-
-  return {...list, findProducts};
-};
+/** The list of `useContentList`. `items` omits archived products, and `findProducts` finds them. */
+export const useProducts = () => ({
+  ...useContentList(PRODUCTS_QUERY),
+  items: useSelector(selectAvailableProducts),
+  findProducts: useSelector(selectProductFinder),
+});

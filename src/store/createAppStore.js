@@ -6,7 +6,8 @@ import {
 import {showErrorToast} from '../feedback/toast';
 import {createSerialRunner} from '../utils/createSerialRunner';
 import {contentApi} from './api/contentApi';
-import {listCacheListener, listCacheSlice} from './api/listCacheSlice';
+import {listCacheListeners} from './api/listCacheListeners';
+import {listCacheSlice} from './api/listCacheSlice';
 import {reconnectListener} from './api/reconnectListener';
 import {requestFailureListener} from './api/requestFailureListener';
 import {
@@ -46,7 +47,7 @@ const LISTENERS = [
   languageListener,
   reconnectListener,
   requestFailureListener,
-  listCacheListener,
+  ...listCacheListeners,
   ...articleListeners,
   ...notificationListeners,
 ];

@@ -3,11 +3,9 @@ import {SPACE} from '../../constants/tokens';
 import Card from '../Card';
 import Skeleton, {SkeletonBlock} from '../Skeleton';
 
-const CARD_COUNT = 4;
-
-const CardListSkeleton = () => (
+const CardListSkeleton = ({cardCount = 4}) => (
   <Skeleton style={styles.list}>
-    {Array.from({length: CARD_COUNT}, (_, index) => (
+    {Array.from({length: cardCount}, (_, index) => (
       <Card key={index} style={styles.card}>
         <SkeletonBlock width="35%" height={12} />
         <SkeletonBlock width="90%" height={18} />

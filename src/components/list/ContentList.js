@@ -1,64 +1,57 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {
-  ActivityIndicator,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {RefreshControl, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {SPACE} from '../../constants/tokens';
-import Button from '../Button';
+import {useKeyboardHeight} from '../../feedback/useKeyboardHeight';
+import {isInEnglish} from '../../utils/listOrder';
 import FailureState from '../FailureState';
 import CardListSkeleton from './CardListSkeleton';
+import EnglishSectionHeading from './EnglishSectionHeading';
+import NextPageFooter from './NextPageFooter';
+import {usePaging} from './usePaging';
 
 // FlashList anchors the scroll position by default, which hides prepended items.
 const SCROLL_ANCHORING = {disabled: true};
 
 const CardGap = () => <View style={styles.cardGap} />;
 
-const NextPageFooter = ({list}) => {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  return (
-    <View style={styles.footer}>
-      {list.hasFailed || list.isOffline ? (
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          variant="tonal"
-          isCompact
-          onPress={list.loadNextPage}
-        />
-      ) : (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.primary}
-        />
-      )}
-    </View>
-  );
-};
-
 /**
- * Shows `list` with paging and pull to refresh, or its loading, failure or empty state.
+ * Shows `list` with paging and pull to refresh, or its loading, failure or empty
+ * state. A `ListHeaderComponent` shows in every state, and `footer` follows the
+ * last page.
  *
  * @param {{list: ReturnType<typeof import('../../hooks/useContentList').useContentList>}} props
  */
 const ContentList = ({
   list,
+  renderItem,
   emptyState,
   skeleton = <CardListSkeleton />,
+  footer,
   bottomInset = 0,
   ...flashListProps
 }) => {
   const {colors} = useTheme();
+  const keyboardHeight = useKeyboardHeight();
+  const handleEndReached = usePaging(list);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  if (list.items.length === 0) {
+  const firstEnglishItem =
+    list.hasEnglishSection && list.items.find(isInEnglish);
+
+  const renderRow = info => (
+    <>
+      {info.item === firstEnglishItem && (
+        <EnglishSectionHeading isAtTop={info.index === 0} />
+      )}
+      {renderItem(info)}
+    </>
+  );
+
+  const renderEmptyList = () => {
     if (list.isLoading) {
       return skeleton;
     }
@@ -67,7 +60,14 @@ const ContentList = ({
     ) : (
       emptyState
     );
-  }
+  };
+
+  const renderFooter = () => {
+    if (list.items.length === 0) {
+      return list.isLoading ? null : footer;
+    }
+    return list.hasNextPage ? <NextPageFooter list={list} /> : footer;
+  };
 
   return (
     <FlashList
@@ -76,11 +76,12 @@ const ContentList = ({
       testID="content-list"
       data={list.items}
       keyExtractor={item => item.id}
+      renderItem={renderRow}
       ItemSeparatorComponent={CardGap}
-      ListFooterComponent={
-        list.hasNextPage ? <NextPageFooter list={list} /> : null
-      }
-      onEndReached={list.hasNextPage ? list.loadNextPage : null}
+      ListEmptyComponent={renderEmptyList()}
+      ListEmptyComponentStyle={styles.emptyList}
+      ListFooterComponent={renderFooter()}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl
@@ -94,9 +95,11 @@ const ContentList = ({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      // Android would scroll to selectable text when it takes the focus.
+      scrollsChildToFocus={false}
       contentContainerStyle={{
-        paddingHorizontal: SPACE.lg,
-        paddingBottom: bottomInset + SPACE.lg,
+        ...styles.content,
+        paddingBottom: Math.max(bottomInset, keyboardHeight) + SPACE.lg,
       }}
       {...flashListProps}
     />
@@ -104,8 +107,9 @@ const ContentList = ({
 };
 
 const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingHorizontal: SPACE.lg},
+  emptyList: {flexGrow: 1, marginHorizontal: -SPACE.lg},
   cardGap: {height: SPACE.md},
-  footer: {alignItems: 'center', paddingTop: SPACE.lg},
 });
 
 export default ContentList;

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../EmptyState';
 
-/** An EmptyState whose button refreshes `list`. */
-const EmptyListState = ({list, ...emptyStateProps}) => {
+/** An EmptyState whose button refreshes `list`. `text` explains the server's empty response. */
+const EmptyListState = ({list, text, ...emptyStateProps}) => {
   const {t} = useTranslation();
   return (
     <EmptyState
       {...emptyStateProps}
+      text={list.isOffline ? t('lists.unreachableText') : text}
       action={{
         label: t('common.refresh'),
         icon: 'refresh',

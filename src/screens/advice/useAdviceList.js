@@ -1,24 +1,24 @@
-import {useEffect} from 'react';
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 import {useContentList} from '../../hooks/useContentList';
 import {selectLanguage} from '../../store/settingsSlice';
+import {filterBySearchQuery, normalizeSearchText} from '../../utils/search';
 
-/** Loads pages until it finds `targetId`, if one is given, and lists that entry first. */
-export const useAdviceList = targetId => {
+export const useAdviceList = searchQuery => {
   const lang = useSelector(selectLanguage);
-  const list = useContentList({resource: 'advice', lang});
-  const {items, hasFailed, isOffline, loadNextPage} = list;
-  const target = items.find(entry => entry.id === targetId);
-  const isSeekingTarget =
-    Boolean(targetId) && !target && !hasFailed && !isOffline;
 
-  useEffect(() => {
-    if (isSeekingTarget) {
-      loadNextPage();
-    }
-  }, [isSeekingTarget, loadNextPage]);
+  const filterCachedItems = useCallback(
+    entries =>
+      filterBySearchQuery(entries, searchQuery, ({question, answer}) =>
+        normalizeSearchText(`${question} ${answer}`),
+      ),
+    [searchQuery],
+  );
+  const list = useContentList(
+    {resource: 'advice', lang, q: searchQuery || undefined},
+    {filterCachedItems},
+  );
 
-  return target
-    ? {...list, items: [target, ...items.filter(entry => entry !== target)]}
-    : list;
+  // A new key would remount the search field, which is in the list's header.
+  return {...list, key: lang};
 };

@@ -1,101 +1,45 @@
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import ArticleRow from '../../components/article/ArticleRow';
-import Chip from '../../components/Chip';
-import ContentList from '../../components/list/ContentList';
-import ListOfflineBanner from '../../components/list/ListOfflineBanner';
-import SearchField from '../../components/SearchField';
-import {SPACE} from '../../constants/tokens';
-import {usePrefetchedArticles} from '../../hooks/usePrefetchedArticles';
-import {useSearch} from '../../hooks/useSearch';
-import ContinueReading from './components/ContinueReading';
-import LeadCard from './components/LeadCard';
-import NewsEmptyState from './components/NewsEmptyState';
-import NewsSkeleton from './components/NewsSkeleton';
+import ArticleList from './components/ArticleList';
+import NewsFilterBar from './components/NewsFilterBar';
+import NewsOfflineBanner from './components/NewsOfflineBanner';
+import TopicBrowser from './components/TopicBrowser';
+import {useNewsFilters} from './useNewsFilters';
 import {useNewsList} from './useNewsList';
-
-const PREFETCH_COUNT = 5;
+import {useSavedList} from './useSavedList';
+import {useTopics} from './useTopics';
 
 const NewsScreen = () => {
-  const {t} = useTranslation();
-  const search = useSearch();
-  const [isSavedOnly, setIsSavedOnly] = useState(false);
-  const list = useNewsList({searchQuery: search.query, isSavedOnly});
-
-  const isUnfiltered = !isSavedOnly && !search.query;
-  usePrefetchedArticles(
-    isUnfiltered ? list.items.slice(0, PREFETCH_COUNT) : [],
-    {isOffline: list.isOffline},
-  );
-
-  const hasLeadCard = isUnfiltered && !list.isOffline;
-  const getItemType = (item, index) =>
-    hasLeadCard && index === 0 && item.coverUrl ? 'lead' : 'row';
-
-  const continueReading = isUnfiltered && (
-    <ContinueReading isOffline={list.isOffline} />
-  );
-
-  const renderItem = ({item, index}) =>
-    getItemType(item, index) === 'lead' ? (
-      <>
-        <LeadCard newsletter={item} />
-        {continueReading}
-      </>
-    ) : (
-      <>
-        {index === 0 && continueReading}
-        <ArticleRow newsletter={item} isOffline={list.isOffline} />
-      </>
-    );
+  const filters = useNewsFilters();
+  const {search, isSavedOnly, selectedTopic, isBrowsingTopics} = filters;
+  const criteria = {searchQuery: search.query, topic: selectedTopic?.topic};
+  const newsList = useNewsList(isSavedOnly ? {} : criteria);
+  const savedList = useSavedList(newsList, isSavedOnly ? criteria : {});
+  const list = isSavedOnly ? savedList : newsList;
+  const topics = useTopics({isEnabled: isBrowsingTopics});
+  const hasTopicBrowser = isBrowsingTopics && topics.length > 0;
 
   return (
     <>
-      <ListOfflineBanner list={list} message={t('news.offline')} />
-      <View style={styles.filters}>
-        <SearchField
-          label={t('news.search')}
-          search={search}
-          style={styles.searchField}
-        />
-        <Chip
-          label={t('news.saved')}
-          icon={isSavedOnly ? 'bookmark' : 'bookmark-outline'}
-          isSelected={isSavedOnly}
-          onPress={() => setIsSavedOnly(!isSavedOnly)}
-          style={styles.savedChip}
-        />
-      </View>
-      <ContentList
-        list={list}
-        renderItem={renderItem}
-        getItemType={getItemType}
-        ItemSeparatorComponent={null}
-        skeleton={<NewsSkeleton hasLeadCard={hasLeadCard} />}
-        emptyState={
-          <NewsEmptyState
-            list={list}
-            search={search}
-            isSavedOnly={isSavedOnly}
-            onShowAll={() => setIsSavedOnly(false)}
+      <NewsOfflineBanner list={list} />
+      <NewsFilterBar list={list} filters={filters} />
+      <View style={styles.fill}>
+        <View aria-hidden={hasTopicBrowser} style={styles.fill}>
+          <ArticleList list={list} filters={filters} />
+        </View>
+        {hasTopicBrowser && (
+          <TopicBrowser
+            topics={topics}
+            onSelect={filters.selectTopic}
+            onClose={filters.closeTopicBrowser}
           />
-        }
-      />
+        )}
+      </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingBottom: SPACE.md,
-  },
-  searchField: {flex: 1},
-  savedChip: {height: 44},
+  fill: {flex: 1},
 });
 
 export default NewsScreen;

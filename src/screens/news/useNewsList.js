@@ -2,53 +2,60 @@ import {useCallback, useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {useContentList} from '../../hooks/useContentList';
 import {useUnexpiredDownloads} from '../../hooks/useUnexpiredDownloads';
-import {selectSavedItems} from '../../store/articles/savedSlice';
 import {selectLanguage} from '../../store/settingsSlice';
-import {useLocalArticleSearch} from './useLocalArticleSearch';
+import {compareListItems, isInEnglish} from '../../utils/listOrder';
+import {filterByTopic, searchSummaries} from './articleFilters';
+import {useBodySearchTexts} from './useBodySearchTexts';
 
-/** Adds the downloads in `lang` that the cached pages do not reach. */
-const appendDownloads = (summaries, downloads, lang) => {
-  const listedIds = new Set(summaries.map(summary => summary.id));
-  const unlistedSummaries = downloads
-    .map(download => download.summary)
-    .filter(summary => summary.lang === lang && !listedIds.has(summary.id));
-  return [...summaries, ...unlistedSummaries];
+const mergeSummaries = (listedSummaries, otherSummaries) => {
+  const listedIds = new Set(listedSummaries.map(({id}) => id));
+  return [
+    ...listedSummaries,
+    ...otherSummaries.filter(({id}) => !listedIds.has(id)),
+  ].sort(compareListItems);
 };
 
-/** The list of useContentList, or the saved items in the same shape. */
-export const useNewsList = ({searchQuery, isSavedOnly}) => {
+/** The list of useContentList. Offline, it adds the downloads that it lacks. */
+export const useNewsList = ({searchQuery = '', topic}) => {
   const lang = useSelector(selectLanguage);
-  const savedItems = useSelector(selectSavedItems);
   const downloads = useUnexpiredDownloads();
-  const searchSummaries = useLocalArticleSearch(searchQuery, downloads);
 
-  const filterCachedItems = useCallback(
-    summaries => searchSummaries(appendDownloads(summaries, downloads, lang)),
-    [searchSummaries, downloads, lang],
+  const filterSummaries = useCallback(
+    (summaries, bodyTextsById) =>
+      searchSummaries(
+        filterByTopic(summaries, topic),
+        searchQuery,
+        bodyTextsById,
+      ),
+    [searchQuery, topic],
   );
   const list = useContentList(
-    {resource: 'newsletters', lang, q: searchQuery || undefined},
-    filterCachedItems,
+    {resource: 'newsletters', lang, topic, q: searchQuery || undefined},
+    {filterCachedItems: filterSummaries},
+  );
+  const {bodyTextsById, isReading} = useBodySearchTexts(
+    list.isOffline && searchQuery !== '',
   );
 
-  const savedSummaries = useMemo(() => {
-    const summaries = isSavedOnly ? savedItems.map(item => item.summary) : [];
-    // The server's results add matches in bodies that are not on the phone.
-    const matchingIds = new Set(
-      [...searchSummaries(summaries), ...list.items].map(summary => summary.id),
+  const items = useMemo(() => {
+    if (!list.isOffline) {
+      return list.items;
+    }
+    const downloadedSummaries = downloads
+      .map(download => download.summary)
+      .filter(summary => summary.lang === lang || isInEnglish(summary));
+    return mergeSummaries(
+      list.items,
+      filterSummaries(downloadedSummaries, bodyTextsById),
     );
-    return summaries.filter(summary => matchingIds.has(summary.id));
-  }, [isSavedOnly, savedItems, searchSummaries, list.items]);
+  }, [
+    list.isOffline,
+    list.items,
+    downloads,
+    lang,
+    filterSummaries,
+    bodyTextsById,
+  ]);
 
-  if (!isSavedOnly) {
-    return list;
-  }
-  return {
-    ...list,
-    key: `saved ${searchQuery}`,
-    items: savedSummaries,
-    isLoading: false,
-    hasFailed: false,
-    hasNextPage: false,
-  };
+  return {...list, items, isLoading: list.isLoading || isReading};
 };

@@ -31,6 +31,6 @@ export const useTestimonialList = ({searchQuery, productIds}) => {
       q: searchQuery || undefined,
       productIds: productIds.join(',') || undefined,
     },
-    filterCachedItems,
+    {filterCachedItems},
   );
 };

@@ -16,8 +16,12 @@ import {
 } from '../persistence/contentMigrations';
 import {readJsonFile, writeJsonFile} from '../persistence/jsonFiles';
 import {buildArraySchema} from '../persistence/storageSchemas';
+import {getListKey, isPaged, MAX_STORED_ITEM_COUNT} from './listQuery';
 
-const MAX_STORED_ITEM_COUNT = 200;
+const DIRECTORY = 'lists';
+
+// Format version 1 has one list of events for every language.
+const SHARED_EVENT_LIST = {resource: 'events'};
 
 const buildListFormat = (itemSchema, migrateItem = identity) => ({
   version: 2,
@@ -38,22 +42,45 @@ const FORMATS_BY_RESOURCE = {
   'claim-terms': buildListFormat(v.string()),
 };
 
-export const getListKey = ({resource, lang}) =>
-  lang ? `${resource}.${lang}` : resource;
+const getFileName = list => `${getListKey(list)}.json`;
 
-const getFilePath = list => `lists/${getListKey(list)}.json`;
+const getFilePath = list => `${DIRECTORY}/${getFileName(list)}`;
 
-export const readListFile = (fileStorage, list) =>
+const readItems = (fileStorage, list) =>
   readJsonFile(
     fileStorage,
     getFilePath(list),
     FORMATS_BY_RESOURCE[list.resource],
   );
 
-export const writeListFile = (fileStorage, list, items) =>
-  writeJsonFile(
+const replacesSharedEventList = ({resource, lang}) =>
+  resource === 'events' && Boolean(lang);
+
+/** Resolves to null when `list` is not stored. */
+export const readListFile = async (fileStorage, list) => {
+  const items = await readItems(fileStorage, list);
+  return !items && replacesSharedEventList(list)
+    ? readItems(fileStorage, SHARED_EVENT_LIST)
+    : items;
+};
+
+export const removeListFiles = async (fileStorage, lists) => {
+  const fileNames = await fileStorage.listFileNames(DIRECTORY);
+  await Promise.all(
+    lists
+      .filter(list => fileNames.includes(getFileName(list)))
+      .map(list => fileStorage.removeFile(getFilePath(list))),
+  );
+};
+
+export const writeListFile = async (fileStorage, list, items) => {
+  await writeJsonFile(
     fileStorage,
     getFilePath(list),
     FORMATS_BY_RESOURCE[list.resource],
-    items.slice(0, MAX_STORED_ITEM_COUNT),
+    isPaged(list) ? items.slice(0, MAX_STORED_ITEM_COUNT) : items,
   );
+  if (replacesSharedEventList(list)) {
+    await removeListFiles(fileStorage, [SHARED_EVENT_LIST]);
+  }
+};

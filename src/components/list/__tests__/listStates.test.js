@@ -86,7 +86,16 @@ describe.each([
     expect(await findText(emptyTitle)).toBeOnTheScreen();
   });
 
-  it('shows its cache before the server answers', async () => {
+  it('explains an empty list by the missing connection', async () => {
+    await app.setAirplaneMode(true);
+
+    await launchOnList();
+
+    await findText(emptyTitle);
+    expect(screen.getByText(/this list couldn’t be loaded/)).toBeOnTheScreen();
+  });
+
+  it('shows its cache before the server responds', async () => {
     await cacheItem('Linden');
     app.backend.delayMs = 60_000;
 
@@ -140,5 +149,27 @@ describe.each([
     await refresh();
 
     expect(await findText(/Lavender/)).toBeOnTheScreen();
+  });
+});
+
+describe('the offline banner', () => {
+  it('names the connection when the phone has none', async () => {
+    await app.setAirplaneMode(true);
+
+    await app.launch();
+
+    expect(await findRole('alert')).toHaveTextContent(
+      'Offline · Check your connection',
+    );
+  });
+
+  it('names the server when the phone has a connection', async () => {
+    app.backend.isOffline = true;
+
+    await app.launch();
+
+    expect(await findRole('alert')).toHaveTextContent(
+      'Offline · Tilia can’t be reached',
+    );
   });
 });

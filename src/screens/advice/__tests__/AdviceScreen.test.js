@@ -5,6 +5,9 @@ import {
   findText,
   openMoreEntry,
   pressButton,
+  pressRole,
+  typeSearch,
+  waitForTextRemoval,
 } from '../../../../test/support/user';
 
 const app = setUpTestApp();
@@ -12,6 +15,7 @@ const app = setUpTestApp();
 beforeEach(async () => {
   app.backend.content.advice = [
     buildAdviceEntry({question: 'How do I store tea?', answer: 'In its tin.'}),
+    buildAdviceEntry({question: 'Can I refill a bottle?', answer: 'Yes.'}),
   ];
   await app.launch();
   await openMoreEntry('Advice');
@@ -38,6 +42,51 @@ it("sets answers in the reader's font size", async () => {
   await pressButton('How do I store tea?');
 
   expect(screen.getByText('In its tin.')).toHaveStyle({fontSize: 21.25});
+});
+
+it('sets a question as large as its Large answer', async () => {
+  await pressButton('Text size');
+  await pressButton('Text size');
+
+  expect(screen.getByText('How do I store tea?')).toHaveStyle({
+    fontSize: 21.25,
+  });
+});
+
+it('opens the support page on "Ask a question"', async () => {
+  await pressRole('link', 'Ask a question');
+
+  expect(app.adapters.browser.openedUrls).toEqual([app.config.supportUrl]);
+});
+
+describe.each([
+  ['online', false],
+  ['offline', true],
+])('a search %s', (connectivity, isOffline) => {
+  beforeEach(() => app.setAirplaneMode(isOffline));
+
+  it('finds a word of an answer', async () => {
+    await typeSearch('its tin');
+
+    await waitForTextRemoval('Can I refill a bottle?');
+    expect(screen.getByText('How do I store tea?')).toBeOnTheScreen();
+  });
+
+  it('offers "Ask a question" when it finds nothing', async () => {
+    await typeSearch('rosehip');
+
+    await findText('Nothing for “rosehip”');
+    expect(screen.getByText('Ask a question')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the search field mounted, and so focused, when the results change', async () => {
+  const searchField = screen.getByRole('searchbox');
+
+  await typeSearch('rosehip');
+
+  await findText('Nothing for “rosehip”');
+  expect(searchField).toBeOnTheScreen();
 });
 
 it('shows the disclaimer', () => {

@@ -3,8 +3,8 @@ import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime} from '../../../../test/support/time';
 import {findText, typeSearch} from '../../../../test/support/user';
-import {toggleSaved} from '../../../store/articles/savedSlice';
 import ArticleMeta from '../../../components/article/ArticleMeta';
+import {toggleSaved} from '../../../store/articles/savedSlice';
 
 // Each row renders one ArticleMeta, so its calls count the rows' renders.
 jest.mock('../../../components/article/ArticleMeta', () =>

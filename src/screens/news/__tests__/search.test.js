@@ -3,6 +3,7 @@ import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime} from '../../../../test/support/time';
 import {
+  findRole,
   findText,
   pressButton,
   typeSearch,
@@ -42,12 +43,15 @@ it('sends one request for continuous typing', async () => {
   expect(listSearchRequests()).toEqual(['GET /newsletters?lang=en&q=rosehip']);
 });
 
-it('does not search for one character', async () => {
-  await typeSearch('x-');
-  await advanceTime(1000);
+it.each(['x-', '🌿', 'ß', '"a"'])(
+  'does not search for the one character of %s',
+  async text => {
+    await typeSearch(text);
+    await advanceTime(1000);
 
-  expect(screen.getByText('Linden harvest')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Linden harvest')).toBeOnTheScreen();
+  },
+);
 
 it('names the limit for a query over 100 characters', async () => {
   await typeSearch('a'.repeat(101));
@@ -75,15 +79,42 @@ it('searches the cached list when offline', async () => {
   expect(screen.getByText('Crème brûlée')).toBeOnTheScreen();
 });
 
-it('searches downloaded bodies when offline', async () => {
-  await pressButton('Linden harvest');
-  await findText('ladders');
-  await pressButton('Download');
-  await pressButton('Back');
+it('says that an offline search covers only the phone', async () => {
   await app.setAirplaneMode(true);
 
   await typeSearch('ladders');
 
-  await waitForTextRemoval('Crème brûlée');
-  expect(await findText('Linden harvest')).toBeOnTheScreen();
+  await findText('Nothing for “ladders”');
+  expect(
+    screen.getByText('Only what is on this phone was searched.'),
+  ).toBeOnTheScreen();
+});
+
+describe('with a download', () => {
+  beforeEach(async () => {
+    await pressButton('Linden harvest');
+    await findText('ladders');
+    await pressButton('Download');
+    await findRole('button', /Download again/);
+    await pressButton('Back');
+    await advanceTime(1000);
+  });
+
+  it('searches its body when offline', async () => {
+    await app.setAirplaneMode(true);
+
+    await typeSearch('ladders');
+
+    await waitForTextRemoval('Crème brûlée');
+    expect(await findText('Linden harvest')).toBeOnTheScreen();
+  });
+
+  it('reads no file when online', async () => {
+    const readText = jest.spyOn(app.adapters.fileStorage, 'readText');
+
+    await typeSearch('rosehip');
+
+    await findText('Nothing for “rosehip”');
+    expect(readText).not.toHaveBeenCalled();
+  });
 });

@@ -3,6 +3,7 @@ import {
   buildProduct,
   buildTestimonial,
 } from '../../../../test/support/builders';
+import {listImageUrls} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {
   findRole,
@@ -79,4 +80,44 @@ it('shows the disclaimer', async () => {
   await openTestimonial();
 
   expect(screen.getByText(/They do not guarantee results/)).toBeOnTheScreen();
+});
+
+it('shows the disclaimer above the shop links', async () => {
+  const product = buildProduct();
+  app.backend.content.products = [product];
+
+  await openTestimonial({productIds: [product.id]});
+
+  await findText('View in Shop');
+  const [firstText] = screen.getAllByText(/guarantee results|View in Shop/);
+  expect(firstText).toHaveTextContent(/guarantee results/);
+});
+
+it('names an archived product without a shop link', async () => {
+  const product = buildProduct({name: 'Winter Tea', isArchived: true});
+  app.backend.content.products = [product];
+
+  await openTestimonial({productIds: [product.id]});
+
+  await findText('Winter Tea');
+  expect(screen.queryByText('View in Shop')).not.toBeOnTheScreen();
+});
+
+it('loads its photos at display size', async () => {
+  await openTestimonial({
+    photoUrls: ['/media/a.jpg'],
+    photoDisplayUrls: ['/media/a-display.jpg'],
+  });
+
+  expect(listImageUrls()).toEqual([`${app.backend.url}/media/a-display.jpg`]);
+});
+
+it('removes its text when a refresh finds it erased', async () => {
+  await openTestimonial({text: 'Lovely'});
+  app.backend.content.testimonials = [];
+
+  await app.returnToForeground();
+
+  await findText('No longer available');
+  expect(screen.queryByText('“Lovely”')).not.toBeOnTheScreen();
 });

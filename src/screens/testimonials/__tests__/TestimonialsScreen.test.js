@@ -41,6 +41,51 @@ it('shows the disclaimer', () => {
   expect(screen.getByText(/They do not guarantee results/)).toBeOnTheScreen();
 });
 
+it('shows the disclaimer with an empty result', async () => {
+  await typeSearch('rosehip');
+
+  await findText('Nothing for “rosehip”');
+  expect(screen.getByText(/They do not guarantee results/)).toBeOnTheScreen();
+});
+
+it('shows the disclaimer with an error', async () => {
+  app.backend.failureStatus = 500;
+
+  await typeSearch('rosehip');
+
+  await findText('Something went wrong');
+  expect(screen.getByText(/They do not guarantee results/)).toBeOnTheScreen();
+});
+
+it('says that an offline product filter covers only the phone', async () => {
+  await app.setAirplaneMode(true);
+
+  await pressRole('checkbox', 'Mist');
+
+  await findText('No matching experiences');
+  expect(
+    screen.getByText('Only what is on this phone was searched.'),
+  ).toBeOnTheScreen();
+});
+
+describe('a search that finds nothing under a product filter', () => {
+  beforeEach(async () => {
+    await pressRole('checkbox', 'Balm');
+    await typeSearch('toast');
+    await findText('Nothing for “toast”');
+  });
+
+  it('mentions the filter', () => {
+    expect(screen.getByText('A filter is on: Balm.')).toBeOnTheScreen();
+  });
+
+  it('searches all testimonials on "Remove filter"', async () => {
+    await pressButton('Remove filter');
+
+    await waitUntil(() => expect(listQuotes()).toEqual(['“Morning toast”']));
+  });
+});
+
 it('tags a testimonial with its products', () => {
   expect(screen.getByRole('button', {name: '“Soft hands”'})).toHaveTextContent(
     /Balm/,

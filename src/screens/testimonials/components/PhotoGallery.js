@@ -10,7 +10,8 @@ import {CORNER, SPACE} from '../../../constants/tokens';
 // The visible edge of the next photo shows that the gallery scrolls.
 const NEXT_PHOTO_WIDTH = 46;
 
-const PhotoGallery = ({photoUrls}) => {
+/** Shows `displayUrls`, and opens the full-size `photoUrls` in the viewer. */
+const PhotoGallery = ({photoUrls, displayUrls}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const total = photoUrls.length;
@@ -19,7 +20,10 @@ const PhotoGallery = ({photoUrls}) => {
 
   const openPhotoViewer = initialIndex =>
     navigation.navigate(ROUTES.photoViewer, {
-      photos: photoUrls.map(url => ({url})),
+      photos: photoUrls.map((url, index) => ({
+        url,
+        displayUrl: displayUrls[index],
+      })),
       initialIndex,
     });
 
@@ -31,7 +35,7 @@ const PhotoGallery = ({photoUrls}) => {
       decelerationRate="fast"
       style={styles.gallery}
       contentContainerStyle={styles.photos}>
-      {photoUrls.map((url, index) => (
+      {displayUrls.map((url, index) => (
         <Touchable
           key={index}
           aria-label={`${t('media.enlargePhoto')} ${t('media.photoPosition', {position: index + 1, total})}`}

@@ -1,56 +1,71 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Chip from '../../../components/Chip';
-import RemoteImage from '../../../components/RemoteImage';
-import {CORNER, FIXED_COLORS, SPACE} from '../../../constants/tokens';
+import {SPACE} from '../../../constants/tokens';
+import ProductThumbnail from './ProductThumbnail';
 
-/** `selection` comes from useToggledIds. */
-const ProductChips = ({products, selection}) => {
+const SCROLL_ANCHORING = {disabled: true};
+
+/**
+ * `selection` comes from useToggledIds. `pinnedProduct` moves to the start, so
+ * that a product that was selected elsewhere is in view.
+ */
+const ProductChips = ({products, pinnedProduct, selection}) => {
   const {t} = useTranslation();
+  const orderedProducts = useMemo(
+    () =>
+      pinnedProduct
+        ? [pinnedProduct, ...products.filter(({id}) => id !== pinnedProduct.id)]
+        : products,
+    [products, pinnedProduct],
+  );
+
+  const renderItem = ({item: product}) => {
+    const isSelected = selection.ids.includes(product.id);
+    return (
+      <View style={styles.cell}>
+        <Chip
+          label={product.name}
+          leading={
+            <ProductThumbnail product={product} size={28} corner="pill" />
+          }
+          trailingIcon={isSelected ? 'check' : undefined}
+          isSelected={isSelected}
+          onPress={() => selection.toggleId(product.id)}
+        />
+      </View>
+    );
+  };
+
   return (
-    <ScrollView
+    <FlashList
+      key={pinnedProduct?.id}
+      testID="product-chips"
       horizontal
+      data={orderedProducts}
+      keyExtractor={product => product.id}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <Chip
+          label={t('testimonials.allProducts')}
+          isSelected={selection.ids.length === 0}
+          onPress={selection.clearIds}
+        />
+      }
+      ListHeaderComponentStyle={styles.cell}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}>
-      <Chip
-        label={t('testimonials.allProducts')}
-        isSelected={selection.ids.length === 0}
-        onPress={selection.clearIds}
-      />
-      {products.map(({id, name, thumbnailUrl}) => {
-        const isSelected = selection.ids.includes(id);
-        return (
-          <Chip
-            key={id}
-            label={name}
-            leading={
-              <RemoteImage url={thumbnailUrl} style={styles.thumbnail} />
-            }
-            trailingIcon={isSelected ? 'check' : undefined}
-            isSelected={isSelected}
-            onPress={() => selection.toggleId(id)}
-          />
-        );
-      })}
-    </ScrollView>
+      contentContainerStyle={styles.chips}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  scrollView: {flexGrow: 0, flexShrink: 0},
-  chips: {
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
-  thumbnail: {
-    width: 28,
-    height: 28,
-    borderRadius: CORNER.pill,
-    backgroundColor: FIXED_COLORS.productBackground,
-  },
+  chips: {paddingHorizontal: SPACE.md},
+  cell: {paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md},
 });
 
 export default ProductChips;

@@ -4,12 +4,12 @@ import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import RemoteImage from '../../../components/RemoteImage';
-import Tag from '../../../components/Tag';
 import Touchable from '../../../components/Touchable';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {quoteText} from '../../../utils/quoteText';
 import LeadPhoto from './LeadPhoto';
+import ProductTags from './ProductTags';
 
 /** @param {{testimonial: import('../../../services/api/types').Testimonial}} props */
 const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
@@ -18,16 +18,16 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
     text,
     lang,
     originalLang,
-    photoUrls,
+    photoDisplayUrls,
     thumbnailUrl,
     productIds,
     publishedAt,
   } = testimonial;
 
   return (
-    <Touchable hitSlop={0} onPress={() => onOpen(testimonial)}>
+    <Touchable hitSlop={0} onPress={() => onOpen(testimonial.id)}>
       <Card corner={isLead ? 'xl' : 'lg'}>
-        {isLead && thumbnailUrl && <LeadPhoto photoUrls={photoUrls} />}
+        {isLead && thumbnailUrl && <LeadPhoto photoUrls={photoDisplayUrls} />}
         <View style={styles.excerpt}>
           <AppText variant="titleLarge" numberOfLines={3} style={styles.text}>
             {quoteText(text.replace(/\s*\n\s*/g, ' '), lang)}
@@ -36,10 +36,7 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
             <RemoteImage url={thumbnailUrl} style={styles.thumbnail} />
           )}
         </View>
-        <View style={styles.footer}>
-          {findProducts(productIds).map(product => (
-            <Tag key={product.id} label={product.name} />
-          ))}
+        <ProductTags products={findProducts(productIds)} style={styles.footer}>
           <View style={styles.date}>
             {lang !== originalLang && (
               <Icon name="translate" size={14} color="onSurfaceVariant" />
@@ -48,7 +45,7 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
               {formatDate(publishedAt)}
             </AppText>
           </View>
-        </View>
+        </ProductTags>
       </Card>
     </Touchable>
   );
@@ -63,14 +60,7 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   thumbnail: {width: 72, height: 72, borderRadius: CORNER.md},
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACE.xs,
-    padding: SPACE.lg,
-    paddingTop: SPACE.md,
-  },
+  footer: {padding: SPACE.lg, paddingTop: SPACE.md},
   date: {
     flexDirection: 'row',
     alignItems: 'center',

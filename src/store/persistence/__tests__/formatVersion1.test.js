@@ -9,26 +9,13 @@ import {
 } from '../../../../test/support/user';
 import {selectNotificationPrefs} from '../../notifications/notificationsSlice';
 import {files, slices} from './formatVersion1.json';
+import {storeSlice} from './storeSlice';
 
 const app = setUpTestApp();
 
-// redux-persist encodes each field of a slice separately.
-const encodeSlice = fields =>
-  JSON.stringify(
-    Object.fromEntries(
-      Object.entries(fields).map(([name, value]) => [
-        name,
-        JSON.stringify(value),
-      ]),
-    ),
-  );
-
 beforeEach(async () => {
   for (const [key, fields] of Object.entries(slices)) {
-    app.adapters.keyValueStorage.values.set(
-      key,
-      encodeSlice({...fields, _persist: {version: 1, rehydrated: true}}),
-    );
+    storeSlice(app, key, fields, 1);
   }
   for (const [path, content] of Object.entries(files)) {
     app.adapters.fileStorage.files.set(path, JSON.stringify(content));

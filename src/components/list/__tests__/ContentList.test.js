@@ -1,0 +1,63 @@
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
+import {buildNewsletter} from '../../../../test/support/builders';
+import {buildDatedItems, scrollListToRow} from '../../../../test/support/lists';
+import {setUpTestApp} from '../../../../test/support/testApp';
+import {
+  findText,
+  pullToRefresh,
+  typeSearch,
+  waitForTextRemoval,
+} from '../../../../test/support/user';
+
+const app = setUpTestApp();
+
+const findLayoutHandler = element =>
+  element.props.onLayout ?? findLayoutHandler(element.parent);
+
+beforeEach(async () => {
+  app.backend.content.newsletters = [
+    buildNewsletter({title: 'First article'}),
+    buildNewsletter({title: 'Last article'}),
+  ];
+  await app.launch();
+  await findText('Last article');
+});
+
+it('ignores the layout event of a row that arrives after the list shrank', async () => {
+  const handleLayout = findLayoutHandler(screen.getByText('Last article'));
+  app.backend.content.newsletters.shift();
+  await pullToRefresh();
+  await waitForTextRemoval('First article');
+
+  expect(() =>
+    handleLayout({nativeEvent: {layout: {width: 400, height: 112}}}),
+  ).not.toThrow();
+});
+
+it('keeps "no results" above the keyboard', async () => {
+  await typeSearch('rosehip');
+  await findText('Nothing for “rosehip”');
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
+  );
+
+  const {contentContainerStyle} = screen.getByTestId('content-list').props;
+  expect(contentContainerStyle.paddingBottom).toBeGreaterThanOrEqual(300);
+});
+
+it('loads the next page when the end is reached during a refresh', async () => {
+  app.backend.content.newsletters = buildDatedItems(25, number =>
+    buildNewsletter({title: `Article ${number}`}),
+  );
+  await pullToRefresh();
+  await findText('Article 1');
+  app.backend.delayMs = 1000;
+  await app.restart();
+  await findText('Article 1');
+
+  await scrollListToRow(18);
+
+  expect(await findText('Article 21')).toBeOnTheScreen();
+});

@@ -1,0 +1,11 @@
+/** Stores `fields` as redux-persist does, which encodes each field separately. */
+export const storeSlice = (app, key, fields, version) => {
+  const entries = Object.entries({
+    ...fields,
+    _persist: {version, rehydrated: true},
+  }).map(([name, value]) => [name, JSON.stringify(value)]);
+  app.adapters.keyValueStorage.values.set(
+    key,
+    JSON.stringify(Object.fromEntries(entries)),
+  );
+};
