@@ -16,6 +16,29 @@ test.describe('a German phone', () => {
   });
 });
 
+test.describe('a Finnish phone', () => {
+  test.use({locale: 'fi-FI'});
+  test.beforeEach(({app}) => app.launch());
+
+  for (const [tab, expectedText] of [
+    ['news', 'The slow art of a well-made pot of tea'],
+    ['calendar', 'Members’ gathering at the Orangery'],
+    ['testimonials', 'One cup by the window'],
+  ]) {
+    test(`shows content on the ${tab} tab`, async ({app}) => {
+      await app.openTab(app.strings.tabs[tab]);
+
+      await expect(app.getText(expectedText)).toBeVisible();
+    });
+  }
+
+  test('shows content in Advice', async ({app}) => {
+    await app.openMoreEntry(app.strings.advice.title);
+
+    await expect(app.getText('How should I store loose tea?')).toBeVisible();
+  });
+});
+
 test.describe('a Japanese phone', () => {
   test.use({locale: 'ja-JP'});
 

@@ -10,9 +10,34 @@ test('finds a newsletter by a word in its body', async ({page}) => {
   );
 });
 
+test('ignores the punctuation around a search term', async ({page}) => {
+  await page.getByRole('searchbox').fill('“zucchini?”');
+
+  await expect(page.getByTestId('content-list').getByRole('button')).toHaveText(
+    [/Notes from our weekend at the lake/],
+  );
+});
+
+test('a topic lists only its articles', async ({app, page}) => {
+  await page.getByRole('searchbox').click();
+
+  await app.pressButton('Kitchen');
+
+  await expect(
+    page
+      .getByTestId('content-list')
+      .getByText('Kitchen', {exact: true})
+      .first(),
+  ).toBeVisible();
+  await expect(app.getText('Ten days in June')).toBeHidden();
+});
+
 test('a product filter lists only its testimonials', async ({app, page}) => {
   await app.openTab('Testimonials');
 
+  await page.getByTestId('product-chips').hover();
+  await page.getByRole('checkbox', {name: 'Body Wash'}).waitFor();
+  await page.mouse.wheel(1000, 0);
   await page.getByRole('checkbox', {name: 'Room Mist'}).click();
 
   await expect(page.getByTestId('content-list').getByRole('button')).toHaveText(

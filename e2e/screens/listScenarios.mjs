@@ -1,4 +1,7 @@
-import {respondWithEmptyList} from '../support/routeHandlers.mjs';
+import {
+  respondWithEmptyList,
+  respondWithServerError,
+} from '../support/routeHandlers.mjs';
 import {
   addRoute,
   chainSteps,
@@ -6,6 +9,18 @@ import {
   openMoreEntry,
   openTab,
 } from './steps.mjs';
+
+const searchFor =
+  (query, getExpectedText) =>
+  async ({app, page}) => {
+    await page.getByRole('searchbox').fill(query);
+    await app.getText(getExpectedText(app.strings)).first().waitFor();
+  };
+
+const searchForProduct = query =>
+  searchFor(query, strings => strings.testimonials.filterByProduct);
+
+const searchForAbsentTerm = searchFor('liquorice', () => 'liquorice');
 
 export const LIST_SCENARIOS = {
   testimonials: openTab('testimonials'),
@@ -21,6 +36,23 @@ export const LIST_SCENARIOS = {
       await app.setAirplaneMode(true);
     },
   ),
+  'testimonials-failed': chainSteps(
+    addRoute('**/testimonials?*', respondWithServerError),
+    openTab('testimonials'),
+  ),
+  'testimonials-product-suggestion': chainSteps(
+    openTab('testimonials'),
+    searchForProduct('balm'),
+  ),
+  'testimonials-product-only': chainSteps(
+    openTab('testimonials'),
+    searchForProduct('Body Wash'),
+  ),
+  'testimonials-filtered-no-results': chainSteps(
+    openTab('testimonials'),
+    ({page}) => page.getByRole('checkbox', {name: 'Body Wash'}).click(),
+    searchForAbsentTerm,
+  ),
   testimonial: chainSteps(openTab('testimonials'), openFirstItem),
   'testimonial-original': chainSteps(
     openTab('testimonials'),
@@ -29,6 +61,10 @@ export const LIST_SCENARIOS = {
   ),
 
   advice: chainSteps(openMoreEntry('advice'), openFirstItem),
+  'advice-no-results': chainSteps(openMoreEntry('advice'), searchForAbsentTerm),
+  'advice-end': chainSteps(openMoreEntry('advice'), async ({page}) => {
+    await page.getByRole('link').scrollIntoViewIfNeeded();
+  }),
   'advice-empty': chainSteps(
     addRoute('**/advice?*', respondWithEmptyList),
     openMoreEntry('advice'),

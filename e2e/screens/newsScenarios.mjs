@@ -21,6 +21,17 @@ export const NEWS_SCENARIOS = {
   'news-loading': launchWithRoute(LIST_URL, respondNever),
   'news-empty': launchWithRoute(LIST_URL, respondWithEmptyList),
   'news-failed': launchWithRoute(LIST_URL, respondWithServerError),
+  'news-unreachable': launchWithRoute(LIST_URL, route => route.abort()),
+  'news-topics': async ({app, page}) => {
+    await app.launch();
+    await page.getByRole('searchbox').focus();
+    await app.getText(app.strings.news.topicsTitle).waitFor();
+  },
+  'news-topic': async ({app, page}) => {
+    await app.launch();
+    await page.getByRole('searchbox').focus();
+    await page.getByTestId('topic').first().click();
+  },
   'news-no-results': async ({app, page}) => {
     await app.launch();
     await page.getByRole('searchbox').fill('liquorice');
