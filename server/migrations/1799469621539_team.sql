@@ -13,6 +13,9 @@ ALTER TABLE editors
   ADD COLUMN link_expires_at timestamptz(3),
   ADD COLUMN invited_at timestamptz(3);
 
+-- Only the existing accounts become administrators by default.
+ALTER TABLE editors ALTER COLUMN role DROP DEFAULT;
+
 -- Down Migration
 
 DELETE FROM editors WHERE password_hash IS NULL OR role <> 'administrator';

@@ -2,8 +2,6 @@ import {purgeDeletedItems} from './admin/content/deletedItems.js';
 import {deleteExpiredSessions} from './resources/editors/sessionRepository.js';
 import {deleteExpiredAttempts} from './resources/editors/signInAttemptRepository.js';
 
-const INTERVAL_MS = 60 * 60_000;
-
 // Each is idempotent, because every instance runs it.
 const DELETIONS = [
   deleteExpiredSessions,
@@ -20,16 +18,4 @@ export const deleteExpiredRows = async ({config, pool, clock, logger}) => {
       logger.warn({reason: error.message}, `${deleteRows.name} failed`);
     }
   }
-};
-
-/** Runs deleteExpiredRows at once and then hourly. Returns a function that stops it. */
-export const scheduleExpiredRowDeletion = dependencies => {
-  let latestRun = deleteExpiredRows(dependencies);
-  const timer = setInterval(() => {
-    latestRun = deleteExpiredRows(dependencies);
-  }, INTERVAL_MS);
-  return async () => {
-    clearInterval(timer);
-    await latestRun;
-  };
 };

@@ -7,7 +7,7 @@ import {runCommand} from './commands/runCommand.js';
 import {parseConfig} from './config.js';
 import {createApp} from './createApp.js';
 import {createPool} from './db/createPool.js';
-import {scheduleExpiredRowDeletion} from './expiredRows.js';
+import {deleteExpiredRows} from './expiredRows.js';
 import {runHourly} from './runHourly.js';
 
 // Node's default of 5 minutes would cut off a 500 MB video on a slow uplink.
@@ -44,15 +44,14 @@ await runCommand(async () => {
   server.requestTimeout = REQUEST_TIMEOUT_MS;
   await once(server, 'listening');
   logger.info(server.address(), 'server listening');
-  const stopExpiredRowDeletion = scheduleExpiredRowDeletion(dependencies);
   const taskController = new AbortController();
-  const tasks = [upgradeStoredMedia].map(task =>
+  const tasks = [deleteExpiredRows, upgradeStoredMedia].map(task =>
     runHourly(task, dependencies, taskController.signal),
   );
 
   const signal = await shutdownSignal;
   logger.info({signal}, 'server shutting down');
   taskController.abort();
-  await Promise.all([closeServer(server), stopExpiredRowDeletion(), ...tasks]);
+  await Promise.all([closeServer(server), ...tasks]);
   await pool.end();
 });

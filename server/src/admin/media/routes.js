@@ -37,8 +37,9 @@ export const createMediaLibraryRouter = dependencies => {
     recordActivity(pool, {
       actor: editor.email,
       action,
-      subject: section.title,
+      subject: 'Media',
       title: media.originalName,
+      detail: media.path,
       now: clock.now(),
     });
 
@@ -55,7 +56,7 @@ export const createMediaLibraryRouter = dependencies => {
 
   router.post('/media', async (request, response) => {
     const media = await storeUpload(dependencies, request);
-    await recordChange('uploaded', media, response.locals.editor);
+    await recordChange('created', media, response.locals.editor);
     response.status(201).json(media);
   });
 

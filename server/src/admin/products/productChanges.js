@@ -6,11 +6,8 @@ import {
   saveProduct,
 } from '../../resources/products/editingRepository.js';
 
-const describeSave = (product, stored) => {
-  if (!stored) {
-    return 'Added';
-  }
-  if (product.isArchived === stored.isArchived) {
+const describeArchiving = (product, stored) => {
+  if (product.isArchived === Boolean(stored?.isArchived)) {
     return '';
   }
   return product.isArchived ? 'Archived' : 'Taken out of the archive';
@@ -24,10 +21,10 @@ export const storeProduct = ({pool, clock}, {product, stored, editor}) =>
     }
     await recordActivity(client, {
       actor: editor.email,
-      action: 'edited',
+      action: stored ? 'edited' : 'created',
       subject: 'Product',
       title: product.name,
-      detail: describeSave(product, stored),
+      detail: describeArchiving(product, stored),
       now: clock.now(),
     });
     return true;

@@ -39,6 +39,14 @@ export const anonymizeActivity = (client, {itemId, title}) =>
     [itemId, title, buildSearchText(title)],
   );
 
+/** Removes a file's name from its entries, which have its path as their detail. */
+export const anonymizeMediaActivity = (client, mediaPath) =>
+  client.query(
+    `UPDATE activity SET title = 'An erased file', detail = '', search_text = ''
+     WHERE subject = 'Media' AND detail = $1`,
+    [mediaPath],
+  );
+
 /** Steps through the index from one actor to the next; DISTINCT would read every entry. */
 export const listActors = async pool => {
   const {rows} = await pool.query(

@@ -1,4 +1,5 @@
 import {rm} from 'node:fs/promises';
+import {anonymizeMediaActivity} from '../activity/repository.js';
 import {findMediaUsage} from '../contentItems/usageRepository.js';
 import {
   MediaDirectoryError,
@@ -32,8 +33,9 @@ export const removeMedia = ({config, pool}, mediaPath) =>
   });
 
 /**
- * Removes those of `paths` that nothing uses, and returns the entries that
- * remain. One without any usage remains because the directory is not writable.
+ * Erases those of `paths` that nothing uses, with their names in Activity, and
+ * returns the entries that remain. One without any usage remains because the
+ * directory is not writable.
  *
  * @returns {Promise<{media: import('./repository.js').Media,
  *   usage: import('../contentItems/usageRepository.js').Usage}[]>}
@@ -49,6 +51,7 @@ export const removeUnusedMedia = async (dependencies, paths) => {
     }
     try {
       await removeMedia(dependencies, media.path);
+      await anonymizeMediaActivity(pool, media.path);
     } catch (error) {
       if (!(error instanceof MediaDirectoryError)) {
         throw error;

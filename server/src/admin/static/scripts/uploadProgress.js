@@ -20,7 +20,9 @@ export const showUploadProgress = (element, {fileName, onCancel}) => {
   const setProgress = fraction => {
     clearTimeout(stallTimer);
     if (fraction === 1) {
-      setLabel(`Processing ${fileName}… Keep this page open.`);
+      setLabel(
+        `${fileName} is being processed, after any files ahead of it. Keep this page open.`,
+      );
       progressBar.removeAttribute('value');
       return;
     }

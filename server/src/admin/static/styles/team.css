@@ -6,10 +6,6 @@
   width: 19.5rem;
 }
 
-.team-table .menu-items {
-  width: max-content;
-}
-
 .person {
   display: flex;
   align-items: center;
