@@ -1,5 +1,6 @@
 import {test as baseTest, expect} from '@playwright/test';
 import {AppDriver} from './AppDriver.mjs';
+import {paceClicks} from './paceClicks.mjs';
 import {recordPageErrors} from './pageErrors.mjs';
 import {startServer} from './startServer.mjs';
 
@@ -25,5 +26,8 @@ export const test = baseTest.extend({
     await server.stop();
   },
   baseURL: ({server}, use) => use(server.url),
-  app: ({page, locale}, use) => use(new AppDriver(page, locale)),
+  app: async ({page, locale}, use) => {
+    await paceClicks(page);
+    await use(new AppDriver(page, locale));
+  },
 });

@@ -13,6 +13,7 @@ const BackButton = ({isModal = false, variant}) => {
       label={isModal ? t('common.close') : t('common.back')}
       icon={isModal ? 'close' : 'arrow-left'}
       variant={variant}
+      isRepeatable={false}
       onPress={() => navigation.goBack()}
       style={styles.button}
     />

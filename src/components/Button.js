@@ -33,6 +33,7 @@ const Button = ({
     <Touchable
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
+      isRepeatable={false}
       style={[
         styles.button,
         isCompact && styles.compact,

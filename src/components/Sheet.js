@@ -13,6 +13,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {BAR_MAX_FONT_SCALE, CORNER, MOTION, SPACE} from '../constants/tokens';
+import {useGuardedPress} from '../hooks/useGuardedPress';
 import {useThemedStyles} from '../hooks/useThemedStyles';
 import {selectIsReduceMotionEnabled} from '../store/deviceSlice';
 import AppText from './AppText';
@@ -68,13 +69,14 @@ const SheetContent = ({
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const {translateY, panHandlers} = useSheetOffset({isVisible, onClose});
+  const handleBackdropPress = useGuardedPress(onClose);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handleBackdropPress}
         style={
           isTall
             ? {height: insets.top + height * BACKDROP_HEIGHT_RATIO}
