@@ -65,6 +65,35 @@ test('Retry loads the page that failed offline', async ({app, page}) => {
   await expect(getSiteHeading(page, 'Catalog')).toBeVisible();
 });
 
+test('Retry sends a request after a reload failed offline', async ({
+  app,
+  page,
+}) => {
+  await pressSiteLink(page, 'See all');
+  await getSiteHeading(page, 'Catalog').waitFor();
+  await app.setAirplaneMode(true);
+  await app.pressButton('Reload page');
+  await app.getText('Can’t load this page').waitFor();
+  await app.setAirplaneMode(false);
+  await page.route('**/catalog', route =>
+    route.fulfill({contentType: 'text/html', body: '<h1>New catalog</h1>'}),
+  );
+
+  await app.pressButton('Retry');
+
+  await expect(getSiteHeading(page, 'New catalog')).toBeVisible();
+});
+
+test('a tap on the active tab leads to the start page', async ({app, page}) => {
+  await pressSiteLink(page, 'See all');
+  await getSiteHeading(page, 'Catalog').waitFor();
+
+  await app.openTab('Shop');
+  await app.pressButton('Go to the start page');
+
+  await expect(getSiteHeading(page, 'The summer range')).toBeVisible();
+});
+
 test('View in Shop opens the same product a second time', async ({
   app,
   page,

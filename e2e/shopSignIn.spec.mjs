@@ -9,6 +9,7 @@ import {
   submitSignIn,
 } from './support/companySite.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {paceClicks} from './support/paceClicks.mjs';
 import {recordPageErrors} from './support/pageErrors.mjs';
 
 const signInOnShopTab = async app => {
@@ -32,6 +33,7 @@ test('the Shop tab is still signed in after a restart', async ({
       {...launchOptions, baseURL, locale},
     );
     recordPageErrors(context, pageErrors);
+    await paceClicks(context);
     try {
       await performSteps(new AppDriver(await context.newPage(), locale));
     } finally {
@@ -67,6 +69,33 @@ test('account deletion shares the sign-in of the Shop', async ({app, page}) => {
 
 test('Office asks for sign-in after a sign-out', async ({app, page}) => {
   await signInOnShopTab(app);
+  await pressSiteButton(page, 'Sign out');
+  await getSiteHeading(page, 'The summer range').waitFor();
+
+  await app.openTab('Office');
+
+  await expect(getSiteHeading(page, 'Sign in')).toBeVisible();
+});
+
+test('an open Office follows a sign-in on the Shop', async ({app, page}) => {
+  await app.launch();
+  await app.openTab('Office');
+  await getSiteHeading(page, 'Sign in').waitFor();
+  await app.openTab('Shop');
+  await pressSiteLink(page, 'Account');
+  await signIn(page);
+
+  await app.openTab('Office');
+
+  await expect(getSiteHeading(page, 'Your Office')).toBeVisible();
+});
+
+test('an open Office follows a sign-out on the Shop', async ({app, page}) => {
+  await app.launch();
+  await app.openTab('Office');
+  await signIn(page);
+  await app.openTab('Shop');
+  await pressSiteLink(page, 'Account');
   await pressSiteButton(page, 'Sign out');
   await getSiteHeading(page, 'The summer range').waitFor();
 

@@ -47,6 +47,10 @@ export const WEB_SCENARIOS = {
     await pressSiteLink(page, /Linden Honey/);
     await waitForSitePage(app, 'Linden Honey');
   },
+  'shop-start-page-offer': async ({app, page}) => {
+    await WEB_SCENARIOS['shop-product']({app, page});
+    await app.openTab(app.strings.tabs.shop);
+  },
   'shop-checkout': async ({app, page}) => {
     await openWebTab(app, 'shop');
     await openCheckout(page);

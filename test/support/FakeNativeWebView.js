@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 /** What JavaScript has asked of the native side of react-native-webview. */
@@ -9,10 +9,13 @@ export const nativeCalls = {
   shouldStartLoadWithLockIdentifier: jest.fn(),
 };
 
+let mountCount = 0;
+
 /** Like both platforms, it loads a source that changed and is not the current page. */
 const FakeNativeWebView = props => {
   const {uri, method} = props.newSource;
   const currentUrlRef = useRef(null);
+  const [mountIndex] = useState(() => mountCount++);
 
   useEffect(() => {
     if (uri !== currentUrlRef.current) {
@@ -29,6 +32,7 @@ const FakeNativeWebView = props => {
     <View
       {...props}
       testID="native-web-view"
+      mountIndex={mountIndex}
       onLoadingFinish={handleLoadingFinish}
     />
   );

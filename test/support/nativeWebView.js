@@ -2,6 +2,7 @@
 // replaces only the native view. Events follow RNCWebViewImpl.m on iOS and
 // RNCWebViewClient.java on Android.
 import {act, screen} from '@testing-library/react-native';
+import maxBy from 'lodash-es/maxBy';
 import {Linking, Platform} from 'react-native';
 import WebView from '../../src/services/native/WebView';
 import {nativeCalls} from './FakeNativeWebView';
@@ -30,9 +31,10 @@ export const setUpNativeWebView = app =>
 
 /** The view that mounted last, also when it is covered or on another screen. */
 export const getNativeView = () =>
-  screen
-    .getAllByTestId('native-web-view', {includeHiddenElements: true})
-    .at(-1);
+  maxBy(
+    screen.getAllByTestId('native-web-view', {includeHiddenElements: true}),
+    view => view.props.mountIndex,
+  );
 
 /** The URLs that the app, as opposed to the page, has loaded in any view. */
 export const getLoadedUrls = () => nativeCalls.loadSource.mock.calls.flat();

@@ -3,7 +3,7 @@ import EmbeddedWeb from './components/EmbeddedWeb';
 
 const OfficeScreen = () => {
   const {officeUrl} = useConfig();
-  return <EmbeddedWeb homeUrl={officeUrl} />;
+  return <EmbeddedWeb homeUrl={officeUrl} restartsWhenStale />;
 };
 
 export default OfficeScreen;

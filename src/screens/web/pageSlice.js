@@ -16,7 +16,7 @@ export const createPageState = url => ({
   hasHistory: false,
   hasContent: false,
   progress: INITIAL_PROGRESS,
-  /** @type {?{url: string, isPreviousPageKept: boolean}} */
+  /** @type {?{url: string, isPreviousPageKept?: boolean, isTimeout?: boolean}} */
   failure: null,
   terminatedAt: -Infinity,
 });
@@ -34,8 +34,10 @@ export const pageSlice = createSlice({
   initialState: null,
   reducers: {
     urlRequested: (state, {payload: url}) => {
-      // On an error page, `source` cannot load the same URL, and reload() could repeat a POST.
-      if (state.failure && !state.failure.isPreviousPageKept) {
+      // `source` cannot load the URL that the view is at, which after a failure is
+      // that of its error page or of the kept page. reload() could repeat a POST.
+      const {failure} = state;
+      if (failure && (!failure.isPreviousPageKept || url === state.url)) {
         return replaceWebView(state, url);
       }
       const sequenceNumber = state.source.sequenceNumber + 1;
@@ -52,6 +54,12 @@ export const pageSlice = createSlice({
     progressChanged: (state, {payload: progress}) => {
       state.progress = progress;
       state.hasContent ||= progress >= MIN_CONTENT_PROGRESS;
+      if (state.hasContent && state.failure?.isTimeout) {
+        state.failure = null;
+      }
+    },
+    loadTimedOut: state => {
+      state.failure ??= {url: state.url, isTimeout: true};
     },
     loadFailed: (state, {payload: {url, isPreviousPageKept}}) => {
       state.failure = {
@@ -78,6 +86,7 @@ export const {
   restartRequested,
   navigated,
   progressChanged,
+  loadTimedOut,
   loadFailed,
   failureDismissed,
   rendererTerminated,

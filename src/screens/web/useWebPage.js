@@ -4,6 +4,7 @@ import {
   createPageState,
   failureDismissed,
   loadFailed,
+  loadTimedOut,
   navigated,
   pageSlice,
   progressChanged,
@@ -16,6 +17,11 @@ import {useNavigationPolicy} from './useNavigationPolicy';
 
 // A 4xx page stays visible: it is the site's own explanation or sign-in form.
 const MIN_FAILURE_STATUS_CODE = 500;
+const RESPONSE_TIMEOUT_MS = 15_000;
+
+// The web view reports a bare origin with a trailing slash.
+const isSameUrl = (first, second) =>
+  joinUrl(first, '/') === joinUrl(second, '/');
 
 /**
  * The state and the commands of one web view. It ignores connectivity, because
@@ -29,12 +35,13 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
     linkUrl ?? homeUrl,
     createPageState,
   );
-  const {failure, firstUrl, hasHistory} = state;
+  const {failure, firstUrl, hasContent, hasHistory, webViewKey} = state;
   const isPreviousPageKept = failure?.isPreviousPageKept ?? false;
-  // The web view reports a bare origin with a trailing slash.
-  const isStartedAtHome = joinUrl(firstUrl, '/') === joinUrl(homeUrl, '/');
+  const canGoBack =
+    isPreviousPageKept || hasHistory || !isSameUrl(firstUrl, homeUrl);
 
   const loadUrl = url => dispatch(urlRequested(url));
+  const restart = () => dispatch(restartRequested(homeUrl));
   const handleRequest = useNavigationPolicy(loadUrl);
 
   useEffect(() => {
@@ -44,6 +51,17 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
     previousLinkUrlRef.current = linkUrl;
   }, [linkUrl]);
 
+  useEffect(() => {
+    if (hasContent) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => dispatch(loadTimedOut()),
+      RESPONSE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [hasContent, webViewKey]);
+
   const goBack = () => {
     if (isPreviousPageKept) {
       dispatch(failureDismissed());
@@ -51,7 +69,7 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
       dispatch(failureDismissed());
       webViewRef.current.goBack();
     } else {
-      dispatch(restartRequested(homeUrl));
+      restart();
     }
   };
 
@@ -67,12 +85,16 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
   return {
     url: selectDisplayedUrl(state),
     progress: failure ? 1 : state.progress,
-    hasContent: state.hasContent,
+    hasContent,
     hasFailed: failure !== null,
-    canGoBack: isPreviousPageKept || hasHistory || !isStartedAtHome,
+    isLoaded: failure === null && state.progress === 1,
+    /** True at `homeUrl`, or at the page to which it redirected. */
+    isAtStart: !canGoBack || isSameUrl(state.url, homeUrl),
+    canGoBack,
     goBack,
     reload,
-    webViewKey: state.webViewKey,
+    restart,
+    webViewKey,
     webViewProps: {
       ref: webViewRef,
       source: state.source,

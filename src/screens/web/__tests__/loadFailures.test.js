@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {nativeCalls} from '../../../../test/support/FakeNativeWebView';
 import {
+  emitNativeEvent,
   failLoad,
   finishLoad,
   getLoadedUrls,
@@ -92,6 +93,50 @@ describe('a failed navigation', () => {
     expect(console.warn).not.toHaveBeenCalled();
     expect(app.adapters.crashReporter.errors).toEqual([]);
   });
+});
+
+it('requests the page on Retry after a failed reload', async () => {
+  const cartUrl = `${HOME_URL}/cart`;
+  await openLoadedShop(app);
+  await finishLoad(cartUrl, {canGoBack: true});
+  await pressButton('Reload page');
+  await failLoad(cartUrl, {previousUrl: cartUrl});
+
+  await pressButton('Retry');
+
+  expect(getLoadedUrls()).toEqual([HOME_URL, cartUrl]);
+});
+
+describe('a site that has not responded in 15 seconds', () => {
+  beforeEach(async () => {
+    await openShop(app);
+    await advanceTime(15_000);
+  });
+
+  it('shows "Can’t load this page"', () => {
+    expect(screen.getByText(FAILURE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('is requested again on Retry', async () => {
+    await pressButton('Retry');
+
+    expect(getLoadedUrls()).toEqual([HOME_URL, HOME_URL]);
+  });
+
+  it('is shown when it responds later', async () => {
+    await finishLoad(HOME_URL);
+
+    expect(screen.getByTestId('native-web-view')).toBeVisible();
+  });
+});
+
+it('never covers a page whose next navigation is slow', async () => {
+  await openLoadedShop(app);
+  await emitNativeEvent('onLoadingProgress', {url: PAYMENT_URL, progress: 0.1});
+
+  await advanceTime(60_000);
+
+  expect(screen.getByTestId('native-web-view')).toBeVisible();
 });
 
 describe('an HTTP error', () => {

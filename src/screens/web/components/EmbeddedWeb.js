@@ -6,15 +6,17 @@ import {BAR_HEIGHT} from '../../../constants/tokens';
 import {useAdapters} from '../../../context/RuntimeContext';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import {useHardwareBack} from '../useHardwareBack';
+import {useSharedSession} from '../useSharedSession';
 import {useWebPage} from '../useWebPage';
 import PageSkeleton from './PageSkeleton';
+import StartPageOffer from './StartPageOffer';
 import WebBar from './WebBar';
 
 /**
  * Fills the screen below a HeaderBar with the company's site. It starts at
  * `homeUrl`, and opens `linkUrl` whenever that prop changes to a URL.
  */
-const EmbeddedWeb = ({homeUrl, linkUrl, style}) => {
+const EmbeddedWeb = ({homeUrl, linkUrl, restartsWhenStale, style}) => {
   const {t} = useTranslation();
   const {WebView} = useAdapters();
   const insets = useSafeAreaInsets();
@@ -22,6 +24,7 @@ const EmbeddedWeb = ({homeUrl, linkUrl, style}) => {
   const page = useWebPage({homeUrl, linkUrl});
   const isOverlayVisible = page.hasFailed || !page.hasContent;
   useHardwareBack(page);
+  useSharedSession(page, {restartsWhenStale});
 
   return (
     <View style={[styles.fill, style]}>
@@ -68,6 +71,7 @@ const EmbeddedWeb = ({homeUrl, linkUrl, style}) => {
           )}
         </View>
       </KeyboardAvoidingView>
+      <StartPageOffer onAccept={page.restart} />
     </View>
   );
 };
