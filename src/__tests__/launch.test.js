@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {setUpTestApp} from '../../test/support/testApp';
 import {findRole, findText, pressButton} from '../../test/support/user';
 import {PALETTES} from '../constants/tokens';
@@ -9,6 +10,15 @@ it('shows the disclaimer on the first launch', async () => {
   await app.launch({isFirstLaunch: true});
 
   expect(await findText(/not a medical device/)).toBeOnTheScreen();
+});
+
+it('keeps "I understand" outside the scrolling text', async () => {
+  await app.launch({isFirstLaunch: true});
+  await findRole('button', 'I understand');
+
+  const scrollView = within(screen.UNSAFE_getByType(ScrollView));
+
+  expect(scrollView.queryByText('I understand')).toBeNull();
 });
 
 it('does not show an accepted disclaimer again', async () => {
