@@ -6,6 +6,11 @@ export const browser = {
   openUrl: async url => {
     try {
       await InAppBrowser.open(url, {
+        // Any options object discards these defaults of iOS.
+        animated: true,
+        modalEnabled: true,
+        dismissButtonStyle: 'close',
+
         showTitle: true,
         // Keeps a half-filled form when the user visits another app on Android.
         showInRecents: true,

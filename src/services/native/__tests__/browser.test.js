@@ -15,6 +15,19 @@ it('opens a URL in the browser sheet', async () => {
   );
 });
 
+it('repeats the iOS defaults, which an options object discards', async () => {
+  await browser.openUrl('https://www.example/a');
+
+  expect(InAppBrowser.open).toHaveBeenLastCalledWith(
+    expect.anything(),
+    expect.objectContaining({
+      animated: true,
+      modalEnabled: true,
+      dismissButtonStyle: 'close',
+    }),
+  );
+});
+
 it('falls back to the system browser when the sheet rejects', async () => {
   InAppBrowser.open.mockRejectedValueOnce(
     new Error('Another InAppBrowser is already being presented.'),
