@@ -8,6 +8,7 @@ import {browser} from './src/services/native/browser';
 import {createCrashReporter} from './src/services/native/crashReporter';
 import {deviceInfo} from './src/services/native/deviceInfo';
 import {fileStorage} from './src/services/native/fileStorage';
+import {incomingLinks} from './src/services/native/incomingLinks';
 import {keyValueStorage} from './src/services/native/keyValueStorage';
 import {localNotifications} from './src/services/native/localNotifications';
 import MultilineInput from './src/services/native/MultilineInput';
@@ -25,13 +26,23 @@ import {viewCapture} from './src/services/native/viewCapture';
 import WebView from './src/services/native/WebView';
 import {createPollingPushService} from './src/services/notifications/createPollingPushService';
 
+const backgroundFetch = createBackgroundFetch();
+const crashReporter = createCrashReporter();
+const pushService = createPollingPushService({
+  backgroundFetch,
+  crashReporter,
+  keyValueStorage,
+  localNotifications,
+  notificationPermission,
+});
+
 const adapters = {
-  backgroundFetch: createBackgroundFetch(),
+  backgroundFetch,
   browser,
-  crashReporter: createCrashReporter(),
-  createPushService: context => createPollingPushService(adapters, context),
+  crashReporter,
   deviceInfo,
   fileStorage,
+  incomingLinks,
   keyValueStorage,
   localNotifications,
   MultilineInput,
@@ -40,6 +51,7 @@ const adapters = {
   phoneLocale,
   photoLibrary,
   photoPicker,
+  pushService,
   shareSheet,
   splashScreen,
   systemAppearance,

@@ -1,23 +1,11 @@
+import pLimit from 'p-limit';
 import {persistStore} from 'redux-persist';
 import {createI18n} from './i18n/createI18n';
 import {createHttpClient} from './services/api/createHttpClient';
 import {createAppStore} from './store/createAppStore';
 import {applyLanguage} from './store/languageListener';
-import {
-  fetchNotifications,
-  readPhoneSettings,
-} from './store/notifications/notificationThunks';
+import {pollNotifications} from './store/notifications/pollNotifications';
 import {syncPushService} from './store/notifications/syncPushRegistration';
-
-/**
- * What the app passes to `adapters.createPushService`.
- *
- * @typedef {object} PushServiceContext
- * @property {import('i18next').i18n} i18n
- * @property {() => Promise<void>} refreshRegistration
- *   Calls `register` or `unregister` according to the stored preferences.
- * @property {(deviceId: string) => Promise<import('./services/api/types').Notification[]>} fetchNotifications
- */
 
 /**
  * The composition root. index.js passes the adapters of src/services/native;
@@ -27,26 +15,13 @@ import {syncPushService} from './store/notifications/syncPushRegistration';
  */
 export const createRuntime = ({config, adapters}) => {
   const i18n = createI18n();
-  const httpClient = createHttpClient(config);
-
-  const refreshRegistration = async () => {
-    await rehydration;
-    await store.dispatch(readPhoneSettings());
-    await store.dispatch(syncPushService());
-  };
-  const pushService = adapters.createPushService({
-    i18n,
-    refreshRegistration,
-    fetchNotifications: deviceId =>
-      store.dispatch(fetchNotifications(deviceId)),
-  });
-
   const store = createAppStore({
     config,
     adapters,
     i18n,
-    httpClient,
-    pushService,
+    httpClient: createHttpClient(config),
+    // Runs the registration's requests and the deliveries one at a time.
+    enqueueNotificationTask: pLimit(1),
   });
 
   /** Resolves when the persisted state and its language are loaded. */
@@ -55,7 +30,10 @@ export const createRuntime = ({config, adapters}) => {
   ).then(() => store.dispatch(applyLanguage()));
 
   // A process that the system starts in the background may never mount the app.
-  refreshRegistration();
+  rehydration.then(() => store.dispatch(syncPushService()));
+  adapters.backgroundFetch.setTask(() =>
+    rehydration.then(() => store.dispatch(pollNotifications())),
+  );
 
-  return {config, adapters, i18n, pushService, store, rehydration};
+  return {config, adapters, i18n, store, rehydration};
 };

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {createBufferedEvent} from './createBufferedEvent';
 import {
   createFakeBackgroundFetch,
   createFakeLocalNotifications,
@@ -68,12 +69,12 @@ export const createFakeAdapters = () => {
     backgroundFetch: createFakeBackgroundFetch(),
     browser: {openedUrls, openUrl: async url => openedUrls.push(url)},
     crashReporter: {errors, recordError: error => errors.push(error)},
-    createPushService: () => pushService,
     deviceInfo: {
       getAppVersion: () => '1.2.3',
       getDeviceId: async () => 'device-0001',
     },
     fileStorage: createFakeFileStorage(),
+    incomingLinks: createBufferedEvent(),
     keyValueStorage: createFakeKeyValueStorage(),
     localNotifications: createFakeLocalNotifications(),
     network: createFakeNetwork(),

@@ -1,16 +1,16 @@
+import {createBufferedEvent} from './createBufferedEvent';
+
 /**
  * A PushService that displays nothing. `calls` holds `[methodName, ...args]` for
  * each call, and `emitOpen` acts as a tap on a notification.
  */
 export const createFakePushService = notificationPermission => {
   const calls = [];
-  const pendingTargets = [];
-  const queueTarget = target => pendingTargets.push(target);
-  let handleOpen = queueTarget;
+  const openEvent = createBufferedEvent();
 
   return {
     calls,
-    emitOpen: target => handleOpen(target),
+    emitOpen: openEvent.emit,
 
     requestPermission: () => {
       calls.push(['requestPermission']);
@@ -22,12 +22,6 @@ export const createFakePushService = notificationPermission => {
     unregister: async () => {
       calls.push(['unregister']);
     },
-    onOpen: callback => {
-      handleOpen = callback;
-      pendingTargets.splice(0).forEach(target => callback(target));
-      return () => {
-        handleOpen = queueTarget;
-      };
-    },
+    onOpen: openEvent.subscribe,
   };
 };

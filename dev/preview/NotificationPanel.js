@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {createRoot} from 'react-dom/client';
 import {
   backgroundFetch,
+  incomingLinks,
   localNotifications,
   notificationPermission,
 } from './adapters/notifications';
@@ -22,8 +23,7 @@ const readPhoneState = async () => ({
 });
 
 const displaySampleNotification = async (topic, lang) => {
-  const query = topic === 'events' ? '' : `?lang=${lang}`;
-  const response = await fetch(`/${RESOURCES_BY_TOPIC[topic]}${query}`);
+  const response = await fetch(`/${RESOURCES_BY_TOPIC[topic]}?lang=${lang}`);
   const [item] = (await response.json()).items;
   if (item) {
     await localNotifications.displayNotification({
@@ -76,6 +76,12 @@ const NotificationPanel = ({i18n}) => {
           Add a sample: {topic}
         </button>
       ))}
+      <form action={fields => incomingLinks.emit(fields.get('url'))}>
+        <label>
+          Open a shared link
+          <input name="url" type="url" required />
+        </label>
+      </form>
       <h2>Notification center</h2>
       {phoneState.notifications.length === 0 && 'No notifications'}
       {phoneState.notifications.map(notification => (
@@ -92,7 +98,7 @@ const NotificationPanel = ({i18n}) => {
   );
 };
 
-/** Shows the operating system's side of notifications beside the phone, in a wide window. */
+/** Shows the operating system's side of notifications and links beside the phone, in a wide window. */
 export const mountNotificationPanel = i18n => {
   const container = document.createElement('div');
   // The body is the phone's screen.

@@ -22,6 +22,7 @@
   }
 
   button,
+  input,
   select {
     padding: 10px 12px;
     border: 1px solid #7c8577;

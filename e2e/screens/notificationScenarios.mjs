@@ -1,3 +1,5 @@
+import {respondWithServerError} from '../support/routeHandlers.mjs';
+
 const getSwitch = (page, name) => page.getByRole('switch', {name});
 
 const openConsent = async ({app, page}) => {
@@ -41,6 +43,11 @@ export const NOTIFICATION_SCENARIOS = {
     await openSettings({app, page});
     await app.setAirplaneMode(true);
     await getSwitch(page, app.strings.notifications.topics.advice).click();
+    await page.getByRole('alert').waitFor();
+  },
+  'notifications-server-error': async ({app, page}) => {
+    await page.route('**/devices/*/prefs', respondWithServerError);
+    await openSettings({app, page});
     await page.getByRole('alert').waitFor();
   },
   'notifications-time-picker': openEndTimePicker,

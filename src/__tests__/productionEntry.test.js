@@ -61,10 +61,7 @@ it('registers the headless task', () => {
 
 it('passes a native adapter for each fake one', () => {
   const [{adapters}] = createRuntime.mock.lastCall;
-  // `pushService` is the result of the fake `createPushService`, not an adapter.
-  const expectedNames = Object.keys(createFakeAdapters()).filter(
-    name => name !== 'pushService',
-  );
+  const expectedNames = Object.keys(createFakeAdapters());
 
   expect(Object.keys(adapters).sort()).toEqual(expectedNames.sort());
 });

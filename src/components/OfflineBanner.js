@@ -1,68 +1,23 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {BAR_MAX_FONT_SCALE, CORNER, SPACE} from '../constants/tokens';
-import {useAnnouncement} from '../hooks/useAnnouncement';
-import {useThemedStyles} from '../hooks/useThemedStyles';
 import {selectIsConnected} from '../store/deviceSlice';
-import AppText from './AppText';
-import FadeIn from './FadeIn';
-import Icon from './Icon';
-import Touchable from './Touchable';
+import Banner from './Banner';
 
 /** Without a `message`, it tells whether the connection or the server is missing. */
-const OfflineBanner = ({message, onRetry, style}) => {
+const OfflineBanner = ({message, ...bannerProps}) => {
   const {t} = useTranslation();
   const isConnected = useSelector(selectIsConnected);
-  const explanation =
-    message ??
-    (isConnected ? t('errors.unreachable') : t('errors.disconnected'));
-  const styles = useThemedStyles(createStyles);
-  useAnnouncement(`${t('common.offline')}. ${explanation}`);
-
   return (
-    <FadeIn style={[styles.banner, style]}>
-      <Icon name="cloud-off-outline" size={18} color="tertiary" />
-      <AppText
-        role="alert"
-        variant="bodyMedium"
-        color="onTertiaryContainer"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        style={styles.message}>
-        <AppText variant="labelMedium" color="onTertiaryContainer">
-          {t('common.offline')}
-        </AppText>
-        {` · ${explanation}`}
-      </AppText>
-      {onRetry && (
-        <Touchable onPress={onRetry} style={styles.retryButton}>
-          <AppText
-            variant="labelMedium"
-            color="tertiary"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {t('common.retry')}
-          </AppText>
-        </Touchable>
-      )}
-    </FadeIn>
+    <Banner
+      icon="cloud-off-outline"
+      title={t('common.offline')}
+      message={
+        message ??
+        (isConnected ? t('errors.unreachable') : t('errors.disconnected'))
+      }
+      {...bannerProps}
+    />
   );
 };
-
-const createStyles = colors =>
-  StyleSheet.create({
-    banner: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.sm,
-      minHeight: 44,
-      marginHorizontal: SPACE.lg,
-      marginBottom: SPACE.md,
-      paddingHorizontal: SPACE.md,
-      borderRadius: CORNER.md,
-      backgroundColor: colors.tertiaryContainer,
-    },
-    message: {flex: 1, paddingVertical: SPACE.sm},
-    retryButton: {minWidth: 36, minHeight: 44, justifyContent: 'center'},
-  });
 
 export default OfflineBanner;

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {AppState} from 'react-native';
 import {createPollingPushService} from '../../src/services/notifications/createPollingPushService';
 import {selectArePrefsConfirmed} from '../../src/store/notifications/notificationsSlice';
 import {setUpTestApp} from './testApp';
@@ -92,15 +91,18 @@ export const setUpNotificationTestApp = () => {
 /** A notification test app with the production PushService on the fake adapters. */
 export const setUpPollingTestApp = () => {
   const app = setUpNotificationTestApp();
+  const {quit} = app;
 
-  beforeEach(() => {
-    // In this state, only the test starts a fetch.
-    AppState.currentState = 'background';
-    app.adapters.createPushService = context =>
-      createPollingPushService(app.adapters, context);
-  });
+  const replacePushService = () => {
+    app.adapters.pushService = createPollingPushService(app.adapters);
+  };
+
+  beforeEach(replacePushService);
 
   return Object.assign(app, {
+    /** Also discards the PushService's memory. */
+    quit: () => quit().then(replacePushService),
+
     publishNotifications: (...fieldSets) =>
       app.backend.content.notifications.push(
         ...fieldSets.map(buildNotification),

@@ -1,3 +1,4 @@
+import {createBufferedEvent} from '../../fakes/createBufferedEvent';
 import {
   createFakeBackgroundFetch,
   createFakeLocalNotifications,
@@ -5,6 +6,8 @@ import {
 } from '../../fakes/fakeNotificationAdapters';
 
 export const backgroundFetch = createFakeBackgroundFetch();
+
+export const incomingLinks = createBufferedEvent();
 
 export const localNotifications = createFakeLocalNotifications();
 

@@ -1,24 +1,21 @@
 import {useTranslation} from 'react-i18next';
-import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import MenuGroup from '../../components/MenuGroup';
-import OfflineBanner from '../../components/OfflineBanner';
 import ScrollContent from '../../components/ScrollContent';
 import StackScreen from '../../components/StackScreen';
 import {NOTIFICATION_TOPICS} from '../../constants/api';
 import {
   consentChanged,
-  selectHasSyncFailed,
   selectNotificationPrefs,
   selectOsPermission,
   topicToggled,
 } from '../../store/notifications/notificationsSlice';
 import {requestOsPermission} from '../../store/notifications/notificationThunks';
-import {syncPushRegistration} from '../../store/notifications/syncPushRegistration';
 import {translateTopics} from '../../utils/translateTopics';
 import PermissionBanner from './components/PermissionBanner';
 import QuietHours from './components/QuietHours';
 import SwitchRow from './components/SwitchRow';
+import SyncFailureBanner from './components/SyncFailureBanner';
 
 const ICONS_BY_TOPIC = {
   news: 'newspaper-variant-outline',
@@ -31,7 +28,6 @@ const NotificationsScreen = () => {
   const dispatch = useDispatch();
   const {consent, topics} = useSelector(selectNotificationPrefs);
   const osPermission = useSelector(selectOsPermission);
-  const hasSyncFailed = useSelector(selectHasSyncFailed);
   const namesByTopic = translateTopics(t);
 
   const toggleConsent = () => {
@@ -70,14 +66,7 @@ const NotificationsScreen = () => {
         </MenuGroup>
       </ScrollContent>
       {/* Above the switches, the banner would move them between two taps. */}
-      {hasSyncFailed && (
-        <SafeAreaView edges={['bottom']}>
-          <OfflineBanner
-            message={t('notifications.syncFailed')}
-            onRetry={() => dispatch(syncPushRegistration())}
-          />
-        </SafeAreaView>
-      )}
+      <SyncFailureBanner />
     </StackScreen>
   );
 };

@@ -38,11 +38,13 @@ export const createBackgroundFetch = () => {
       if (isConfigured || !canConfigure()) {
         return;
       }
+      // Set before the call, because `stop` can run during it.
+      isConfigured = true;
       try {
         await BackgroundFetch.configure(FETCH_OPTIONS, runTask, finishTask);
-        isConfigured = true;
       } catch {
         // iOS rejects while Background App Refresh is off. The next call retries.
+        isConfigured = false;
       }
     },
 

@@ -1,5 +1,14 @@
+import {createIdStorage} from './createIdStorage';
+
+const STORAGE_KEY = 'openedNotificationIds';
+
 /** Reports each tap on a notification once, and holds it until there is a subscriber. */
-export const createOpenEvents = localNotifications => {
+export const createOpenEvents = ({
+  crashReporter,
+  keyValueStorage,
+  localNotifications,
+}) => {
+  const {readIds, writeIds} = createIdStorage(keyValueStorage, STORAGE_KEY);
   // A tap that starts the app can arrive as an event and as the initial notification.
   const openedIds = new Set();
   let subscriber = null;
@@ -13,10 +22,22 @@ export const createOpenEvents = localNotifications => {
   };
 
   const handlePress = ({id, topic, contentId}) => {
-    if (!openedIds.has(id)) {
-      openedIds.add(id);
-      pendingTarget = {topic, contentId};
-      flushPendingTarget();
+    if (openedIds.has(id)) {
+      return;
+    }
+    openedIds.add(id);
+    pendingTarget = {topic, contentId};
+    flushPendingTarget();
+    readIds()
+      .then(storedIds => writeIds([...storedIds, id]))
+      .catch(error => crashReporter.recordError(error));
+  };
+
+  const handleInitialNotification = async notification => {
+    // Android returns the same notification whenever it restores the task.
+    const storedIds = await readIds().catch(() => []);
+    if (!storedIds.includes(notification.id)) {
+      handlePress(notification);
     }
   };
 
@@ -28,7 +49,10 @@ export const createOpenEvents = localNotifications => {
       flushPendingTarget();
       localNotifications
         .getInitialNotification()
-        .then(notification => notification && handlePress(notification));
+        .then(
+          notification =>
+            notification && handleInitialNotification(notification),
+        );
       return () => {
         subscriber = null;
       };

@@ -1,10 +1,10 @@
-import {AppState} from 'react-native';
-import {createSerialRunner} from '../../utils/createSerialRunner';
+import {createI18n} from '../../i18n/createI18n';
 import {translateTopics} from '../../utils/translateTopics';
 import {createOpenEvents} from './createOpenEvents';
-import {displayNewNotifications} from './displayNewNotifications';
 
 /**
+ * Calls of `register` and `unregister` can overlap, and the last one decides.
+ *
  * @typedef {object} PushService
  * @property {() => Promise<'undetermined' | 'granted' | 'denied'>} requestPermission
  * @property {(deviceId: string, topics: import('../api/types').DevicePrefs['topics'], lang: string) => Promise<void>} register
@@ -15,77 +15,37 @@ import {displayNewNotifications} from './displayNewNotifications';
  */
 
 /**
- * The PushService without a vendor: it fetches the device's notifications, in
- * the background and on foreground, and displays them as local notifications.
+ * The PushService without a vendor. Registering schedules the background fetch,
+ * whose task is the store's `pollNotifications`.
  *
- * @param {object} adapters
- * @param {import('../../createRuntime').PushServiceContext} context
  * @returns {PushService}
  */
-export const createPollingPushService = (
-  adapters,
-  {i18n, refreshRegistration, fetchNotifications},
-) => {
-  const {
-    backgroundFetch,
-    crashReporter,
-    localNotifications,
-    notificationPermission,
-  } = adapters;
-  const runSerially = createSerialRunner();
-  let registration = null;
-  let appStateSubscription = null;
-
-  const deliverNotifications = async () => {
-    // In a process that the system started for this task, this calls `register`.
-    await refreshRegistration();
-    if (registration) {
-      const notifications = await fetchNotifications(registration.deviceId);
-      await displayNewNotifications(
-        adapters,
-        notifications.filter(({topic}) => registration?.topics[topic]),
-      );
-    }
-  };
-
-  const pollServer = () =>
-    runSerially(deliverNotifications).catch(error =>
-      crashReporter.recordError(error),
-    );
-
-  const pollServerIfActive = appState => {
-    if (appState === 'active') {
-      pollServer();
-    }
-  };
-
-  backgroundFetch.setTask(pollServer);
+export const createPollingPushService = ({
+  backgroundFetch,
+  crashReporter,
+  keyValueStorage,
+  localNotifications,
+  notificationPermission,
+}) => {
+  const i18n = createI18n();
 
   return {
     requestPermission: () => notificationPermission.request(),
 
     register: async (deviceId, topics, lang) => {
-      registration = {deviceId, topics};
-      await localNotifications.createChannels(
-        translateTopics(i18n.getFixedT(lang)),
-      );
-      await backgroundFetch.start();
-      if (!appStateSubscription) {
-        appStateSubscription = AppState.addEventListener(
-          'change',
-          pollServerIfActive,
-        );
-        pollServerIfActive(AppState.currentState);
-      }
+      i18n.changeLanguage(lang);
+      await Promise.all([
+        localNotifications.createChannels(translateTopics(i18n.t)),
+        backgroundFetch.start(),
+      ]);
     },
 
-    unregister: async () => {
-      registration = null;
-      appStateSubscription?.remove();
-      appStateSubscription = null;
-      await backgroundFetch.stop();
-    },
+    unregister: () => backgroundFetch.stop(),
 
-    onOpen: createOpenEvents(localNotifications).subscribe,
+    onOpen: createOpenEvents({
+      crashReporter,
+      keyValueStorage,
+      localNotifications,
+    }).subscribe,
   };
 };

@@ -1,25 +1,15 @@
-// The IDs bypass redux-persist, which writes on a timer: timers pause in the background.
+import {createIdStorage, MAX_STORED_ID_COUNT} from './createIdStorage';
+
 const STORAGE_KEY = 'displayedNotificationIds';
+const MAX_DISPLAYED_COUNT = 5;
 
-// Only the latest notifications of a response are displayed. The stored list is
-// much longer, so that an ID has left that window before it is evicted.
-const MAX_NOTIFICATION_COUNT = 20;
-const MAX_STORED_ID_COUNT = 200;
-
-const readDisplayedIds = async keyValueStorage => {
-  const text = await keyValueStorage.getItem(STORAGE_KEY);
-  return text ? text.split(',') : [];
-};
-
-const writeDisplayedIds = (keyValueStorage, ids) =>
-  keyValueStorage.setItem(
-    STORAGE_KEY,
-    ids.slice(-MAX_STORED_ID_COUNT).join(','),
-  );
+// Only the end of a response is read, so that an ID has left it before storage evicts it.
+const MAX_CANDIDATE_COUNT = MAX_STORED_ID_COUNT / 2;
 
 /**
- * Displays each notification at most once. It rejects, without displaying, when
- * the displayed IDs cannot be read or written.
+ * Displays the newest notifications that no earlier call has handled, and drops
+ * the older ones permanently. It rejects, without displaying, when the handled
+ * IDs cannot be read or written.
  *
  * @param {object} adapters
  * @param {import('../api/types').Notification[]} notifications Oldest first.
@@ -28,22 +18,22 @@ export const displayNewNotifications = async (
   {keyValueStorage, localNotifications},
   notifications,
 ) => {
-  const displayedIds = await readDisplayedIds(keyValueStorage);
+  const {readIds, writeIds} = createIdStorage(keyValueStorage, STORAGE_KEY);
+  const handledIds = await readIds();
   const newNotifications = notifications
-    .slice(-MAX_NOTIFICATION_COUNT)
-    .filter(({id}) => !displayedIds.includes(id));
+    .slice(-MAX_CANDIDATE_COUNT)
+    .filter(({id}) => !handledIds.includes(id));
+  const droppedNotifications = newNotifications.slice(0, -MAX_DISPLAYED_COUNT);
+  handledIds.push(...droppedNotifications.map(({id}) => id));
 
-  for (const notification of newNotifications) {
-    await writeDisplayedIds(keyValueStorage, [
-      ...displayedIds,
-      notification.id,
-    ]);
+  for (const notification of newNotifications.slice(-MAX_DISPLAYED_COUNT)) {
+    await writeIds([...handledIds, notification.id]);
     try {
       await localNotifications.displayNotification(notification);
     } catch (error) {
-      await writeDisplayedIds(keyValueStorage, displayedIds);
+      await writeIds(handledIds);
       throw error;
     }
-    displayedIds.push(notification.id);
+    handledIds.push(notification.id);
   }
 };

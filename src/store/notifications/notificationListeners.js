@@ -1,3 +1,4 @@
+import {REHYDRATE} from 'redux-persist';
 import {connectivityChanged} from '../deviceSlice';
 import {appForegrounded, appLaunched} from '../lifecycle';
 import {
@@ -8,6 +9,7 @@ import {
   selectOsPermission,
 } from './notificationsSlice';
 import {readPhoneSettings, requestOsPermission} from './notificationThunks';
+import {pollNotifications} from './pollNotifications';
 import {syncPushRegistration} from './syncPushRegistration';
 
 const handleLaunch = async (action, {dispatch, getState, extra}) => {
@@ -18,7 +20,7 @@ const handleLaunch = async (action, {dispatch, getState, extra}) => {
   }
   // Resending the preferences repairs a server that was restored from a backup.
   dispatch(confirmedPrefsInvalidated());
-  dispatch(syncPushRegistration());
+  dispatch(pollNotifications());
 
   // A backup restored to a new phone brings the consent but not the permission.
   await dispatch(readPhoneSettings());
@@ -30,18 +32,20 @@ const handleLaunch = async (action, {dispatch, getState, extra}) => {
   }
 };
 
+// Slices are rehydrated one by one, so the chosen language may still be missing.
+const havePrefsChanged = (action, state, previousState) =>
+  action.type !== REHYDRATE &&
+  selectDevicePrefs(state) !== selectDevicePrefs(previousState);
+
 export const notificationListeners = [
   {actionCreator: appLaunched, effect: handleLaunch},
   {
     actionCreator: appForegrounded,
-    effect: async (action, {dispatch}) => {
-      await dispatch(readPhoneSettings());
-      await dispatch(syncPushRegistration());
-    },
+    effect: (action, {dispatch}) => dispatch(pollNotifications()),
   },
   {
     predicate: (action, state, previousState) =>
-      selectDevicePrefs(state) !== selectDevicePrefs(previousState) ||
+      havePrefsChanged(action, state, previousState) ||
       (connectivityChanged.match(action) && action.payload),
     effect: (action, {dispatch}) => dispatch(syncPushRegistration()),
   },

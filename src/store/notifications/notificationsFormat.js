@@ -12,6 +12,7 @@ const prefsSchema = v.object({
   quietEnd: v.string(),
 });
 
+/** It omits `syncFailureKind`, because each launch syncs again. */
 export const notificationsFormat = {
   version: 1,
   schema: buildSliceSchema({
@@ -22,6 +23,5 @@ export const notificationsFormat = {
     confirmedPrefs: prefsSchema
       .extend({lang: v.string(), timeZone: v.string()})
       .nullable(),
-    hasSyncFailed: v.boolean(),
   }),
 };

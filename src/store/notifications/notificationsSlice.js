@@ -20,7 +20,8 @@ export const notificationsSlice = createSlice({
     deviceId: null,
     /** The DevicePrefs that the server is known to hold, or null when unknown. */
     confirmedPrefs: null,
-    hasSyncFailed: false,
+    /** The `kind` of the ApiFailure that ended the last sync, or null. */
+    syncFailureKind: null,
   },
   reducers: {
     consentChanged: (state, {payload}) => {
@@ -49,8 +50,8 @@ export const notificationsSlice = createSlice({
     confirmedPrefsInvalidated: state => {
       state.confirmedPrefs = null;
     },
-    syncFinished: (state, {payload: {hasFailed}}) => {
-      state.hasSyncFailed = hasFailed;
+    syncFinished: (state, {payload: failure}) => {
+      state.syncFailureKind = failure?.kind ?? null;
     },
   },
   selectors: {
@@ -61,7 +62,7 @@ export const notificationsSlice = createSlice({
       state.prefs.consent && state.osPermission === 'granted',
     selectDeviceId: state => state.deviceId,
     selectConfirmedPrefs: state => state.confirmedPrefs,
-    selectHasSyncFailed: state => state.hasSyncFailed,
+    selectSyncFailureKind: state => state.syncFailureKind,
   },
 });
 
@@ -83,7 +84,7 @@ export const {
   selectNotificationPrefs,
   selectAreNotificationsOn,
   selectDeviceId,
-  selectHasSyncFailed,
+  selectSyncFailureKind,
 } = notificationsSlice.selectors;
 
 /** @type {(state: object) => import('../../services/api/types').DevicePrefs} */

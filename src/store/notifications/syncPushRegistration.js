@@ -10,41 +10,37 @@ const hasUserChoice = (state, sliceStorage) =>
   selectIsConsentAnswered(state) &&
   !sliceStorage.hasReadFailed(notificationsSlice.name);
 
-const updatePushService =
-  () =>
-  async (dispatch, getState, {pushService, adapters}) => {
-    const {consent, topics, lang} = selectDevicePrefs(getState());
-    if (consent) {
-      const deviceId = await adapters.deviceInfo.getDeviceId();
-      await pushService.register(deviceId, topics, lang);
-    } else {
-      await pushService.unregister();
-    }
-  };
-
 export const syncPushService =
   () =>
-  async (dispatch, getState, {sliceStorage, syncRunners, adapters}) => {
-    if (hasUserChoice(getState(), sliceStorage)) {
-      await syncRunners
-        .runPushServiceTask(() => dispatch(updatePushService()))
-        .catch(error => adapters.crashReporter.recordError(error));
+  async (dispatch, getState, {adapters, sliceStorage}) => {
+    if (!hasUserChoice(getState(), sliceStorage)) {
+      return;
+    }
+    const {crashReporter, deviceInfo, pushService} = adapters;
+    try {
+      const deviceId = await deviceInfo.getDeviceId();
+      const {consent, topics, lang} = selectDevicePrefs(getState());
+      if (consent) {
+        await pushService.register(deviceId, topics, lang);
+      } else {
+        await pushService.unregister();
+      }
+    } catch (error) {
+      crashReporter.recordError(error);
     }
   };
 
-export const syncServer =
+const syncServer =
   () =>
-  async (dispatch, getState, {sliceStorage, syncRunners}) => {
+  async (dispatch, getState, {sliceStorage, enqueueNotificationTask}) => {
     if (hasUserChoice(getState(), sliceStorage)) {
-      await syncRunners.runServerTask(() =>
-        dispatch(updateServerRegistration()),
-      );
+      await enqueueNotificationTask(() => dispatch(updateServerRegistration()));
     }
   };
 
 /**
- * Applies the current preferences to the PushService and the server. Each is
- * serialized separately, so that a slow request never delays a change on the phone.
+ * Applies the current preferences to the PushService and the server. Only the
+ * requests are queued, so that a slow one never delays a change on the phone.
  */
 export const syncPushRegistration = () => dispatch =>
   Promise.all([dispatch(syncPushService()), dispatch(syncServer())]);

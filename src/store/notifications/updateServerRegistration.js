@@ -68,5 +68,5 @@ export const updateServerRegistration =
     const failure =
       (await dispatch(applyConsentChange(deviceId))) ??
       (await dispatch(uploadPrefs()));
-    dispatch(syncFinished({hasFailed: Boolean(failure)}));
+    dispatch(syncFinished(failure));
   };

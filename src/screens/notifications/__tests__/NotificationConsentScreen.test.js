@@ -59,7 +59,7 @@ describe('"Turn on notifications"', () => {
     expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   });
 
-  it('opens News when the system prompt is refused', async () => {
+  it('opens News when the permission is denied', async () => {
     app.adapters.notificationPermission.promptAnswer = 'denied';
 
     await app.launchRegistered();

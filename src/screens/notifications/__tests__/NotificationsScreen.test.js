@@ -103,15 +103,22 @@ describe('with the permission denied', () => {
   });
 });
 
-describe('when a change cannot be sent', () => {
+describe.each([
+  ['is unreachable', {isOffline: true}, /^Offline/],
+  ['responds with 500', {failureStatus: 500}, /^Something went wrong/],
+])('after a change while the server %s', (description, switches, heading) => {
   const NOTICE = /Your choices are saved and will be sent later/;
 
   beforeEach(async () => {
     await app.launchRegistered();
     await openNotificationSettings();
-    app.backend.isOffline = true;
+    Object.assign(app.backend, switches);
     await toggleSwitch('Events');
     await findText(NOTICE);
+  });
+
+  it('names the cause', () => {
+    expect(screen.getByText(NOTICE)).toHaveTextContent(heading);
   });
 
   it('keeps the switch as the user set it', () => {
@@ -119,7 +126,7 @@ describe('when a change cannot be sent', () => {
   });
 
   it('sends it on Retry', async () => {
-    app.backend.isOffline = false;
+    Object.assign(app.backend, {isOffline: false, failureStatus: null});
 
     await pressButton('Retry');
     await waitForTextRemoval(NOTICE);

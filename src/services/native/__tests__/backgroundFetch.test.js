@@ -56,6 +56,14 @@ it('schedules again after a stop', async () => {
   expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
 });
 
+it('schedules again after a stop that overlapped the start', async () => {
+  await Promise.all([backgroundFetch.start(), backgroundFetch.stop()]);
+
+  await backgroundFetch.start();
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
+});
+
 it('tries again after Background App Refresh was off', async () => {
   BackgroundFetch.configure.mockRejectedValueOnce(new Error('1'));
   await backgroundFetch.start();

@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {createFakeAdapters} from '../../../../dev/fakes/createFakeAdapters';
 import {
   openNotificationSettings,
   setUpPollingTestApp,
@@ -6,6 +6,7 @@ import {
 } from '../../../../test/support/notifications';
 import {waitForPromise, waitUntil} from '../../../../test/support/time';
 import {createRuntime} from '../../../createRuntime';
+import {createPollingPushService} from '../createPollingPushService';
 
 const app = setUpPollingTestApp();
 
@@ -26,6 +27,15 @@ it('creates a named Android channel for each topic', () => {
     events: 'Events',
     advice: 'Advice',
   });
+});
+
+it('schedules background fetch through a PushService that has no store', async () => {
+  const adapters = createFakeAdapters();
+  const pushService = createPollingPushService(adapters);
+
+  await pushService.register('device-0001', {news: true}, 'en');
+
+  expect(adapters.backgroundFetch.isScheduled).toBe(true);
 });
 
 it('stops background fetch when the master switch is turned off while offline', async () => {
@@ -61,8 +71,6 @@ describe('displays a notification', () => {
   });
 
   it('at launch', async () => {
-    AppState.currentState = 'active';
-
     await app.relaunch();
 
     await waitUntil(() =>

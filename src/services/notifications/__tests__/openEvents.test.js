@@ -1,4 +1,4 @@
-import {act} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {
   buildNotification,
@@ -6,7 +6,6 @@ import {
 } from '../../../../test/support/notifications';
 import {advanceTime} from '../../../../test/support/time';
 import {findText} from '../../../../test/support/user';
-import {createRuntime} from '../../../createRuntime';
 
 const app = setUpPollingTestApp();
 
@@ -38,8 +37,28 @@ it('opens the article for a tap that started the app', async () => {
   expect(await findText('The valley blossoms.')).toBeOnTheScreen();
 });
 
+it('opens News when Android restores the task of an opened notification', async () => {
+  app.adapters.localNotifications.initialNotification = NOTIFICATION;
+  await app.launch();
+  await findText('The valley blossoms.');
+
+  await app.restart();
+  await advanceTime(1000);
+
+  expect(screen.getByRole('searchbox')).toBeOnTheScreen();
+});
+
+it('opens the article when the opened IDs cannot be read', async () => {
+  app.adapters.localNotifications.initialNotification = NOTIFICATION;
+  app.failStorage('getItem', 'openedNotificationIds');
+
+  await app.launch();
+
+  expect(await findText('The valley blossoms.')).toBeOnTheScreen();
+});
+
 it('holds a tap until there is a subscriber', async () => {
-  const {pushService} = createRuntime(app);
+  const {pushService} = app.adapters;
   const handleOpen = jest.fn();
   await pressNotification();
 
@@ -53,7 +72,7 @@ it('holds a tap until there is a subscriber', async () => {
 
 it('reports a tap once when it is also the initial notification', async () => {
   app.adapters.localNotifications.initialNotification = NOTIFICATION;
-  const {pushService} = createRuntime(app);
+  const {pushService} = app.adapters;
   const handleOpen = jest.fn();
   await pressNotification();
 
@@ -64,7 +83,7 @@ it('reports a tap once when it is also the initial notification', async () => {
 });
 
 it('does not repeat a tap to the next subscriber', async () => {
-  const {pushService} = createRuntime(app);
+  const {pushService} = app.adapters;
   const handleOpen = jest.fn();
   const unsubscribe = pushService.onOpen(() => {});
   await pressNotification();

@@ -4,8 +4,12 @@ import {
   setUpNotificationTestApp,
   toggleSwitch,
 } from '../../../../test/support/notifications';
-import {waitUntil} from '../../../../test/support/time';
-import {findText} from '../../../../test/support/user';
+import {advanceTime, waitUntil} from '../../../../test/support/time';
+import {
+  findText,
+  openMoreEntry,
+  pressRole,
+} from '../../../../test/support/user';
 
 const app = setUpNotificationTestApp();
 
@@ -140,6 +144,22 @@ describe('a registered device', () => {
   });
 });
 
+// A language change restarts the subscription, which drops waiting notifications.
+it("does not send the phone's language while the chosen one is being read", async () => {
+  await app.launchRegistered();
+  await openMoreEntry('Language');
+  await pressRole('radio', /^Deutsch/);
+  await app.waitForServerPrefs({lang: 'de'});
+  const {getItem} = app.adapters.keyValueStorage;
+  app.adapters.keyValueStorage.getItem = key =>
+    key === 'settings' ? new Promise(() => {}) : getItem(key);
+
+  await app.relaunch();
+  await advanceTime(1000);
+
+  expect(app.getServerPrefs().lang).toBe('de');
+});
+
 describe('a first registration', () => {
   it('is retried at the next launch when the server failed', async () => {
     app.backend.failureStatus = 500;
@@ -153,10 +173,10 @@ describe('a first registration', () => {
     await waitUntil(() => expect(app.getServerPrefs().consent).toBe(true));
   });
 
-  it('is retried at the next launch when the PushService refused it', async () => {
+  it('is retried at the next launch when the PushService rejected it', async () => {
     jest
       .spyOn(app.adapters.pushService, 'register')
-      .mockRejectedValueOnce(new Error('Refused.'));
+      .mockRejectedValueOnce(new Error('Registration failed.'));
     await app.launchRegistered();
 
     await app.relaunch();
