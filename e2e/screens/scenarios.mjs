@@ -1,5 +1,6 @@
-import {CONTENT_SCENARIOS} from './contentScenarios.mjs';
+import {CALENDAR_SCENARIOS} from './calendarScenarios.mjs';
 import {LIST_SCENARIOS} from './listScenarios.mjs';
+import {MORE_SCENARIOS} from './moreScenarios.mjs';
 import {NEWS_SCENARIOS} from './newsScenarios.mjs';
 import {NOTIFICATION_SCENARIOS} from './notificationScenarios.mjs';
 import {READER_SCENARIOS} from './readerScenarios.mjs';
@@ -11,7 +12,8 @@ export const SCENARIOS = {
   ...NEWS_SCENARIOS,
   ...READER_SCENARIOS,
   ...LIST_SCENARIOS,
-  ...CONTENT_SCENARIOS,
+  ...CALENDAR_SCENARIOS,
+  ...MORE_SCENARIOS,
   ...STUDIO_SCENARIOS,
   ...WEB_SCENARIOS,
   ...NOTIFICATION_SCENARIOS,

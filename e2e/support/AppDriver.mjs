@@ -59,6 +59,14 @@ export class AppDriver {
     return this.pressButton(this.strings.common.back);
   }
 
+  /** The user taps a link to the server's `path` in another app. */
+  receiveLink(path) {
+    return this.page.evaluate(
+      url => window.phone.incomingLinks.emit(url),
+      new URL(path, this.page.url()).href,
+    );
+  }
+
   setAirplaneMode(isEnabled) {
     return this.page.context().setOffline(isEnabled);
   }

@@ -38,7 +38,7 @@ const Notice = ({text, severity = 'info', icon, ...textProps}) => {
 const styles = StyleSheet.create({
   notice: {flexDirection: 'row', gap: 6, maxWidth: '100%'},
   icon: {marginTop: 1},
-  text: {flexShrink: 1, minWidth: 0},
+  text: {flexShrink: 1},
 });
 
 export default Notice;

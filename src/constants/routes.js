@@ -22,6 +22,7 @@ export const ROUTES = {
   // Stack screens above the tabs
   article: 'Article',
   photoViewer: 'PhotoViewer',
+  event: 'Event',
   testimonial: 'Testimonial',
   adjustPhoto: 'AdjustPhoto',
   cardExport: 'CardExport',

@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+const isThisYear = time => moment(time).isSame(Date.now(), 'year');
+
 /**
  * Formats times with the patterns of `language`, in the phone's time zone. A
  * moment keeps its own UTC offset.
@@ -17,7 +19,12 @@ export const createDateFormatter = ({t, language, uses24HourClock}) => {
     );
 
   const formatWeekdayDate = time =>
-    applyPattern(time, t('formats.weekdayDate'));
+    applyPattern(
+      time,
+      isThisYear(time)
+        ? t('formats.weekdayDate')
+        : t('formats.weekdayFullDate'),
+    );
 
   const formatWeekdayAndTime = time =>
     `${formatWeekdayDate(time)}, ${formatTime(time)}`;
@@ -29,7 +36,7 @@ export const createDateFormatter = ({t, language, uses24HourClock}) => {
 
     /** Omits the year when it is the current one. */
     formatDate: time =>
-      moment().isSame(time, 'year')
+      isThisYear(time)
         ? applyPattern(time, t('formats.dayMonth'))
         : formatFullDate(time),
 

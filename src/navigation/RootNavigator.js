@@ -10,15 +10,15 @@ import {selectIsConsentAnswered} from '../store/notifications/notificationsSlice
 import {selectIsDisclaimerSeen, selectThemeName} from '../store/settingsSlice';
 import BottomTabs from './BottomTabs';
 import ErrorBoundary, {renderInErrorBoundary} from './components/ErrorBoundary';
-import NotificationRouter from './NotificationRouter';
+import DeepLinkRouter from './DeepLinkRouter';
 import {STACK_SCREENS} from './stackScreens';
 
 const Stack = createStackNavigator();
 
 const renderTabsLayout = ({children}) => (
-  <NotificationRouter>
+  <DeepLinkRouter>
     <ErrorBoundary>{children}</ErrorBoundary>
-  </NotificationRouter>
+  </DeepLinkRouter>
 );
 
 const renderStackLayout = ({children}) => (

@@ -20,6 +20,11 @@ export const STACK_SCREENS = [
     options: {animation: 'fade', gestureEnabled: false},
   },
   {
+    name: ROUTES.event,
+    getComponent: () => require('../screens/calendar/EventScreen').default,
+    getId: getItemId,
+  },
+  {
     name: ROUTES.testimonial,
     getComponent: () =>
       require('../screens/testimonials/TestimonialScreen').default,

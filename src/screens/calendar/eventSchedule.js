@@ -10,5 +10,15 @@ export const pickNearestEvents = (events, now) =>
     .slice(0, CALENDAR_EVENT_COUNT);
 
 /** Counts calendar days in the phone's time zone: 0 is today, 1 is tomorrow. */
-export const countDaysUntil = (time, now) =>
+const countDaysUntil = (time, now) =>
   moment(time).startOf('day').diff(moment(now).startOf('day'), 'days');
+
+export const describeStart = (t, {startsAt, isNearest, now}) => {
+  if (Date.parse(startsAt) <= now) {
+    return t('calendar.running');
+  }
+  const count = countDaysUntil(startsAt, now);
+  const namedDays = [t('calendar.today'), t('calendar.tomorrow')];
+  const day = namedDays[count] ?? t('calendar.inDays', {count});
+  return isNearest ? `${t('calendar.nextUp')} · ${day}` : day;
+};

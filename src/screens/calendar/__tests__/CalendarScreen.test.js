@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildEvent} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {advanceTime} from '../../../../test/support/time';
+import {advanceTime, waitUntil} from '../../../../test/support/time';
 import {
-  findRole,
   findText,
   openTab,
   pressButton,
@@ -47,6 +46,23 @@ it("follows the phone's 12-hour clock", async () => {
   await openCalendar({startsAt: '2027-06-12T12:00:00Z'});
 
   expect(await findText('Saturday 12 June, 2:00 PM')).toBeOnTheScreen();
+});
+
+it('shows the year of an event in another year', async () => {
+  await openCalendar({startsAt: '2028-01-15T13:00:00Z'});
+
+  expect(await findText('Saturday 15 January 2028, 14:00')).toBeOnTheScreen();
+});
+
+it("requests the events in the app's language", async () => {
+  app.adapters.phoneLocale.changeSettings({languageTags: ['de-AT']});
+  await app.launch();
+
+  await openTab('Kalender');
+
+  await waitUntil(() =>
+    expect(app.backend.requests).toContain('GET /events?lang=de'),
+  );
 });
 
 it('shows both dates of an event that spans days', async () => {
@@ -118,10 +134,12 @@ it('opens a registration link in the browser', async () => {
   expect(app.adapters.browser.openedUrls).toEqual(['https://events.example/1']);
 });
 
-it('leads from the empty state to News', async () => {
+it('refreshes from the empty state', async () => {
   await openCalendar();
+  await findText('No upcoming events');
+  app.backend.content.events = [buildEvent({title: 'Tasting'})];
 
-  await pressButton('Read the news');
+  await pressButton('Refresh');
 
-  expect(await findRole('searchbox', 'Search articles')).toBeOnTheScreen();
+  expect(await findText('Tasting')).toBeOnTheScreen();
 });
