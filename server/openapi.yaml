@@ -359,15 +359,59 @@ paths:
       summary: A published newsletter as a public web page with Open Graph tags
       parameters:
         - $ref: '#/components/parameters/ContentId'
+        - $ref: '#/components/parameters/SharingMember'
       responses:
         '200':
           description: The article page
           content:
             text/html: {}
-        '404':
-          description: A page that says the article is not available
+        4XX:
+          $ref: '#/components/responses/ErrorPage'
+        5XX:
+          $ref: '#/components/responses/ErrorPage'
+  /invitations/{id}:
+    get:
+      operationId: getEventPage
+      summary: A published event as a public web page with Open Graph tags
+      parameters:
+        - $ref: '#/components/parameters/ContentId'
+        - $ref: '#/components/parameters/SharingMember'
+        - name: lang
+          in: query
+          description: A LanguageCode. Without one, Accept-Language applies.
+          schema:
+            type: string
+      responses:
+        '200':
+          description: The event page, also after the event has ended
           content:
             text/html: {}
+        4XX:
+          $ref: '#/components/responses/ErrorPage'
+        5XX:
+          $ref: '#/components/responses/ErrorPage'
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      summary: Lets the iOS app open the public pages
+      responses:
+        '200':
+          description: The file. It does not exist until it is configured.
+          content:
+            application/json: {}
+        4XX:
+          $ref: '#/components/responses/Problem'
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      summary: Lets the Android app open the public pages
+      responses:
+        '200':
+          description: The file. It does not exist until it is configured.
+          content:
+            application/json: {}
+        4XX:
+          $ref: '#/components/responses/Problem'
   /health:
     get:
       operationId: getHealth
@@ -440,6 +484,15 @@ components:
       required: true
       schema:
         type: string
+    SharingMember:
+      name: member
+      in: query
+      description: >-
+        The ID of the member who shared the page. It counts toward the rate limit
+        of profiles. An unknown, malformed or rate-limited ID is ignored, as are
+        undefined parameters.
+      schema:
+        type: string
     DeviceId:
       name: deviceId
       in: path
@@ -448,6 +501,10 @@ components:
         type: string
         pattern: '^[A-Za-z0-9_-]{8,128}$'
   responses:
+    ErrorPage:
+      description: A page in the language of Accept-Language
+      content:
+        text/html: {}
     Problem:
       description: An error
       content:

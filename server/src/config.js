@@ -13,6 +13,28 @@ const createIntegerSchema = ({min, max}) =>
 
 const requestLimitSchema = createIntegerSchema({min: 1, max: 1_000_000_000});
 
+const storeUrlSchema = z
+  .url({
+    protocol: /^https$/,
+    error: "must be the HTTPS URL of the app's listing",
+  })
+  .optional();
+
+const fingerprintListSchema = z
+  .string()
+  .transform(text => text.toUpperCase().split(','))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .trim()
+        .regex(
+          /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+          'must be comma-separated SHA-256 fingerprints such as 14:6D:E9:...',
+        ),
+    ),
+  );
+
 const databaseSchema = z.object({
   DATABASE_URL: z
     .string({
@@ -37,6 +59,13 @@ const serverSchema = databaseSchema.extend({
   TRUST_PROXY: createIntegerSchema({min: 0, max: 10}).default(0),
   RATE_LIMIT_PER_MINUTE: requestLimitSchema.default(6000),
   PROFILE_RATE_LIMIT_PER_MINUTE: requestLimitSchema.default(60),
+  APP_STORE_URL: storeUrlSchema,
+  PLAY_STORE_URL: storeUrlSchema,
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
 });
 
 const parseEnvironment = (schema, environment) => {
@@ -68,5 +97,9 @@ export const parseConfig = environment => {
     trustedProxyCount: variables.TRUST_PROXY,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     profileRateLimitPerMinute: variables.PROFILE_RATE_LIMIT_PER_MINUTE,
+    appStoreUrl: variables.APP_STORE_URL,
+    playStoreUrl: variables.PLAY_STORE_URL,
+    appleTeamId: variables.APPLE_TEAM_ID,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
   };
 };

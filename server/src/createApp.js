@@ -5,12 +5,18 @@ import {createAdminRouter} from './admin/createAdminRouter.js';
 import {createErrorPageHandler} from './admin/errorPages.js';
 import {IMPORT_MAP_HASH} from './admin/staticFiles.js';
 import {createApiRouter} from './createApiRouter.js';
-import {createErrorHandler} from './middleware/errorHandler.js';
+import {createErrorHandler, sendProblem} from './middleware/errorHandler.js';
 import {createRateLimiter} from './middleware/rateLimiter.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 import {createResponseCache} from './middleware/responseCache.js';
-import {createArticlePageRouter} from './resources/articlePages/routes.js';
 import {createMediaRouter} from './resources/media/routes.js';
+import {createAssociationRouter} from './resources/publicPages/associationRoutes.js';
+import {createPublicErrorHandler} from './resources/publicPages/errorPages.js';
+import {PUBLIC_STATIC_DIRECTORY} from './resources/publicPages/rendering.js';
+import {
+  createPublicPageRouter,
+  PUBLIC_PAGE_PATHS,
+} from './resources/publicPages/routes.js';
 
 /**
  * @typedef {object} Dependencies
@@ -20,10 +26,22 @@ import {createMediaRouter} from './resources/media/routes.js';
  * @property {import('pino').Logger} logger
  */
 
+/**
+ * @typedef {Dependencies & {
+ *   responseCache: ReturnType<typeof createResponseCache>,
+ *   limitProfileLookups: import('express').RequestHandler,
+ * }} RouterDependencies
+ */
+
 /** @param {Dependencies} dependencies */
 export const createApp = dependencies => {
   const {config, clock, logger} = dependencies;
-  const responseCache = createResponseCache(clock);
+  const routerDependencies = {
+    ...dependencies,
+    responseCache: createResponseCache(clock),
+    // Member IDs are guessable, so a lower limit slows their enumeration.
+    limitProfileLookups: createRateLimiter(config.profileRateLimitPerMinute),
+  };
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
 
@@ -43,16 +61,20 @@ export const createApp = dependencies => {
       },
     }),
   );
+  // Before the rate limit, whose error page needs these styles.
+  app.use('/static', compression(), express.static(PUBLIC_STATIC_DIRECTORY));
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use('/media', createMediaRouter(dependencies));
-  app.use('/articles', compression(), createArticlePageRouter(dependencies));
+  app.use('/.well-known', createAssociationRouter(dependencies));
+  app.use(createPublicPageRouter(routerDependencies));
+  app.use(PUBLIC_PAGE_PATHS, createPublicErrorHandler(dependencies));
   app.use(
     '/admin',
     compression(),
-    createAdminRouter({...dependencies, responseCache}),
+    createAdminRouter(routerDependencies),
     createErrorPageHandler(logger),
   );
-  app.use(createApiRouter({...dependencies, responseCache}));
-  app.use(createErrorHandler(logger));
+  app.use(createApiRouter(routerDependencies));
+  app.use(createErrorHandler(logger, sendProblem));
   return app;
 };

@@ -1,34 +1,19 @@
-import {readFileSync} from 'node:fs';
 import {promisify} from 'node:util';
-import memoize from 'lodash-es/memoize.js';
 import nunjucks from 'nunjucks';
 import {LANGUAGE_CODES, SEARCH_MAX_LENGTH} from '../apiSpec.js';
+import {renderIcon} from '../renderIcon.js';
 import {EXTENSIONS_BY_KIND} from '../resources/media/formats.js';
 import {MAX_MEGABYTES_BY_KIND} from '../resources/media/limits.js';
 import {hasRole, ROLES} from './access/roles.js';
 import * as formatters from './formatters.js';
 import {LANGUAGE_OPTIONS, LANGUAGES} from './languages.js';
 import {groupSidebarSections, SECTIONS} from './sections.js';
-import {
-  IMPORT_MAP,
-  resolveAdminPath,
-  resolvePackageFile,
-  STATIC_URL,
-} from './staticFiles.js';
-
-// Each icon is read on first use: the whole set would cost megabytes of memory.
-const renderIcon = memoize(name => {
-  const svg = readFileSync(resolvePackageFile(`@mdi/svg/svg/${name}.svg`));
-  const [pathElement] = svg.toString().match(/<path.*\/>/);
-  return new nunjucks.runtime.SafeString(
-    `<svg class="icon" viewBox="0 0 24 24" width="20" height="20" aria-hidden="true">${pathElement}</svg>`,
-  );
-});
+import {IMPORT_MAP, resolveAdminPath, STATIC_URL} from './staticFiles.js';
 
 const templates = new nunjucks.Environment(
   new nunjucks.FileSystemLoader([
     resolveAdminPath('views'),
-    resolveAdminPath('../resources/articlePages/views'),
+    resolveAdminPath('../resources/publicPages/views'),
   ]),
   {autoescape: true, trimBlocks: true, lstripBlocks: true},
 );

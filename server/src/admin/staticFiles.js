@@ -7,11 +7,11 @@ import express from 'express';
 export const resolveAdminPath = relativePath =>
   fileURLToPath(new URL(relativePath, import.meta.url));
 
-export const resolvePackageFile = specifier =>
+const resolvePackageFile = specifier =>
   fileURLToPath(import.meta.resolve(specifier));
 
 const OWN_DIRECTORY = resolveAdminPath('static');
-const READER_DIRECTORY = resolveAdminPath('../resources/articlePages/static');
+const READER_DIRECTORY = resolveAdminPath('../resources/publicPages/static');
 const RICH_TEXT_DIRECTORY = resolveAdminPath('../text/richText');
 const FONT_DIRECTORY = path.dirname(
   resolvePackageFile('@fontsource-variable/inter'),

@@ -47,19 +47,22 @@ export const rejectUnknownPath = () => {
   throw new HttpError(404, 'not_found', 'No resource exists at this path.');
 };
 
+export const sendProblem = (response, {status, code, message}) =>
+  response
+    .set('Cache-Control', 'no-store')
+    .type('application/problem+json')
+    .json({title: STATUS_CODES[status], status, code, detail: message});
+
+/** @param {(response: import('express').Response, error: HttpError) => void} sendError */
 export const createErrorHandler =
-  logger => (error, request, response, next) => {
+  (logger, sendError) => (error, request, response, next) => {
     if (response.headersSent) {
       next(error);
       return;
     }
-    const {status, code, message} = convertToHttpError(error);
-    if (status >= 500) {
+    const httpError = convertToHttpError(error);
+    if (httpError.status >= 500) {
       logRequestError(logger, error);
     }
-    response
-      .status(status)
-      .set('Cache-Control', 'no-store')
-      .type('application/problem+json')
-      .json({title: STATUS_CODES[status], status, code, detail: message});
+    sendError(response.status(httpError.status), httpError);
   };

@@ -12,6 +12,9 @@ const INVALID_VALUES = [
   ['PUBLIC_URL', 'https://example.com/api'],
   ['MEDIA_DIRECTORY', ''],
   ['SESSION_SECRET', 'short'],
+  ['APP_STORE_URL', 'apps.apple.com/app/id1'],
+  ['APPLE_TEAM_ID', 'app.tilia.members'],
+  ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
   ['TRUST_PROXY', 'true'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
 ];

@@ -14,12 +14,17 @@ const findOperation = (method, url) => {
   return API_SPEC.paths[route]?.[method];
 };
 
+const resolveResponse = response =>
+  API_SPEC.components.responses[response?.$ref?.split('/').at(-1)] ?? response;
+
 const assertResponseMatches = (
   {operationId, responses},
   {status, type, body},
 ) => {
-  const definition = responses[status] ?? API_SPEC.components.responses.Problem;
-  if (!definition.content || status === 304) {
+  const definition = resolveResponse(
+    responses[status] ?? responses[`${Math.floor(status / 100)}XX`],
+  );
+  if (status === 304 || !definition.content) {
     return;
   }
   assert.ok(

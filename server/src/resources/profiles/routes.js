@@ -1,14 +1,11 @@
 import {Router} from 'express';
 import {HttpError} from '../../HttpError.js';
-import {createRateLimiter} from '../../middleware/rateLimiter.js';
 import {findProfile} from './repository.js';
 
-export const createProfileRouter = ({config, pool}) => {
+export const createProfileRouter = ({pool, limitProfileLookups}) => {
   const router = Router();
-  // Member IDs are guessable, so a lower limit slows their enumeration.
-  router.use(createRateLimiter(config.profileRateLimitPerMinute));
 
-  router.get('/:memberId', async (request, response) => {
+  router.get('/:memberId', limitProfileLookups, async (request, response) => {
     const profile = await findProfile(pool, request.params.memberId);
     if (!profile) {
       throw new HttpError(

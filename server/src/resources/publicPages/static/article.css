@@ -5,41 +5,14 @@
   --reader-secondary-text: light-dark(#526056, #a7b7ab);
   --reader-accent: light-dark(#24553b, #e2df7c);
   --reader-border: light-dark(#dfd7c2, #273b31);
+  --reader-serif: Georgia, 'Noto Serif', serif;
 
   color-scheme: dark light;
   margin: 0;
   background: var(--reader-background);
   color: var(--reader-text);
-  font:
-    17px / 28px Georgia,
-    'Noto Serif',
-    serif;
+  font: 17px / 28px var(--reader-serif);
   overflow-wrap: break-word;
-}
-
-.reader-brand,
-.reader-page {
-  box-sizing: border-box;
-  max-width: 680px;
-  margin: 0 auto;
-}
-
-.reader-brand {
-  display: flex;
-  align-items: center;
-  gap: 8px;
-  padding: 14px 24px;
-  font-size: 24px;
-}
-
-.reader-brand::before,
-.reader-article hr::after {
-  content: '';
-  display: block;
-  width: 28px;
-  height: 28px;
-  background: var(--reader-accent);
-  mask: url('logo.svg') center / contain no-repeat;
 }
 
 .reader-cover {
@@ -99,7 +72,7 @@
   font-style: italic;
 }
 
-.reader-article hr {
+.reader hr {
   --rule: linear-gradient(var(--reader-border) 0 0) no-repeat;
 
   margin: 16px 0;
@@ -109,10 +82,19 @@
     var(--rule) right / calc(50% - 22px) 1px;
 }
 
-.reader-article hr::after {
+.reader hr::after {
+  content: '';
+  display: block;
   width: 18px;
   height: 18px;
   margin: 0 auto;
+  background: var(--reader-accent);
+  mask: url('logo.svg') center / contain no-repeat;
+}
+
+/* A list item shows the number that was written, such as "05." in a date. */
+.reader-article li[value^='0']:not([value='0']) {
+  list-style-type: decimal-leading-zero;
 }
 
 .reader-article a {
@@ -131,6 +113,11 @@
   width: 100%;
   margin: 16px 0 8px;
   border-radius: 18px;
+}
+
+.reader-article .figure video {
+  max-height: 80vh;
+  background: #000;
 }
 
 .reader-article :is(table, pre) {
