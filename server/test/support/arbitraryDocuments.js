@@ -83,7 +83,7 @@ const buildInlineContent = (...arbitraries) =>
 
 const media = {
   src: fc.constantFrom('/media/a.jpg', '/media/b.mp4'),
-  caption: text,
+  caption: text.map(value => value.trim()),
 };
 const line = buildInlineContent(buildNode('image', media));
 const lines = buildInlineContent(

@@ -1,6 +1,6 @@
 import {setBlockType, wrapIn} from 'prosemirror-commands';
 import {liftListItem, wrapInList} from 'prosemirror-schema-list';
-import {Selection} from 'prosemirror-state';
+import {AllSelection, Selection, TextSelection} from 'prosemirror-state';
 import {isInTable} from 'prosemirror-tables';
 import {liftTarget} from 'prosemirror-transform';
 import {schema} from 'richText/schema.js';
@@ -8,9 +8,17 @@ import {schema} from 'richText/schema.js';
 const {blockquote, heading, line_break, list_item, paragraph, table} =
   schema.nodes;
 
+// "Select all" lies around the blocks, and so inside no list or quote.
+const narrowSelection = selection =>
+  selection instanceof AllSelection
+    ? TextSelection.between(selection.$from, selection.$to)
+    : selection;
+
 /** Returns the selected children of the innermost ancestor that passes `isMatch`. */
-const findRangeIn = ({selection: {$from, $to}}, isMatch) =>
-  $from.blockRange($to, isMatch);
+const findRangeIn = ({selection}, isMatch) => {
+  const {$from, $to} = narrowSelection(selection);
+  return $from.blockRange($to, isMatch);
+};
 
 export const findListRange = state =>
   findRangeIn(state, node => node.firstChild?.type === list_item);
@@ -19,7 +27,7 @@ export const findQuoteRange = state =>
   findRangeIn(state, node => node.type === blockquote);
 
 export const isInHeading = state =>
-  state.selection.$from.parent.type === heading;
+  narrowSelection(state.selection).$from.parent.type === heading;
 
 export const toggleHeading = (state, dispatch) =>
   setBlockType(isInHeading(state) ? paragraph : heading)(state, dispatch);
@@ -53,7 +61,8 @@ export const toggleList = listType => (state, dispatch, view) => {
     return wrapInList(listType)(state, dispatch);
   }
   if (dispatch) {
-    dispatch(moveNumbersIntoText(state.tr, range));
+    const tr = state.tr.setSelection(narrowSelection(state.selection));
+    dispatch(moveNumbersIntoText(tr, range));
     if (range.parent.type === listType) {
       liftListItem(list_item)(view.state, dispatch);
     } else {

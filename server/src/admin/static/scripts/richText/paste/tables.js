@@ -44,6 +44,12 @@ const flattenCells = table => {
     block.after(' ');
     unwrapElement(block);
   }
+  // Word fills an empty cell with a no-break space.
+  for (const cell of table.querySelectorAll('td, th')) {
+    if (!cell.textContent.trim()) {
+      cell.replaceChildren();
+    }
+  }
 };
 
 export const normalizeTables = body => {

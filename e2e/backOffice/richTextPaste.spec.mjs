@@ -1,0 +1,72 @@
+import {readFileSync} from 'node:fs';
+import {PASTE_CASES} from './pasteCases.mjs';
+import {expect, test} from './richTextFixtures.mjs';
+
+const readSample = name => readFileSync(`server/test/samples/${name}`, 'utf8');
+
+for (const name of ['paste-google-docs.html', 'paste-word.html']) {
+  test(`${name} is published with its structure`, async ({
+    editor,
+    backOffice,
+    request,
+  }) => {
+    await editor.pasteHtml(readSample(name));
+    await backOffice.publishItem();
+
+    const {items} = await (await request.get('/newsletters?lang=en')).json();
+    const article = await (
+      await request.get(`/newsletters/${items[0].id}`)
+    ).json();
+    expect(article.bodyMarkdown).toBe(
+      '## Autumn teas\n\n**Three** blends are _back_. See the [range](https://shop.example.com/teas).\n\n- Linden\n- Lemon balm',
+    );
+  });
+}
+
+test('the editor is told that a picture from Word needs uploading', async ({
+  editor,
+}) => {
+  await editor.pasteHtml(readSample('paste-word.html'));
+
+  await expect(editor.notice).toContainText(
+    'A picture could not be pasted. Save it as a file, then upload',
+  );
+});
+
+for (const [description, [html, expectedMarkdown]] of Object.entries(
+  PASTE_CASES,
+)) {
+  test(`pastes ${description}`, async ({editor}) => {
+    await editor.pasteHtml(html);
+
+    await expect(editor.markdown).toHaveValue(expectedMarkdown);
+  });
+}
+
+test('paragraphs that are pasted into a cell stay in it', async ({
+  editor,
+  backOffice,
+}) => {
+  await backOffice.pressButton('Insert table');
+
+  await editor.pasteHtml('<p>Linden</p><p>tea</p>');
+
+  await expect(editor.text.locator('td').first()).toHaveText('Linden tea');
+});
+
+test('a photo keeps its caption when it is cut and pasted', async ({
+  editor,
+  backOffice,
+}) => {
+  await editor.typeKeys('Dew');
+  await backOffice.chooseInPicker('Insert image', 'cover-herbarium');
+  await editor.text.getByLabel('Caption').fill('Dusk');
+
+  await editor.typeKeys('\n', '{ControlOrMeta+a}', '{ControlOrMeta+x}');
+  await expect(editor.markdown).toHaveValue('');
+  await editor.typeKeys('{ControlOrMeta+v}');
+
+  await expect(editor.markdown).toHaveValue(
+    /^Dew\n\n!\[Dusk\]\(\/media\/\S+\)$/,
+  );
+});
