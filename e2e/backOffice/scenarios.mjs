@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {createApp} from '../../server/src/createApp.js';
 import {EDITING_SCENARIOS} from './editingScenarios.mjs';
 import {MANAGEMENT_SCENARIOS} from './managementScenarios.mjs';
+import {WRITING_SCENARIOS} from './writingScenarios.mjs';
 
 const EDITABLE_SECTIONS = [
   'newsletters',
@@ -107,6 +108,7 @@ export const SCENARIOS = {
 
   ...EDITING_SCENARIOS,
   ...MANAGEMENT_SCENARIOS,
+  ...WRITING_SCENARIOS,
 
   'failed sign-in': async ({backOffice}) => {
     await backOffice.pressButton('Sign out');

@@ -55,7 +55,7 @@ test('an import with a claim goes through after its review', async ({
   await backOffice.pressButton('Import');
 
   await backOffice.dialog.getByLabel('I have reviewed this wording').check();
-  await backOffice.dialog.getByRole('button', {name: 'Import'}).click();
+  await backOffice.dialog.getByRole('button', {name: 'Save'}).click();
 
   await expect(backOffice.toast).toHaveText('Imported German');
 });

@@ -13,6 +13,7 @@ import {createMemberRouter} from './members/routes.js';
 import {createNotificationRouter} from './notifications/routes.js';
 import {createProductEditingRouter} from './products/routes.js';
 import {createStaticRouter} from './staticFiles.js';
+import {createXliffRouter} from './xliff/routes.js';
 
 // 25 article bodies of 200 KB, in which percent-encoding can triple every byte.
 const FORM_BODY_LIMIT = '16mb';
@@ -45,6 +46,7 @@ export const createAdminRouter = dependencies => {
   );
   for (const contentType of CONTENT_TYPES) {
     router.use(createContentRouter(dependencies, contentType));
+    router.use(createXliffRouter(dependencies, contentType));
   }
   router.use(createProductEditingRouter(dependencies));
   router.use(createMediaLibraryRouter(dependencies));

@@ -108,7 +108,8 @@ export const addImportRoutes = (router, {path, contentType, dependencies}) => {
     if (error) {
       throw new PageError(422, `Nothing was imported. ${error}`);
     }
-    return sendView(response.status(428), 'xliff/claimReview', {
+    return sendView(response.status(428), 'content/saveConfirmation', {
+      title: item.title,
       claims,
       claimDigest,
     });

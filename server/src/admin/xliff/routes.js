@@ -1,4 +1,5 @@
 import {Router} from 'express';
+import {ID_PATTERN} from '../../apiSpec.js';
 import {findContentItem} from '../../resources/contentItems/repository.js';
 import {requireRecord} from '../errorPages.js';
 import {addExportRoutes} from './exportRoutes.js';
@@ -15,6 +16,7 @@ export const createXliffRouter = (dependencies, contentType) => {
   const router = Router();
 
   router.use(path, async ({params: {id}}, response, next) => {
+    requireRecord(ID_PATTERN.test(id));
     const item = requireRecord(
       await findContentItem(pool, {contentType, id, now: clock.now()}),
     );

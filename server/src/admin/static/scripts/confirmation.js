@@ -4,8 +4,8 @@ import {reportRequestErrors, selectFromResponse} from './http.js';
 import {hasUnsavedChanges} from './recordForm.js';
 import {sendEditorRequest} from './session.js';
 
-/** Shows the confirmation page that `link` leads to as a dialog. */
-export const setUpDialogLink = link =>
+/** On a click, calls `showForm` with the form of the page that `link` leads to. */
+export const loadDialogOnClick = (link, showForm) =>
   link.addEventListener('click', event => {
     event.preventDefault();
     // The second click of a double click would open a second dialog.
@@ -18,8 +18,14 @@ export const setUpDialogLink = link =>
       form
         .querySelector('[data-unsaved-warning]')
         ?.toggleAttribute('hidden', !hasUnsavedChanges());
-      form.elements.returnTo.value = location.pathname + location.search;
-      setUpAsyncForm(form);
-      openDialog(form);
+      showForm(form);
     });
+  });
+
+/** Shows the confirmation page that `link` leads to as a dialog. */
+export const setUpDialogLink = link =>
+  loadDialogOnClick(link, form => {
+    form.elements.returnTo.value = location.pathname + location.search;
+    setUpAsyncForm(form);
+    openDialog(form);
   });

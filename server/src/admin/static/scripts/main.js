@@ -16,6 +16,7 @@ import {guardUnsavedChanges, setUpRecordForm} from './recordForm.js';
 import {setUpRichText} from './richText/field.js';
 import {setUpSignInForm} from './session.js';
 import {setUpTranslationActions} from './translation.js';
+import {setUpXliffExport, setUpXliffImport} from './xliff.js';
 
 const SETUP_BY_SELECTOR = {
   '[data-sign-in]': setUpSignInForm,
@@ -33,6 +34,8 @@ const SETUP_BY_SELECTOR = {
   '[data-source-url]': setUpSourcePane,
   '[data-media-library]': setUpMediaLibrary,
   '[data-dialog-link]': setUpDialogLink,
+  '[data-xliff-export]': setUpXliffExport,
+  '[data-xliff-import]': setUpXliffImport,
   '[data-scroll-into-view]': element =>
     element.scrollIntoView({block: 'nearest'}),
   '[data-submit-on-change]': select =>

@@ -16,7 +16,7 @@
   }
 }
 
-dialog:has(.xliff-export, .xliff-claims) {
+dialog:has(.xliff-export) {
   width: 42rem;
 }
 
