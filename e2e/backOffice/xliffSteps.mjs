@@ -38,14 +38,12 @@ export const exportXliffFiles = async backOffice => {
 /** Goes from the open item to the report about `files`. */
 export const chooseXliffFiles = async (backOffice, files) => {
   await openImportPage(backOffice);
-  await backOffice.page
-    .getByLabel('Choose files')
-    .setInputFiles(
-      files.map(({name, xml}) => ({
-        name,
-        mimeType: 'application/xliff+xml',
-        buffer: Buffer.from(xml),
-      })),
-    );
+  await backOffice.page.getByLabel('Choose files').setInputFiles(
+    files.map(({name, xml}) => ({
+      name,
+      mimeType: 'application/xliff+xml',
+      buffer: Buffer.from(xml),
+    })),
+  );
   await backOffice.page.getByRole('table', {name: 'Files'}).waitFor();
 };
