@@ -4,7 +4,6 @@ import {
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
 import {showErrorToast} from '../feedback/toast';
-import {createSerialRunner} from '../utils/createSerialRunner';
 import {contentApi} from './api/contentApi';
 import {listCacheListeners} from './api/listCacheListeners';
 import {listCacheSlice} from './api/listCacheSlice';
@@ -52,7 +51,7 @@ const LISTENERS = [
   ...notificationListeners,
 ];
 
-/** The extra argument of thunks and listeners adds `sliceStorage` and `syncRunners` to `dependencies`. */
+/** The extra argument of thunks and listeners adds `sliceStorage` to `dependencies`. */
 export const createAppStore = dependencies => {
   const {adapters, i18n} = dependencies;
   const recordError = error => adapters.crashReporter.recordError(error);
@@ -62,11 +61,7 @@ export const createAppStore = dependencies => {
       showErrorToast(i18n.t('errors.storage'));
     },
   });
-  const syncRunners = {
-    runPushServiceTask: createSerialRunner(),
-    runServerTask: createSerialRunner(),
-  };
-  const extra = {...dependencies, sliceStorage, syncRunners};
+  const extra = {...dependencies, sliceStorage};
 
   const listenerMiddleware = createListenerMiddleware({
     extra,
