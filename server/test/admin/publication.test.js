@@ -46,10 +46,8 @@ describe('publication', () => {
 
     const page = await browser.openPage(response.get('Location'));
 
-    assert.deepEqual(
-      [getFieldValue(page, 'publishAt'), getFieldValue(page, 'timeZone')],
-      ['2027-07-01T09:00', 'Asia/Tokyo'],
-    );
+    assert.equal(getFieldValue(page, 'publishAt'), '2027-07-01T09:00');
+    assert.equal(getFieldValue(page, 'timeZone'), 'Asia/Tokyo');
   });
 
   it('waits for a scheduled time', async () => {
@@ -126,7 +124,7 @@ describe('publication', () => {
     ['publishAt', '0027-07-01T09:00', /between 2000 and 2099/],
     ['timeZone', 'Europe/Atlantis', /Choose a time zone/],
   ]) {
-    it(`refuses ${value} as ${name}`, async () => {
+    it(`rejects ${value} as ${name}`, async () => {
       const page = await submitAdvice({[name]: value});
 
       assert.match(getFieldError(page, name), expectedError);

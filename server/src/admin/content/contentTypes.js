@@ -15,6 +15,17 @@ import {testimonialType} from './types/testimonial.js';
  * @property {number} [maxLength] Of a line or a text.
  * @property {string} [requiredMessage] Present if a version is incomplete without it.
  * @property {boolean} [isExcludedFromSearch]
+ * @property {boolean} [isBesidePrevious] It shares a row with the field before it.
+ */
+
+/**
+ * A field that all languages share, as History shows it.
+ *
+ * @typedef {object} SharedField
+ * @property {string} name
+ * @property {string} label
+ * @property {'text' | 'switch' | 'time' | 'languages' | 'images' | 'products'} format
+ * @property {boolean} [isKeptOnRestore]
  */
 
 /**
@@ -35,8 +46,7 @@ import {testimonialType} from './types/testimonial.js';
  *   rows `item` and `original`.
  * @property {VersionField[]} versionFields The first one names the item.
  * @property {(fields: object) => {title: string, summary?: string, topic?: string}} summarizeFields
- * @property {{name: string, label: string, format: string}[]} sharedFields For
- *   comparisons; compareUnits.js has the formats.
+ * @property {SharedField[]} sharedFields
  * @property {(shared: object) => string[]} listMediaPaths
  * @property {(pool: object, plan: object) => Promise<object>} checkItem Returns the
  *   errors of `plan.item` by form field name.
@@ -53,7 +63,7 @@ const PUBLICATION_FIELDS = [
   {name: 'publishAt', label: 'Publication time', format: 'time'},
   {name: 'timeZone', label: 'Time zone', format: 'text'},
   {name: 'notifyReaders', label: 'Notification', format: 'switch'},
-].map(field => ({...field, isPublicationField: true}));
+].map(field => ({...field, isKeptOnRestore: true}));
 
 /** @type {ContentType[]} */
 export const CONTENT_TYPES = [

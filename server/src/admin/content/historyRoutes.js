@@ -35,16 +35,19 @@ const selectionSchema = z.object({
 const parseSelection = source =>
   selectionSchema.parse(readFormValues(selectionSchema, source));
 
-/** The part of a save request that restores `content`. It leaves the publication alone. */
-const buildRestoration = (contentType, unit, content) => {
-  if (unit !== SHARED_UNIT) {
-    return {versions: {[unit]: content}};
-  }
-  const names = contentType.sharedFields
-    .filter(field => !field.isPublicationField)
-    .map(field => field.name);
-  return {shared: pick(content, names)};
-};
+const listRestorableFields = contentType =>
+  contentType.sharedFields.filter(field => !field.isKeptOnRestore);
+
+/** The part of a save request that restores `content`. */
+const buildRestoration = (contentType, unit, content) =>
+  unit === SHARED_UNIT
+    ? {
+        shared: pick(
+          content,
+          listRestorableFields(contentType).map(({name}) => name),
+        ),
+      }
+    : {versions: {[unit]: content}};
 
 const loadComparison = async (pool, {contentType, item, editor, selection}) => {
   const itemId = item.id;
@@ -76,6 +79,7 @@ const loadComparison = async (pool, {contentType, item, editor, selection}) => {
       entry.isChanged ? 'Changed' : 'Unchanged',
     ),
     rows: await compareUnits(pool, {contentType, unit, before, after}),
+    restorableLabels: listRestorableFields(contentType).map(({label}) => label),
     canRestore: isEditor && after !== null && !isCurrent,
   };
 };

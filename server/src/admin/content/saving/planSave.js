@@ -116,7 +116,7 @@ export const planSave = async ({pool, clock}, request) => {
     shared: publication.shared,
     versions,
   };
-  const plan = {item, storedItem, changedLangs, conflicts, now};
+  const plan = {intent, item, storedItem, changedLangs, conflicts, now};
   const {analyses, errors, claims} = await inspectVersions(
     pool,
     contentType,

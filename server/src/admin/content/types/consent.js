@@ -21,6 +21,7 @@ export const CONSENT_FIELDS = [
   name,
   label,
   format: 'text',
+  isKeptOnRestore: true,
   requiredMessage,
 }));
 

@@ -35,16 +35,18 @@ const checkTimes = (values, context) => {
   }
 };
 
-const checkLinks = ({shared, versions}) => {
+const checkLinks = ({intent, item: {shared, versions}}) => {
   const {originalLang, linkUrls} = shared;
   const errors = {};
   LINKS.forEach(({urlName, labelName}, index) => {
     const url = linkUrls[index];
     const label = versions[originalLang]?.fields[labelName];
     if (url && !label) {
-      errors[`${originalLang}.${labelName}`] = 'Enter the button text.';
+      errors[`${originalLang}.${labelName}`] = 'A link needs its button text.';
     }
-    if ((label || url) && !isHttpUrl(url)) {
+    // History restores a removed link in two steps, its label first.
+    const needsUrl = label && intent !== 'revert';
+    if ((needsUrl || url) && !isHttpUrl(url)) {
       errors[urlName] = HTTP_URL_MESSAGE;
     }
   });
@@ -103,7 +105,7 @@ export const eventType = {
     {name: 'audience', label: 'Audience', format: 'languages'},
     {name: 'linkUrls', label: 'Links', format: 'text'},
   ],
-  checkItem: async (pool, {item}) => checkLinks(item),
+  checkItem: async (pool, plan) => checkLinks(plan),
 
   schema: z
     .object({

@@ -28,6 +28,7 @@ export const newsletterType = {
       label: 'Topic',
       format: 'line',
       maxLength: 40,
+      isBesidePrevious: true,
       isExcludedFromSearch: true,
     },
     {name: 'excerpt', label: 'Excerpt', format: 'line', maxLength: 500},
@@ -62,7 +63,7 @@ export const newsletterType = {
   }),
   buildPreview: ({coverPath, title, bodyMarkdown}, {mediaByPath}) => ({
     title: title || 'Your title',
-    coverUrl: mediaByPath.get(coverPath)?.path,
+    coverUrl: mediaByPath.get(coverPath)?.displayPath,
     bodyHtml: renderMarkdown(
       analyzeMarkdown(bodyMarkdown).error ?? bodyMarkdown,
     ),

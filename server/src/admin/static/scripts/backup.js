@@ -88,14 +88,24 @@ const offerBackup = (form, backup) => {
   });
 };
 
+const backUpForm = () => {
+  const form = document.querySelector('[data-record-form="unsaved"]');
+  if (form) {
+    writeBackup(form);
+  }
+};
+
+/** The page's form takes over from that of the page which it has replaced. */
 const trackForm = () => {
   const form = document.querySelector('[data-record-form]');
-  // The previous page's form was saved, or its record deleted or unpublished.
-  if (form?.dataset.recordForm !== 'unsaved') {
+  if (currentKey) {
     localStorage.removeItem(currentKey);
-    savedFields = encodeForm(form ?? undefined);
+  }
+  if (form?.dataset.recordForm === 'saved') {
+    savedFields = encodeForm(form);
   }
   currentKey = form && KEY_PREFIX + form.elements.formId.value;
+  backUpForm();
   const backup = form && findBackup(form);
   if (backup) {
     offerBackup(form, backup);
@@ -106,12 +116,6 @@ export const backUpUnsavedChanges = () => {
   if (new URLSearchParams(location.search).has('signedOut')) {
     listKeys().forEach(key => localStorage.removeItem(key));
   }
-  const backUpForm = () => {
-    const form = document.querySelector('[data-record-form="unsaved"]');
-    if (form) {
-      writeBackup(form);
-    }
-  };
   let timer;
   document.addEventListener('input', () => {
     clearTimeout(timer);

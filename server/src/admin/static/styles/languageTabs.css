@@ -62,6 +62,12 @@
   display: none;
 }
 
+/* A selected tab from the overflow takes the position of the last regular one. */
+.language-bar:not(.expanded):has(.overflow[aria-selected='true'])
+  .chip:not(.overflow, [data-state='error']):has(+ .overflow) {
+  display: none;
+}
+
 .language-bar [aria-expanded='true'] .icon {
   rotate: 180deg;
 }

@@ -114,11 +114,15 @@
   z-index: 2;
   top: calc(100% + 4px);
   left: 0;
-  width: 26rem;
+  width: 25rem;
   padding: 16px;
   border: 1px solid var(--outline);
   border-radius: var(--radius-md);
   background: var(--surface);
+}
+
+.dropdown-content:has(.choices) {
+  width: 32rem;
 }
 
 .choices {
@@ -146,7 +150,7 @@
     flex-basis: 100%;
   }
 
-  .dropdown-content {
+  .dropdown .dropdown-content {
     position: static;
     width: auto;
     margin-top: 4px;

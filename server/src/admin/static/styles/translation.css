@@ -79,6 +79,8 @@
 }
 
 .source-value {
+  display: flex;
+  flex-direction: column;
   min-height: 44px;
   border: var(--border);
   border-radius: var(--radius-md);
@@ -89,6 +91,9 @@
 }
 
 .source-value > .prose {
+  flex: 1 0 20rem;
+  overflow-y: auto;
+  contain: size;
   padding: 16px 20px;
 }
 
