@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, it} from 'node:test';
-import {getFieldError, setUpSignedInBrowser} from '../support/backOffice.js';
-import {CONSENT, createMedia, createProduct} from '../support/factories.js';
+import {
+  getFieldError,
+  listTexts,
+  setUpSignedInBrowser,
+} from '../support/backOffice.js';
+import {
+  CONSENT,
+  createMedia,
+  createProduct,
+  createTestimonial,
+} from '../support/factories.js';
 import {readSample} from '../support/mediaSamples.js';
 import {fetchItems} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
@@ -33,6 +42,16 @@ describe('the testimonial form', () => {
     await submitTestimonial({productIds: [tea.id, balm.id, tea.id]});
 
     assert.deepEqual((await fetchTestimonial()).productIds, [tea.id, balm.id]);
+  });
+
+  it('offers an archived product only where it is selected', async () => {
+    const tea = await createProduct(server, {name: 'Tea', isArchived: true});
+    await createProduct(server, {name: 'Balm', isArchived: true});
+    const {id} = await createTestimonial(server, {productIds: [tea.id]});
+
+    const page = await browser.openPage(`/admin/testimonials/${id}`);
+
+    assert.deepEqual(listTexts(page, '.product-chip'), ['Tea']);
   });
 
   it('saves the photos', async () => {

@@ -68,7 +68,7 @@ describe('a save after a concurrent editor’s change', () => {
   it('conflicts when both changed the shared fields', async () => {
     await saveConcurrently({timeZone: 'Asia/Tokyo'});
 
-    const page = await submitStalePage({timeZone: 'UTC'});
+    const page = await submitStalePage({notifyReaders: 'on'});
 
     assert.match(getText(page, '.conflict'), /changed the shared fields/);
   });

@@ -11,7 +11,7 @@ import {z} from 'zod';
  */
 
 /** PostgreSQL refuses NUL, and browsers submit a line break as CRLF. */
-export const cleanText = text =>
+export const normalizeInputText = text =>
   text.replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
 
 /**
@@ -23,7 +23,7 @@ export const readFormValues = (schema, source = {}) =>
     const texts = [source[name]]
       .flat()
       .filter(value => typeof value === 'string')
-      .map(cleanText);
+      .map(normalizeInputText);
     return fieldSchema instanceof z.ZodArray ? texts : (texts[0] ?? '');
   });
 

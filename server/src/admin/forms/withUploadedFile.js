@@ -4,13 +4,13 @@ import {BYTES_PER_MEGABYTE} from '../../resources/media/limits.js';
 import {withTemporaryDirectory} from '../../resources/media/temporaryDirectory.js';
 import {PageError} from '../errorPages.js';
 import {formatCount} from '../formatters.js';
-import {cleanText} from './formValues.js';
+import {normalizeInputText} from './formValues.js';
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
 
 export const getUploadName = file =>
-  cleanText(file.originalname).slice(0, MAX_FILE_NAME_LENGTH);
+  normalizeInputText(file.originalname).slice(0, MAX_FILE_NAME_LENGTH);
 
 const createSizeError = maxMegabytes =>
   new PageError(

@@ -5,7 +5,7 @@ import {removeMedia} from '../../resources/media/removeMedia.js';
 import {findMediaByPaths, listMedia} from '../../resources/media/repository.js';
 import {requireRecord} from '../errorPages.js';
 import {addDeletionRoutes} from '../forms/addDeletionRoutes.js';
-import {cleanText} from '../forms/formValues.js';
+import {normalizeInputText} from '../forms/formValues.js';
 import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage, sendView} from '../rendering.js';
 import {SECTIONS} from '../sections.js';
@@ -27,7 +27,7 @@ export const createMediaLibraryRouter = dependencies => {
     loadListPage(request, listOptions, filter => listMedia(pool, filter));
 
   const findRecord = async fileName => {
-    const path = `/media/${cleanText(fileName)}`;
+    const path = `/media/${normalizeInputText(fileName)}`;
     return (await findMediaByPaths(pool, [path])).get(path);
   };
 

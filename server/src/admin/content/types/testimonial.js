@@ -85,7 +85,9 @@ export const testimonialType = {
       selectedProducts: [...new Set(productIds)].flatMap(id =>
         products.filter(product => product.id === id),
       ),
-      otherProducts: products.filter(({id}) => !productIds.includes(id)),
+      otherProducts: products.filter(
+        ({id, isArchived}) => !isArchived && !productIds.includes(id),
+      ),
       photos: photoPaths.flatMap(path => mediaByPath.get(path) ?? []),
       consentMethodOptions: ['', ...CONSENT_METHODS].map(method => ({
         value: method,

@@ -6,7 +6,7 @@ import {sendEditorRequest} from './session.js';
 
 const KEY_PREFIX = 'tilia.backup.';
 const DEBOUNCE_DELAY_MS = 500;
-const MAX_AGE_MS = 30 * 86_400_000;
+const MAX_AGE_MS = 7 * 86_400_000;
 const IDENTITY_NAMES = ['revision', 'formId'];
 const IGNORED_NAMES = [...IDENTITY_NAMES, 'csrfToken', 'itemId', 'activeLang'];
 
@@ -112,6 +112,15 @@ const trackForm = () => {
   }
 };
 
+const readScope = key => JSON.parse(localStorage.getItem(key)).scope;
+
+const deleteErasedBackups = ({target: form}) => {
+  const id = form.querySelector('[data-erased-id]')?.dataset.erasedId;
+  listKeys()
+    .filter(key => id && readScope(key).endsWith(id))
+    .forEach(key => localStorage.removeItem(key));
+};
+
 export const backUpUnsavedChanges = () => {
   if (new URLSearchParams(location.search).has('signedOut')) {
     listKeys().forEach(key => localStorage.removeItem(key));
@@ -122,6 +131,7 @@ export const backUpUnsavedChanges = () => {
     timer = setTimeout(backUpForm, DEBOUNCE_DELAY_MS);
   });
   window.addEventListener('pagehide', backUpForm);
+  document.addEventListener('submit', deleteErasedBackups);
   document.addEventListener('pagereplace', trackForm);
   trackForm();
 };
