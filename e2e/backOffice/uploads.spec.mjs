@@ -1,3 +1,4 @@
+import {appendFile, utimes, writeFile} from 'node:fs/promises';
 import {buildSampleFile, expect, PHOTO_FILE, test} from './fixtures.mjs';
 
 test.describe('a stalled upload', () => {
@@ -76,4 +77,22 @@ test('an imported member has a public profile until removal', async ({
 
   await expect(backOffice.toast).toHaveText('The member was removed');
   await expect(await request.get('/profiles/004711')).not.toBeOK();
+});
+
+test('a member file that changed after it was chosen is named as the cause', async ({
+  backOffice,
+}, testInfo) => {
+  const filePath = testInfo.outputPath('members.csv');
+  await writeFile(filePath, 'member_id,display_name,referral_url');
+  await utimes(filePath, 1000, 1000);
+  await backOffice.openPage('members/import');
+  const fileInput = backOffice.getField('CSV file');
+  await fileInput.setInputFiles(filePath);
+  // Chromium takes its snapshot of a file when a script first reads the size.
+  await fileInput.evaluate(input => input.files[0].size);
+  await appendFile(filePath, '\nAB01,Anna,https://a.example');
+
+  await backOffice.pressButton('Import');
+
+  await expect(backOffice.alert).toContainText('after you chose it');
 });

@@ -1,10 +1,12 @@
 import express from 'express';
 import {createAccountRouter} from './access/accountRoutes.js';
 import {requireCsrfToken} from './access/csrf.js';
+import {createPasswordLinkRouter} from './access/passwordLinkRoutes.js';
 import {createRouteGuard} from './access/routeGuard.js';
 import {createSessionMiddleware, requireEditor} from './access/session.js';
 import {createSignInRouter} from './access/signInRoutes.js';
 import {createActivityRouter} from './activity/routes.js';
+import {createClaimTermEditingRouter} from './claimTerms/routes.js';
 import {CONTENT_TYPES} from './content/contentTypes.js';
 import {createContentRouter} from './content/routes.js';
 import {PageError} from './errorPages.js';
@@ -13,6 +15,7 @@ import {createMemberRouter} from './members/routes.js';
 import {createNotificationRouter} from './notifications/routes.js';
 import {createProductEditingRouter} from './products/routes.js';
 import {createStaticRouter} from './staticFiles.js';
+import {createTeamRouter} from './team/routes.js';
 import {createXliffRouter} from './xliff/routes.js';
 
 // 25 article bodies of 200 KB, in which percent-encoding can triple every byte.
@@ -33,6 +36,7 @@ export const createAdminRouter = dependencies => {
   router.use('/static/:version', createStaticRouter());
   router.use(disableCaching, createSessionMiddleware(dependencies));
   router.use(createSignInRouter(dependencies));
+  router.use(createPasswordLinkRouter(dependencies));
 
   router.use(
     requireEditor,
@@ -53,6 +57,8 @@ export const createAdminRouter = dependencies => {
   router.use(createMemberRouter(dependencies));
   router.use(createNotificationRouter(dependencies));
   router.use(createActivityRouter(dependencies));
+  router.use(createTeamRouter(dependencies));
+  router.use(createClaimTermEditingRouter(dependencies));
   router.use(createAccountRouter(dependencies));
   router.use(() => {
     throw new PageError(404);

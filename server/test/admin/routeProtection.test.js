@@ -1,25 +1,24 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {describe, it} from 'node:test';
-import {ADMIN_ROUTES} from '../support/adminRoutes.js';
+import {PROTECTED_ROUTES} from '../support/adminRoutes.js';
 import {createBrowser, setUpSignedInBrowser} from '../support/backOffice.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 const buildUrl = path => path.replace(':id', randomUUID());
 
-const listPaths = method =>
-  ADMIN_ROUTES.filter(route => route.method === method).map(({path}) => path);
-
 const listProtectedPaths = method =>
-  listPaths(method).filter(
-    path => !['/admin/sign-in', '/admin/sign-out'].includes(path),
+  PROTECTED_ROUTES.filter(route => route.method === method).map(
+    ({path}) => path,
   );
 
 describe('a signed-out request', () => {
   const server = setUpTestServer();
 
   it('is tested on the routes of nested routers', () => {
-    assert.ok(listPaths('post').includes('/admin/newsletters/:id/delete'));
+    assert.ok(
+      listProtectedPaths('post').includes('/admin/newsletters/:id/delete'),
+    );
   });
 
   for (const path of listProtectedPaths('get')) {
@@ -62,7 +61,11 @@ describe('a signed-in write', () => {
   const server = setUpTestServer();
   const browser = setUpSignedInBrowser(server);
 
-  for (const path of ['/admin/sign-in', ...listProtectedPaths('post')]) {
+  for (const path of [
+    '/admin/sign-in',
+    '/admin/set-password',
+    ...listProtectedPaths('post'),
+  ]) {
     it(`is rejected by POST ${path} without a CSRF token`, async () => {
       const response = await browser.agent.post(buildUrl(path));
 

@@ -1,6 +1,9 @@
+import isEqual from 'lodash-es/isEqual.js';
+import uniqWith from 'lodash-es/uniqWith.js';
 import {createAdminRouter} from '../../src/admin/createAdminRouter.js';
 import {parseConfig} from '../../src/config.js';
 import {createResponseCache} from '../../src/middleware/responseCache.js';
+import {createEditor} from '../../src/resources/editors/passwords.js';
 import {
   createAdvice,
   createEvent,
@@ -25,13 +28,20 @@ const listRoutes = router =>
     );
   });
 
+const adminRouter = createAdminRouter({
+  config: parseConfig(buildEnvironment()),
+  pool: {},
+  responseCache: createResponseCache(),
+});
+
 /** Every route of the back office, read from its router so that none is forgotten. */
-export const ADMIN_ROUTES = listRoutes(
-  createAdminRouter({
-    config: parseConfig(buildEnvironment()),
-    pool: {},
-    responseCache: createResponseCache(),
-  }),
+export const ADMIN_ROUTES = uniqWith(listRoutes(adminRouter), isEqual)
+  // These are the rules of the route guard.
+  .filter(({method}) => method !== '_all');
+
+/** The routes that need a sign-in. */
+export const PROTECTED_ROUTES = ADMIN_ROUTES.filter(
+  ({path}) => !/\/(sign-in|sign-out|set-password)$/.test(path),
 );
 
 /** Stores `text` in one record of each section, and lists the URLs of `method` on them. */
@@ -71,8 +81,10 @@ export const createRecordUrls = async (server, method, text) => {
     products: product,
     media: {id: media.path.replace('/media/', '')},
     members: {id: 'AB01'},
+    team: await createEditor(server.pool, {email: text, password: text}),
+    'claim-terms': {id: 'en'},
   };
-  return ADMIN_ROUTES.filter(route => route.method === method).map(({path}) =>
-    path.replace(':id', recordsBySlug[path.split('/')[2]]?.id),
-  );
+  return ADMIN_ROUTES.filter(
+    route => route.method === method && route.path !== '/admin/set-password',
+  ).map(({path}) => path.replace(':id', recordsBySlug[path.split('/')[2]]?.id));
 };

@@ -10,16 +10,20 @@ import {
 import {setUpLanguageTabs} from './languageTabs.js';
 import {setUpMediaLibrary} from './mediaLibrary.js';
 import {closeMenusOnDismissal} from './menus.js';
+import {setUpLinkButton, setUpLinkPanel} from './passwordLinks.js';
 import {setUpPreview, setUpSourcePane} from './preview.js';
 import {setUpPublishLabel} from './publishLabel.js';
 import {guardUnsavedChanges, setUpRecordForm} from './recordForm.js';
 import {setUpRichText} from './richText/field.js';
-import {setUpSignInForm} from './session.js';
+import {fillTimeZone, setUpSignInForm} from './session.js';
 import {setUpTranslationActions} from './translation.js';
 import {setUpXliffExport, setUpXliffImport} from './xliff.js';
 
 const SETUP_BY_SELECTOR = {
   '[data-sign-in]': setUpSignInForm,
+  '[data-password-link-form]': fillTimeZone,
+  '[data-issue-link]': setUpLinkButton,
+  '[data-link-panel]': setUpLinkPanel,
   '[data-async-form]': setUpAsyncForm,
   '[data-record-form]': setUpRecordForm,
   '[data-language-tabs]': setUpLanguageTabs,

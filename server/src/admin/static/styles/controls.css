@@ -71,7 +71,13 @@
   color: var(--primary);
 }
 
-:is(.button, .chip, .icon-button, .text-button, .menu-items a):hover {
+:is(
+  .button,
+  .chip,
+  .icon-button,
+  .text-button,
+  .menu-items :is(a, button)
+):hover {
   background: var(--surface-variant);
 }
 
@@ -149,7 +155,8 @@ label:is(.button, .chip):has(:focus-visible) {
   color: var(--on-surface);
 }
 
-.menu-items a {
+.menu-items :is(a, button) {
+  width: 100%;
   display: flex;
   align-items: center;
   gap: 10px;
