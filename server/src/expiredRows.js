@@ -1,4 +1,5 @@
 import {purgeDeletedItems} from './admin/content/deletedItems.js';
+import {deleteExpiredDevices} from './resources/devices/repository.js';
 import {deleteExpiredSessions} from './resources/editors/sessionRepository.js';
 import {deleteExpiredAttempts} from './resources/editors/signInAttemptRepository.js';
 
@@ -6,6 +7,7 @@ import {deleteExpiredAttempts} from './resources/editors/signInAttemptRepository
 const DELETIONS = [
   deleteExpiredSessions,
   deleteExpiredAttempts,
+  deleteExpiredDevices,
   purgeDeletedItems,
 ];
 

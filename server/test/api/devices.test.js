@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
+import {countRows} from '../support/database.js';
 import {
   DEVICE_PATH,
   fetchNotificationTitles,
@@ -13,7 +14,7 @@ import {setUpTestServer} from '../support/testServer.js';
 describe('device registration', () => {
   const server = setUpTestServer();
 
-  it('answers 404 for the notifications of an unknown device', async () => {
+  it('responds with 404 for the notifications of an unknown device', async () => {
     const response = await server.client.get(NOTIFICATIONS_PATH);
 
     assertProblem(response, {status: 404, code: 'device_not_found'});
@@ -23,6 +24,20 @@ describe('device registration', () => {
     await registerDevice(server);
 
     assert.deepEqual(await fetchNotificationTitles(server), []);
+  });
+
+  it('stores nothing without consent', async () => {
+    await registerDevice(server, {consent: false});
+
+    assert.equal(await countRows(server, 'devices'), 0);
+  });
+
+  it('deletes a device that withdraws its consent', async () => {
+    await registerDevice(server);
+
+    await registerDevice(server, {consent: false});
+
+    assert.equal(await countRows(server, 'devices'), 0);
   });
 
   it('accepts simultaneous registrations of one device', async () => {
@@ -47,7 +62,7 @@ describe('device registration', () => {
     assert.deepEqual(rows, [{id: 'phone-0002'}]);
   });
 
-  it('answers 204 to the deletion of an unknown device', async () => {
+  it('responds with 204 to the deletion of an unknown device', async () => {
     const response = await server.client.delete(DEVICE_PATH);
 
     assert.equal(response.status, 204);
@@ -87,6 +102,7 @@ describe('device registration', () => {
     [{quietEnd: '7:00'}, /quietEnd/],
     [{timeZone: 'Europe/Atlantis'}, /IANA time zone/],
     [{timeZone: ''}, /IANA time zone/],
+    [{timeZone: 'GMT+25:00'}, /IANA time zone/],
     [{lang: 'ja'}, /lang/],
     [{topics: {offers: true}}, /topics/],
     [{consent: null}, /consent/],

@@ -36,6 +36,16 @@ const CASES = {
     quietTimes: ['2027-06-08T22:00:00+05:30', '2027-06-09T06:59:59+05:30'],
     deliveryTimes: ['2027-06-08T21:59:59+05:30', '2027-06-09T07:00:00+05:30'],
   },
+  "at Android's fixed offset": {
+    prefs: {timeZone: 'GMT+01:00', quietStart: '22:00', quietEnd: '07:00'},
+    quietTimes: ['2027-06-08T22:00:00+01:00', '2027-06-09T06:59:59+01:00'],
+    deliveryTimes: ['2027-06-08T21:59:59+01:00', '2027-06-09T07:00:00+01:00'],
+  },
+  "at iOS's fixed offset": {
+    prefs: {timeZone: 'GMT-0330', quietStart: '22:00', quietEnd: '07:00'},
+    quietTimes: ['2027-06-08T22:00:00-03:30'],
+    deliveryTimes: ['2027-06-08T21:59:59-03:30'],
+  },
   'on both daylight-saving nights': {
     prefs: {timeZone: 'Europe/Kyiv', quietStart: '22:00', quietEnd: '07:00'},
     quietTimes: ['2027-03-28T06:59:59+03:00', '2027-10-31T06:59:59+02:00'],

@@ -1,13 +1,15 @@
-import memoize from 'lodash-es/memoize.js';
+import {DateTime} from 'luxon';
 
-// Constructing a formatter costs far more than using one. Stored names are
-// canonical, so the cache is bounded by the number of IANA time zones.
-const getTimeFormatter = memoize(
-  timeZone => new Intl.DateTimeFormat('en-GB', {timeZone, timeStyle: 'short'}),
-);
+// A phone without a named zone reports "GMT+01:00" on Android and "GMT+0100" on iOS.
+const OFFSET_PATTERN =
+  /^(?:GMT|UTC)?(?<hours>[+-][01]?\d)(?::?(?<minutes>[0-5]\d))?$/;
 
-/** Returns the canonical IANA name of `timeZone`, or undefined when it is unknown. */
+/** Returns the name by which luxon knows `timeZone`, or undefined when it is unknown. */
 export const canonicalizeTimeZone = timeZone => {
+  const offset = OFFSET_PATTERN.exec(timeZone)?.groups;
+  if (offset) {
+    return `UTC${offset.hours}:${offset.minutes ?? '00'}`;
+  }
   try {
     return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
   } catch {
@@ -23,7 +25,10 @@ export const isInQuietHours = (
   if (!quietEnabled) {
     return false;
   }
-  const localTime = getTimeFormatter(timeZone).format(now);
+  const localTime = DateTime.fromJSDate(now, {
+    zone: timeZone,
+    locale: 'en',
+  }).toFormat('HH:mm');
   return quietStart < quietEnd
     ? localTime >= quietStart && localTime < quietEnd
     : localTime >= quietStart || localTime < quietEnd;
