@@ -10,7 +10,7 @@ const TYPED_LINES = TYPED_TEXT.split('\n');
 
 for (const [description, enterText] of [
   ['typed', editor => editor.typeKeys(TYPED_TEXT)],
-  ['pasted', editor => editor.paste({'text/plain': TYPED_TEXT})],
+  ['pasted', editor => editor.pasteText(TYPED_TEXT)],
 ]) {
   test(`${description} text reaches the app's reader character for character`, async ({
     editor,

@@ -26,28 +26,42 @@ export class RichTextDriver {
     }
   }
 
-  /** Pastes through the browser's clipboard. `contents` are strings or byte arrays by type. */
-  async paste(contents) {
-    await this.page
-      .context()
-      .grantPermissions(['clipboard-read', 'clipboard-write']);
-    await this.text.focus();
-    await this.page.evaluate(async entries => {
-      const blobs = entries.map(([type, content]) => [
-        type,
-        new Blob([Array.isArray(content) ? new Uint8Array(content) : content], {
-          type,
-        }),
-      ]);
-      await navigator.clipboard.write([
-        new ClipboardItem(Object.fromEntries(blobs)),
-      ]);
-    }, Object.entries(contents));
-    await this.page.keyboard.press('ControlOrMeta+v');
+  // Unlike navigator.clipboard, a "copy" handler writes HTML without parsing it.
+  async pasteText(text, type = 'text/plain') {
+    await this.page.evaluate(
+      data => {
+        const writeClipboard = event => {
+          event.preventDefault();
+          event.stopPropagation();
+          event.clipboardData.setData(data.type, data.text);
+        };
+        document.addEventListener('copy', writeClipboard, {
+          capture: true,
+          once: true,
+        });
+        document.execCommand('copy');
+      },
+      {type, text},
+    );
+    await this.text.press('ControlOrMeta+v');
   }
 
   pasteHtml(html) {
-    return this.paste({'text/html': html});
+    return this.pasteText(html, 'text/html');
+  }
+
+  async pastePng(buffer) {
+    await this.page.context().grantPermissions(['clipboard-write']);
+    await this.page.evaluate(
+      bytes => {
+        const blob = new Blob([new Uint8Array(bytes)], {type: 'image/png'});
+        return navigator.clipboard.write([
+          new ClipboardItem({[blob.type]: blob}),
+        ]);
+      },
+      [...buffer],
+    );
+    await this.text.press('ControlOrMeta+v');
   }
 
   async dropFile({name, mimeType, buffer}) {

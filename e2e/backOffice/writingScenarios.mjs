@@ -63,6 +63,7 @@ export const WRITING_SCENARIOS = {
       .getByLabel('Caption')
       .fill('Pressed linden from last autumn');
     await editor.text.getByAltText('Photo').click();
+    await backOffice.preview.getByText('Pressed linden').waitFor();
   }),
   'editor after a paste': withNewsletter(async (backOffice, editor) => {
     await editor.typeKeys('\n');
@@ -70,6 +71,7 @@ export const WRITING_SCENARIOS = {
       '<ol><li>Boil</li><li>Pour</li></ol><img src="file:///C:/scan.jpg"><table><tr><td>Tea</td><td>Minutes</td></tr><tr><td>Linden blossom</td><td>8</td></tr></table>',
     );
     await editor.text.getByText('Linden blossom').click();
+    await backOffice.preview.getByRole('table').waitFor();
   }),
   'link dialog': withNewsletter((backOffice, editor) =>
     editor.typeKeys('{ControlOrMeta+k}', 'our shop\n'),

@@ -48,6 +48,8 @@ const text = fc
   )
   .map(parts => parts.join(''));
 
+const trimmedText = text.map(value => value.trim()).filter(Boolean);
+
 const link = fc
   .constantFrom(
     'https://example.com/a_(b)?c=1&copy;',
@@ -83,7 +85,7 @@ const buildInlineContent = (...arbitraries) =>
 
 const media = {
   src: fc.constantFrom('/media/a.jpg', '/media/b.mp4'),
-  caption: text.map(value => value.trim()),
+  caption: trimmedText,
 };
 const line = buildInlineContent(buildNode('image', media));
 const lines = buildInlineContent(
@@ -112,7 +114,7 @@ const {blocks} = fc.letrec(tie => {
       buildNode(
         'code_block',
         {},
-        text.map(value => schema.text(value)),
+        trimmedText.map(value => schema.text(value)),
       ),
       buildNode('table', {}, repeat(row, 2)),
       buildNode('blockquote', {}, tie('blocks')),

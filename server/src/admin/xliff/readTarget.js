@@ -68,7 +68,7 @@ const createTextNode = (text, openCodes) =>
   );
 
 const trimSpaces = nodes => {
-  const isContent = node => !node.isText || /\S/.test(node.text);
+  const isContent = node => !node.isText || /[^ \t]/.test(node.text);
   return nodes.slice(
     nodes.findIndex(isContent),
     nodes.findLastIndex(isContent) + 1,

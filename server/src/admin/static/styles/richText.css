@@ -196,7 +196,7 @@
 }
 
 /* ProseMirror hides the caret and the selection while a photo is selected. */
-.media-view .media-caption input::selection {
+.media-view .media-caption input:focus::selection {
   background: var(--primary-container);
 }
 
