@@ -70,7 +70,7 @@ describe('an exported file', () => {
     });
 
     assert.deepEqual(listSources(xml), [
-      '<g id="1" ctype="bold">Tea</g> &amp;<x id="2" ctype="lb"/><g id="3" ctype="link">honey</g>',
+      '<g id="1" ctype="bold">Tea</g> &amp; <x id="2" ctype="lb"/><g id="3" ctype="link">honey</g>',
     ]);
   });
 });
@@ -228,7 +228,7 @@ describe('a file that a translation tool has saved', () => {
       xml.replace(/<(\/?)(?=\w)/g, '<$1x:').replace('xmlns=', 'xmlns:x='),
     ],
     [
-      'the state of the export',
+      'a state that it did not update',
       xml.replace('"translated"', '"needs-translation"'),
     ],
   ]) {

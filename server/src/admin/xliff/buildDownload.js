@@ -14,7 +14,9 @@ const PART_WRITERS = {
   text: ({text}) => escapeXml(text),
   open: ({code}) => `<g id="${code.id}" ctype="${code.ctype}">`,
   close: () => '</g>',
-  placeholder: ({code}) => `<x id="${code.id}" ctype="${code.ctype}"/>`,
+  // The space keeps two lines apart in a tool that drops codes.
+  placeholder: ({code}) =>
+    `${code.ctype === 'lb' ? ' ' : ''}<x id="${code.id}" ctype="${code.ctype}"/>`,
 };
 
 const writeUnit = ({id, field, kind, nodes}) => {
@@ -29,7 +31,7 @@ const writeUnit = ({id, field, kind, nodes}) => {
   return `
       <trans-unit id="${id}"${limit}>
         <source>${source}</source>
-        <target state="needs-translation"></target>
+        <target></target>
         <note>${field.label}: ${note}</note>
       </trans-unit>`;
 };

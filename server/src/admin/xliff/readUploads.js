@@ -81,9 +81,14 @@ export const readXliffUploads = async (
   );
 
   const readTranslation = async file => {
+    if (!file.itemId) {
+      throw new InvalidXliffError(
+        'It does not say which item it is for. Ask for the translation in the exported file itself, not in a converted copy.',
+      );
+    }
     if (file.itemId !== itemId) {
       return {
-        error: 'It was not exported from this item.',
+        error: 'It belongs to another item.',
         otherItemId: file.itemId,
       };
     }

@@ -13,7 +13,14 @@ import {serializeDocument} from '../../text/richText/serializeDocument.js';
  * @property {import('prosemirror-model').Node[]} nodes Its inline content.
  */
 
-export const getText = nodes => nodes.map(node => node.textContent).join('');
+/** Returns the text of inline nodes, without the spaces around each line. */
+export const getText = nodes =>
+  nodes
+    .map(node => node.textContent)
+    .join('')
+    .split('\n')
+    .map(line => line.trim())
+    .join('\n');
 
 const parseLines = text =>
   text
@@ -35,12 +42,12 @@ const parsePlainText = text =>
 const FORMATS = {
   line: {
     parse: parsePlainText,
-    serialize: doc => doc.textContent.replaceAll('\n', ' '),
+    serialize: doc => getText([doc]).replaceAll('\n', ' '),
   },
   text: {
     parse: parsePlainText,
     serialize: doc =>
-      doc.children.map(paragraph => paragraph.textContent).join('\n\n'),
+      doc.children.map(paragraph => getText(paragraph.children)).join('\n\n'),
   },
   markdown: {parse: parseDocument, serialize: serializeDocument},
 };
