@@ -86,6 +86,13 @@ describe('the Android project', () => {
     assert.ok(!application.hasAttribute('android:networkSecurityConfig'));
   });
 
+  it('themes the navigation bar again when the night mode changes', () => {
+    assert.match(
+      kotlinText,
+      /fun onConfigurationChanged[^}]+isAppearanceLightNavigationBars/,
+    );
+  });
+
   it('disables backups', () => {
     assert.equal(application.getAttribute('android:allowBackup'), 'false');
   });

@@ -17,10 +17,9 @@ import {
   listBuildPhasePaths,
   objectsById,
   removeQuotes,
+  SCHEME,
   XCODE_PROJECT,
 } from './support/xcodeProject.mjs';
-
-const SCHEME = 'ios/Tilia.xcodeproj/xcshareddata/xcschemes/Tilia.xcscheme';
 
 const info = readPlist(INFO_PLIST);
 const swiftPaths = listPaths('ios/Tilia', /\.swift$/);

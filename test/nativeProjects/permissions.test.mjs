@@ -7,6 +7,7 @@ import {
   listNativeLibraries,
   listPaths,
   readPlist,
+  readText,
   readXml,
 } from './support/projectFiles.mjs';
 
@@ -78,6 +79,19 @@ describe('iOS permissions', () => {
         'NSPhotoLibraryAddUsageDescription',
         'NSPhotoLibraryUsageDescription',
       ],
+    );
+  });
+
+  it('need no location description, since no library references Core Location', () => {
+    const sourcePaths = listNativeLibraries().flatMap(name =>
+      listPaths(`node_modules/${name}`, /\.(m|mm|swift)$/),
+    );
+
+    assert.deepEqual(
+      sourcePaths.filter(sourcePath =>
+        readText(sourcePath).includes('CLLocationManager'),
+      ),
+      [],
     );
   });
 

@@ -1,35 +1,24 @@
 import assert from 'node:assert/strict';
-import {spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {describe, it} from 'node:test';
-import {readText, resolvePath} from './support/projectFiles.mjs';
+import {readText} from './support/projectFiles.mjs';
 import {createTemporaryDirectory} from './support/temporaryDirectory.mjs';
-
-/** Runs `scriptName` with the variables that Xcode sets for a project in `directory`. */
-const runBuildPhase = (scriptName, directory, configuration = 'Release') =>
-  spawnSync(resolvePath('ios/scripts', scriptName), {
-    encoding: 'utf8',
-    env: {
-      CONFIGURATION: configuration,
-      INFOPLIST_PATH: 'Tilia.app/Info.plist',
-      PATH: `${directory}/bin:${process.env.PATH}`,
-      PODFILE_DIR: `${directory}/ios`,
-      REACT_NATIVE_PATH: resolvePath('node_modules/react-native'),
-      SRCROOT: `${directory}/ios`,
-      TARGET_BUILD_DIR: `${directory}/build products`,
-      UNLOCALIZED_RESOURCES_FOLDER_PATH: 'Tilia.app',
-    },
-  });
+import {runBuildPhase} from './support/xcodeProject.mjs';
 
 describe('the Complete Info.plist phase', () => {
-  const completeInfoPlist = (t, {version = '1.0.0', configuration}) => {
+  const completeInfoPlist = (
+    t,
+    {version = '1.0.0', configuration = 'Release'},
+  ) => {
     const directory = createTemporaryDirectory(t, {
       'bin/plutil': '#!/bin/sh\necho "plutil $*"',
       'ios/.xcode.env': readText('ios/.xcode.env'),
       'package.json': JSON.stringify({version}),
       'scripts/printAppVersion.mjs': readText('scripts/printAppVersion.mjs'),
     });
-    return runBuildPhase('complete-info-plist.sh', directory, configuration);
+    return runBuildPhase('complete-info-plist.sh', directory, {
+      CONFIGURATION: configuration,
+    });
   };
 
   it('writes the version of package.json and its build number', t => {

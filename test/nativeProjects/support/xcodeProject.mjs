@@ -1,7 +1,10 @@
+import {spawnSync} from 'node:child_process';
 import xcode from 'xcode';
 import {resolvePath} from './projectFiles.mjs';
 
 export const XCODE_PROJECT = 'ios/Tilia.xcodeproj/project.pbxproj';
+export const SCHEME =
+  'ios/Tilia.xcodeproj/xcshareddata/xcschemes/Tilia.xcscheme';
 
 const {objects: sections} = xcode
   .project(resolvePath(XCODE_PROJECT))
@@ -27,3 +30,20 @@ export const listBuildPhasePaths = isa =>
   findObjects(isa)[0]
     .files.flatMap(({value}) => listReferencePaths(objectsById[value].fileRef))
     .toSorted();
+
+/** Runs `scriptName` with the variables that Xcode sets for a project in `directory`. */
+export const runBuildPhase = (scriptName, directory, variables) =>
+  spawnSync(resolvePath('ios/scripts', scriptName), {
+    encoding: 'utf8',
+    env: {
+      CONFIGURATION: 'Release',
+      INFOPLIST_PATH: 'Tilia.app/Info.plist',
+      PATH: `${directory}/bin:${process.env.PATH}`,
+      PODFILE_DIR: `${directory}/ios`,
+      REACT_NATIVE_PATH: resolvePath('node_modules/react-native'),
+      SRCROOT: `${directory}/ios`,
+      TARGET_BUILD_DIR: `${directory}/build products`,
+      UNLOCALIZED_RESOURCES_FOLDER_PATH: 'Tilia.app',
+      ...variables,
+    },
+  });

@@ -44,6 +44,15 @@
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
       </intent-filter>
+      <intent-filter android:autoVerify="true">
+        <action android:name="android.intent.action.VIEW" />
+        <category android:name="android.intent.category.DEFAULT" />
+        <category android:name="android.intent.category.BROWSABLE" />
+        <data android:scheme="https" />
+        <data android:host="${linkHost}" />
+        <data android:pathPrefix="/articles/" />
+        <data android:pathPrefix="/invitations/" />
+      </intent-filter>
     </activity>
 
     <!-- Asks Google Play services to install the photo picker on versions that lack it. -->
