@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useConfig} from '../../context/RuntimeContext';
 import {showErrorToast} from '../../feedback/toast';
-import {decideNavigation} from '../../utils/decideNavigation';
-import {parseWebUrl} from '../../utils/parseWebUrl';
+import {decideNavigation} from './decideNavigation';
+import {parseWebUrl} from './parseWebUrl';
 
 const getConfiguredOrigins = config =>
   [

@@ -4,12 +4,20 @@ import {WebView as NativeWebView} from 'react-native-webview';
 import {isWebUrl} from '../../utils/urls';
 
 /**
+ * @typedef {object} NavigationRequest
+ * @property {string} url
+ * @property {boolean} [isNewWindow] From `target="_blank"` or `window.open`.
+ * @property {boolean} [isSubframe] Only iOS reports it.
+ * @property {boolean} [isFormResubmission] Only iOS reports it; Android rejects these itself.
+ */
+
+/**
  * @typedef {object} WebViewProps
  * @property {import('react').Ref<{goBack: () => void, reload: () => void}>} ref
  * @property {{url: string, sequenceNumber: number}} source Each increment of
  *   `sequenceNumber` loads `url`, unless it is the current page.
  * @property {{started: string, denied: string}} downloadMessages Android's toasts.
- * @property {(request: import('../../utils/decideNavigation').NavigationRequest) => boolean} onRequest
+ * @property {(request: NavigationRequest) => boolean} onRequest
  *   Returns whether the navigation proceeds. Android waits 250 ms, then proceeds.
  * @property {(page: {url: ?string, canGoBack: boolean}) => void} onNavigate
  * @property {(progress: number) => void} onProgress From 0 to 1.

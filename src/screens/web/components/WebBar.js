@@ -5,7 +5,7 @@ import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {BAR_MAX_FONT_SCALE, CORNER, SPACE} from '../../../constants/tokens';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
-import {parseWebUrl} from '../../../utils/parseWebUrl';
+import {parseWebUrl} from '../parseWebUrl';
 import LoadProgress from './LoadProgress';
 
 const BarButton = ({label, icon, isDisabled = false, onPress}) => {

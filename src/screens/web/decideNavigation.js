@@ -2,14 +2,6 @@ import {parseIntentUrl} from './parseIntentUrl';
 import {parseWebUrl} from './parseWebUrl';
 
 /**
- * @typedef {object} NavigationRequest
- * @property {string} url
- * @property {boolean} [isNewWindow] From `target="_blank"` or `window.open`.
- * @property {boolean} [isSubframe] Only iOS reports it.
- * @property {boolean} [isFormResubmission] Only iOS reports it; Android refuses these itself.
- */
-
-/**
  * `load` lets the navigation proceed, and the other actions cancel it.
  *
  * @typedef {{action: 'load'}
@@ -62,7 +54,7 @@ const decideIntent = ({url, isSubframe}) => {
 };
 
 /**
- * @param {NavigationRequest} request
+ * @param {import('../../services/native/WebView').NavigationRequest} request
  * @param {string[]} configuredOrigins The only origins that may load over plain HTTP.
  * @returns {NavigationDecision}
  */
