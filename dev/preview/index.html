@@ -12,6 +12,7 @@
   <body>
     <div id="root"></div>
     <script type="module" src="./inertHiddenScreens.js"></script>
+    <script type="module" src="./labelDialogs.js"></script>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

@@ -22,6 +22,17 @@ textarea {
   outline: none;
 }
 
+/* In Yoga, text and fields can shrink below the width of their content. */
+:where(input, [dir]) {
+  min-width: 0;
+}
+
+/* React Navigation scrolls the page instead of a screen that is exactly as wide as the body. */
+body {
+  margin-left: -1px;
+  padding-left: 1px;
+}
+
 /* In a desktop window, the document is the size of a phone. */
 @media (min-width: 600px) {
   html {

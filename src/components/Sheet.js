@@ -75,6 +75,7 @@ const SheetContent = ({
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <Pressable
         aria-hidden
+        // Android's hardware keyboard would otherwise focus the backdrop.
         tabIndex={-1}
         onPress={handleBackdropPress}
         style={
@@ -127,7 +128,6 @@ const SheetContent = ({
 const Sheet = props => (
   <Modal
     visible={props.isVisible}
-    aria-label={props.title}
     transparent
     statusBarTranslucent
     navigationBarTranslucent

@@ -1,6 +1,5 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '../constants/routes';
 import {THEMES} from '../constants/themes';
@@ -29,16 +28,15 @@ const RootStack = () => {
   const isDisclaimerSeen = useSelector(selectIsDisclaimerSeen);
   const isConsentAnswered = useSelector(selectIsConsentAnswered);
   const isReduceMotionEnabled = useSelector(selectIsReduceMotionEnabled);
-  const motionOptions = isReduceMotionEnabled ? {animation: 'fade'} : {};
+  const getAnimation = (animation = 'default') =>
+    isReduceMotionEnabled ? 'fade' : animation;
 
   return (
     <Stack.Navigator
       screenLayout={renderInErrorBoundary}
       screenOptions={{
         headerShown: false,
-        animation: 'default',
-        cardStyle: styles.card,
-        ...motionOptions,
+        animation: getAnimation(),
       }}>
       {!isDisclaimerSeen && (
         <Stack.Screen
@@ -69,7 +67,10 @@ const RootStack = () => {
               key={screenProps.name}
               {...screenProps}
               layout={renderStackLayout}
-              options={{...options, ...motionOptions}}
+              options={{
+                ...options,
+                animation: getAnimation(options?.animation),
+              }}
             />
           ))}
         </>
@@ -89,9 +90,5 @@ const RootNavigator = () => {
     </NavigationContainer>
   );
 };
-
-const styles = StyleSheet.create({
-  card: {flex: 1},
-});
 
 export default RootNavigator;
