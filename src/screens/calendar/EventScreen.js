@@ -43,12 +43,7 @@ const EventContent = ({id}) => {
   if (event) {
     return (
       <>
-        {isOffline && (
-          <OfflineBanner
-            message={t('lists.offline')}
-            onRetry={() => refetch()}
-          />
-        )}
+        {isOffline && <OfflineBanner onRetry={() => refetch()} />}
         <ScrollContent>
           <EventPoster event={event} now={now} />
           {hasEventEnded(event, now) && <Button {...calendarAction} />}
