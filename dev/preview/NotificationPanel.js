@@ -22,9 +22,15 @@ const readPhoneState = async () => ({
   notifications: localNotifications.displayedNotifications,
 });
 
-const displaySampleNotification = async (topic, lang) => {
+const fetchNewestItem = async (topic, lang) => {
   const response = await fetch(`/${RESOURCES_BY_TOPIC[topic]}?lang=${lang}`);
-  const [item] = (await response.json()).items;
+  return (await response.json()).items[0];
+};
+
+const displaySampleNotification = async (topic, lang) => {
+  const item =
+    (await fetchNewestItem(topic, lang)) ??
+    (await fetchNewestItem(topic, 'en'));
   if (item) {
     await localNotifications.displayNotification({
       id: crypto.randomUUID(),

@@ -22,6 +22,19 @@ const searchForProduct = query =>
 
 const searchForAbsentTerm = searchFor('liquorice', () => 'liquorice');
 
+// The preview's notification panel shows only in a wide window.
+const openAdviceNotification = async ({app, page}) => {
+  const phoneViewport = page.viewportSize();
+  await app.launch();
+  await page.setViewportSize({width: 1280, height: 900});
+  await app.pressButton('Add a sample: advice');
+  await page
+    .getByRole('complementary')
+    .getByRole('button', {name: /\?$/})
+    .click();
+  await page.setViewportSize(phoneViewport);
+};
+
 export const LIST_SCENARIOS = {
   testimonials: openTab('testimonials'),
   'testimonials-empty': chainSteps(
@@ -65,6 +78,17 @@ export const LIST_SCENARIOS = {
   'advice-end': chainSteps(openMoreEntry('advice'), async ({page}) => {
     await page.getByRole('link').scrollIntoViewIfNeeded();
   }),
+  'advice-answer': openAdviceNotification,
+  'advice-answer-offline': chainSteps(
+    addRoute('**/advice/*', route => route.abort()),
+    openAdviceNotification,
+  ),
+  'advice-answer-withdrawn': chainSteps(
+    addRoute('**/advice/*', route =>
+      route.fulfill({status: 404, json: {code: 'advice_not_found'}}),
+    ),
+    openAdviceNotification,
+  ),
   'advice-empty': chainSteps(
     addRoute('**/advice?*', respondWithEmptyList),
     openMoreEntry('advice'),

@@ -1,9 +1,8 @@
-import {useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {SPACE} from '../constants/tokens';
-import {useKeyboardHeight} from '../feedback/useKeyboardHeight';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useHasRoomForArtwork} from '../hooks/useHasRoomForArtwork';
 import AppText from './AppText';
 import ArchFrame from './ArchFrame';
 import Button from './Button';
@@ -13,7 +12,7 @@ import LeafMark from './LeafMark';
 const IconArtwork = ({icon}) => {
   const {colors} = useTheme();
   return (
-    <View>
+    <View testID="empty-state-artwork">
       <ArchFrame width={96} height={116} color={colors.secondaryContainer}>
         <Icon name={icon} size={40} color="primary" />
       </ArchFrame>
@@ -34,18 +33,17 @@ const EmptyState = ({
   text,
   action,
 }) => {
-  const isKeyboardOpen = useKeyboardHeight() > 0;
-  const {fontScale} = useWindowDimensions();
-  const [height, setHeight] = useState(Infinity);
+  const hasRoomForArtwork = useHasRoomForArtwork(artworkMinHeight);
   useAnnouncement(title);
 
   return (
     <ScrollView
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      // On iOS, bouncing would take the pull to refresh from an enclosing list.
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}>
-      {!isKeyboardOpen && height >= artworkMinHeight * fontScale && artwork}
+      {hasRoomForArtwork && artwork}
       <AppText role="heading" variant="headlineMedium" style={styles.title}>
         {title}
       </AppText>

@@ -83,7 +83,6 @@ const createStyles = colors =>
     invalid: {borderColor: colors.error},
     input: {
       flex: 1,
-      minWidth: 0,
       minHeight: 42,
       paddingHorizontal: SPACE.sm,
       paddingVertical: 0,

@@ -3,7 +3,9 @@ import {Keyboard} from 'react-native';
 
 /** 0 while the keyboard is closed. On Android it excludes the navigation bar. */
 export const useKeyboardHeight = () => {
-  const [height, setHeight] = useState(0);
+  const [height, setHeight] = useState(() =>
+    Keyboard.isVisible() ? Keyboard.metrics().height : 0,
+  );
 
   useEffect(() => {
     const subscriptions = [

@@ -45,7 +45,10 @@ const ContentList = ({
   const renderRow = info => (
     <>
       {info.item === firstEnglishItem && (
-        <EnglishSectionHeading isAtTop={info.index === 0} />
+        <EnglishSectionHeading
+          isAtTop={info.index === 0}
+          isOffline={list.isOffline}
+        />
       )}
       {renderItem(info)}
     </>

@@ -4,7 +4,8 @@ import {SPACE} from '../../constants/tokens';
 import AppText from '../AppText';
 import RowBadge from '../RowBadge';
 
-const EnglishSectionHeading = ({isAtTop}) => {
+/** Offline, a translation may exist without the app's knowledge, so there is no explanation. */
+const EnglishSectionHeading = ({isAtTop, isOffline}) => {
   const {t} = useTranslation();
   return (
     <View style={[styles.heading, isAtTop && styles.atTop]}>
@@ -13,9 +14,11 @@ const EnglishSectionHeading = ({isAtTop}) => {
         <AppText role="heading" variant="headlineSmall">
           {t('lists.englishTitle')}
         </AppText>
-        <AppText variant="bodyMedium" color="onSurfaceVariant">
-          {t('lists.englishText')}
-        </AppText>
+        {!isOffline && (
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {t('lists.englishText')}
+          </AppText>
+        )}
       </View>
     </View>
   );

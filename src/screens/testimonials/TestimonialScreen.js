@@ -2,14 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import StackScreen from '../../components/StackScreen';
-import {selectCachedItem} from '../../store/api/listCacheSlice';
+import {
+  selectCachedItem,
+  selectIsListLoaded,
+} from '../../store/api/listCacheSlice';
 import TestimonialDetail from './components/TestimonialDetail';
 
-/** Route params: the `id` of a testimonial in the list below this screen. */
+/** Null once a refresh has removed it. A discarded list says nothing about it. */
+const selectCurrentVersion = (state, {testimonial, listKey}) =>
+  selectCachedItem(state, 'testimonials', testimonial.id) ??
+  (selectIsListLoaded(state, listKey) ? null : testimonial);
+
+/** Route params: the `testimonial`, and the `listKey` of the list that holds it. */
 const TestimonialScreen = ({route, navigation}) => {
   const {t} = useTranslation();
   const testimonial = useSelector(state =>
-    selectCachedItem(state, 'testimonials', route.params.id),
+    selectCurrentVersion(state, route.params),
   );
 
   return (

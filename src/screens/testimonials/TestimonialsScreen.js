@@ -40,8 +40,9 @@ const TestimonialsScreen = ({navigation}) => {
     !list.failureCause;
 
   const openTestimonial = useCallback(
-    id => navigation.navigate(ROUTES.testimonial, {id}),
-    [navigation],
+    testimonial =>
+      navigation.navigate(ROUTES.testimonial, {testimonial, listKey: list.key}),
+    [navigation, list.key],
   );
 
   const selectSuggestion = product => {

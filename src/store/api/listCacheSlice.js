@@ -78,6 +78,7 @@ export const listCacheSlice = createSlice({
       return entry && entry.items;
     },
     selectStaleCount: (state, list) => state[getListKey(list)]?.staleCount ?? 0,
+    selectIsListLoaded: (state, listKey) => Boolean(state[listKey]),
     /** Finds an item in any loaded list of `resource`. */
     selectCachedItem: (state, resource, id) =>
       listEntries(state, resource)
@@ -88,8 +89,12 @@ export const listCacheSlice = createSlice({
 
 export const {listFileRead, pageReceived, itemsWithdrawn, listsDiscarded} =
   listCacheSlice.actions;
-export const {selectCachedItems, selectStaleCount, selectCachedItem} =
-  listCacheSlice.selectors;
+export const {
+  selectCachedItems,
+  selectStaleCount,
+  selectIsListLoaded,
+  selectCachedItem,
+} = listCacheSlice.selectors;
 
 export const loadCachedList =
   ({resource, lang}) =>

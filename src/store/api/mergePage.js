@@ -17,13 +17,10 @@ const findItemsAfterPage = (staleItems, {items, nextPageParam}) => {
     return staleItems.filter(isInEnglish);
   }
   const lastItem = items.at(-1);
-  const pageIds = new Set(items.map(({id}) => id));
   // The cached order decides among items that were published at the same time.
   return staleItems
     .slice(staleItems.findIndex(({id}) => id === lastItem.id) + 1)
-    .filter(
-      item => !pageIds.has(item.id) && compareListItems(lastItem, item) <= 0,
-    );
+    .filter(item => compareListItems(lastItem, item) <= 0);
 };
 
 /**
@@ -35,16 +32,20 @@ const findItemsAfterPage = (staleItems, {items, nextPageParam}) => {
  */
 export const mergePage = ({items, staleCount}, page) => {
   const startIndex = page.isFirst ? 0 : items.length - staleCount;
-  const freshItems = [...items.slice(0, startIndex), ...page.items];
+  const pageIds = new Set(page.items.map(({id}) => id));
+  const isOutsidePage = ({id}) => !pageIds.has(id);
+  const freshItems = [
+    ...items.slice(0, startIndex).filter(isOutsidePage),
+    ...page.items,
+  ];
   // Without a limit, a very old cache would load everything published since.
   const maxItemCount = Math.max(
     MAX_STORED_ITEM_COUNT,
     items.length,
     freshItems.length,
   );
-  const staleItems = findItemsAfterPage(items.slice(startIndex), page).slice(
-    0,
-    maxItemCount - freshItems.length,
-  );
+  const staleItems = findItemsAfterPage(items.slice(startIndex), page)
+    .filter(isOutsidePage)
+    .slice(0, maxItemCount - freshItems.length);
   return {items: [...freshItems, ...staleItems], staleCount: staleItems.length};
 };

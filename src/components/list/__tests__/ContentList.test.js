@@ -35,16 +35,33 @@ it('ignores the layout event of a row that arrives after the list shrank', async
   ).not.toThrow();
 });
 
-it('keeps "no results" above the keyboard', async () => {
-  await typeSearch('rosehip');
-  await findText('Nothing for “rosehip”');
+describe('"no results" under an open keyboard', () => {
+  const emitEvent = (...args) =>
+    act(async () => DeviceEventEmitter.emit(...args));
 
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: 300}}),
-  );
+  beforeEach(async () => {
+    await emitEvent('keyboardDidShow', {endCoordinates: {height: 300}});
+    await typeSearch('rosehip');
+    await findText('Nothing for “rosehip”');
+  });
 
-  const {contentContainerStyle} = screen.getByTestId('content-list').props;
-  expect(contentContainerStyle.paddingBottom).toBeGreaterThanOrEqual(300);
+  afterEach(() => emitEvent('keyboardDidHide'));
+
+  it('is centered above the keyboard', () => {
+    const {contentContainerStyle} = screen.getByTestId('content-list').props;
+
+    expect(contentContainerStyle.paddingBottom).toBeGreaterThanOrEqual(300);
+  });
+
+  it('has no artwork', () => {
+    expect(screen.queryByTestId('empty-state-artwork')).not.toBeOnTheScreen();
+  });
+
+  it('gets its artwork when the keyboard closes', async () => {
+    await emitEvent('keyboardDidHide');
+
+    expect(screen.getByTestId('empty-state-artwork')).toBeOnTheScreen();
+  });
 });
 
 it('loads the next page when the end is reached during a refresh', async () => {

@@ -3,8 +3,9 @@ import {
   buildProduct,
   buildTestimonial,
 } from '../../../../test/support/builders';
-import {listImageUrls} from '../../../../test/support/lists';
+import {listImageUrls, readStoredItems} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
+import {waitUntil} from '../../../../test/support/time';
 import {
   findRole,
   findText,
@@ -120,4 +121,15 @@ it('removes its text when a refresh finds it erased', async () => {
 
   await findText('No longer available');
   expect(screen.queryByText('“Lovely”')).not.toBeOnTheScreen();
+});
+
+it('keeps its text when the language changes', async () => {
+  await openTestimonial({text: 'Lovely'});
+  app.adapters.phoneLocale.changeSettings({languageTags: ['de-DE']});
+  app.backend.content.testimonials = [buildTestimonial({lang: 'de'})];
+
+  await app.returnToForeground();
+
+  await waitUntil(() => readStoredItems(app, 'testimonials.de'));
+  expect(screen.getByText('“Lovely”')).toBeOnTheScreen();
 });

@@ -5,16 +5,18 @@ import AppText from '../../../components/AppText';
 import ArchFrame from '../../../components/ArchFrame';
 import Button from '../../../components/Button';
 import {FIXED_COLORS, SPACE} from '../../../constants/tokens';
-import {useKeyboardHeight} from '../../../feedback/useKeyboardHeight';
+import {useHasRoomForArtwork} from '../../../hooks/useHasRoomForArtwork';
 import ProductThumbnail from './ProductThumbnail';
+
+const HEIGHT_WITH_ARTWORK = 440;
 
 /** Replaces "no results" when the search names one product. */
 const ProductSuggestionState = ({product, onSelect}) => {
   const {t} = useTranslation();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasRoomForArtwork = useHasRoomForArtwork(HEIGHT_WITH_ARTWORK);
   return (
     <View style={styles.state}>
-      {!isKeyboardOpen && (
+      {hasRoomForArtwork && (
         <ArchFrame
           width={160}
           height={196}
