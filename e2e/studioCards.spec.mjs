@@ -1,6 +1,7 @@
 // Each exported card is also written to build/cards, to be looked at.
 import {mkdir, writeFile} from 'node:fs/promises';
 import kebabCase from 'lodash-es/kebabCase.js';
+import {storeMedia} from '../server/src/resources/media/storeMedia.js';
 import {compressImage, readCard} from './support/cardImages.mjs';
 import {buildSiteUrl, expect, test} from './support/studioFixtures.mjs';
 
@@ -17,7 +18,7 @@ const expectCardsToOpen = async (studio, link) => {
   await mkdir(OUTPUT_DIRECTORY, {recursive: true});
   for (const [format, height] of Object.entries(HEIGHTS_BY_FORMAT)) {
     await studio.fillSteps({format});
-    const png = await studio.exportCard();
+    const png = await studio.keepCard();
     await writeFile(
       `${OUTPUT_DIRECTORY}/${format}-${kebabCase(test.info().title)}.png`,
       png,
@@ -25,7 +26,6 @@ const expectCardsToOpen = async (studio, link) => {
 
     expect(await readCard(png)).toEqual({width: 1080, height, link});
     expect(await readCard(await compressImage(png))).toMatchObject({link});
-    await studio.app.pressButton('Close');
   }
 };
 
@@ -60,11 +60,41 @@ for (const style of ['dark', 'light']) {
     await studio.open({
       type: 'business',
       memberId: 'TL73055',
+      phone: '+33 6 39 98 73 05',
+      email: 'daniel@example.com',
       message: 'Questions about Tilia? I’m always glad to help.',
       style,
     });
 
     await expectCardsToOpen(studio, buildSiteUrl('/r/TL73055'));
+  });
+}
+
+for (const [name, steps] of Object.entries({
+  'an event': {eventIndex: 0},
+  'an online event with products': {
+    eventIndex: 1,
+    products: PRODUCTS,
+    style: 'dark',
+  },
+  'an event of two days in German': {eventIndex: 2, language: 'Deutsch'},
+})) {
+  test(`an invitation to ${name} opens its page`, async ({
+    request,
+    server,
+    studio,
+  }) => {
+    const {items: events} = await (await request.get('/events?lang=en')).json();
+    await studio.open({
+      memberId: 'TL48201',
+      message: 'Come with me! I’ll save you a seat under the oldest linden.',
+      ...steps,
+    });
+
+    await expectCardsToOpen(
+      studio,
+      `${server.url}/invitations/${events[steps.eventIndex].id}?member=TL48201&lang=${steps.language ? 'de' : 'en'}`,
+    );
   });
 }
 
@@ -77,6 +107,42 @@ test('a card with one product opens it', async ({studio}) => {
 
   await expectCardsToOpen(studio, buildSiteUrl('/p/evening-tea'));
 });
+
+for (const fileName of ['product-on-white.jpg', 'product-without-margin.png']) {
+  test(`three of ${fileName} stay in their slots, above their names`, async ({
+    page,
+    server,
+    studio,
+  }) => {
+    const media = await storeMedia(server, {
+      sourcePath: `server/test/samples/${fileName}`,
+      originalName: fileName,
+    });
+    await server.pool.query('UPDATE products SET image_path = $1', [
+      media.path,
+    ]);
+
+    await studio.open({
+      type: 'product',
+      memberId: 'TL48201',
+      products: PRODUCTS,
+    });
+
+    const [middle, left, right] = await page
+      .getByTestId('card-image')
+      .evaluateAll(images =>
+        images.map(image => image.getBoundingClientRect().toJSON()),
+      );
+    const name = await page
+      .getByTestId('card-text')
+      .first()
+      .evaluate(text => text.firstChild.getBoundingClientRect().toJSON());
+    expect(left.right).toBeLessThan(middle.left);
+    expect(middle.right).toBeLessThan(right.left);
+    expect(middle.bottom).toBeLessThan(name.top);
+    await expectCardsToOpen(studio, buildSiteUrl('/p/linden-drops'));
+  });
+}
 
 for (const type of ['invitation', 'product', 'business']) {
   test(`without a profile, the ${type} design opens the catalog`, async ({

@@ -61,7 +61,7 @@ const expectTranslationsToFit = studio =>
 
 test('every translation fits a member’s cards', async ({app, studio}) => {
   test.slow();
-  await studio.open({memberId: 'TL48201', products: PRODUCTS});
+  await studio.open({memberId: 'TL48201', eventIndex: 2, products: PRODUCTS});
   await app.getText('Clara Novak').waitFor();
 
   await expectTranslationsToFit(studio);
@@ -84,6 +84,11 @@ for (const [name, message] of [
     'Завітайте в суботу, щоб скуштувати наші новинки та познайомитися з моєю командою',
   ],
   ['Szentgyörgyvölgyi-Hämäläinen Zsuzsanna Mária Erzsébet', 'W'.repeat(80)],
+  ['Nguyễn Thị Hằng', 'Ruf an 0️⃣1️⃣7️⃣1️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣ oder schreib mir'],
+  [
+    'Clara 🌿',
+    '𝓦𝓮𝓵𝓬𝓸𝓶𝓮 𝓽𝓸 𝓶𝔂 𝓼𝓱𝓸𝓹\nLipová 12, Praha\n🇨🇿🇸🇰🇵🇱🇩🇪🇦🇹🇭🇺🇫🇷🇮🇹🇪🇸🇵🇹🇬🇷🇺🇦',
+  ],
 ]) {
   test(`the name ${name} and a long message fit every card`, async ({
     app,

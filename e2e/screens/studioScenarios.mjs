@@ -3,39 +3,24 @@ import {
   respondWithEmptyList,
   respondWithServerError,
 } from '../support/routeHandlers.mjs';
-import {StudioDriver} from '../support/StudioDriver.mjs';
+import {
+  abortRequest,
+  buildScenario,
+  BUSINESS_CARD,
+  INVITATION,
+  keepCard,
+  PRODUCT_CARD,
+  restartInStudio,
+  verifySubdomain,
+  waitUntilLoaded,
+  withdrawEvents,
+} from './studioActions.mjs';
+import {STUDIO_CARD_SCENARIOS} from './studioCardScenarios.mjs';
 
-const INVITATION = {
-  memberId: 'TL48201',
-  subdomain: 'clara',
-  message: 'Join me for a cup of tea and a look at the things I love.',
-};
-const PRODUCT_CARD = {
-  type: 'product',
-  memberId: 'TL48201',
-  message: 'Always on my shelf, and the first things I give to friends.',
-  products: ['Linden Drops', 'Evening Tea', 'Hand Balm'],
-};
-
-const FIRST_STEP_OFFSET = 184;
-const SECOND_STEP_OFFSET = 300;
+const FIRST_STEP_OFFSET = 200;
+const SECOND_STEP_OFFSET = 316;
+const ROWS_OFFSET = 396;
 const END_OFFSET = 10_000;
-
-const abortRequest = route => route.abort();
-
-/** Installs `routes`, fills in `steps`, and runs each of `actions` on a StudioDriver. */
-const buildScenario =
-  ({routes = {}, steps}, ...actions) =>
-  async ({app, page}) => {
-    for (const [url, handler] of Object.entries(routes)) {
-      await page.route(url, handler);
-    }
-    const studio = new StudioDriver(app);
-    await studio.open(steps);
-    for (const action of actions) {
-      await action(studio);
-    }
-  };
 
 const scrollEditorTo =
   offset =>
@@ -44,22 +29,21 @@ const scrollEditorTo =
       editor.scrollTop = scrollTop;
     }, offset);
 
-const waitUntilLoaded = ({page}) =>
-  page.getByRole('progressbar').first().waitFor({state: 'hidden'});
-
-const verifySubdomain = studio => studio.verifySubdomain();
-
 const checkProducts = names => studio => studio.checkProducts(names);
 
-const openExport = async studio => {
-  await studio.openExport();
-  await waitUntilLoaded(studio);
-};
+const openRow = step => studio => studio.openRow(step);
+
+const openAdjustPhoto = studio => studio.openAdjustPhoto();
+
+const buildEventPickerScenario = handler =>
+  buildScenario({routes: {'**/events?*': handler}}, openRow('event'));
 
 const buildPickerScenario = handler =>
   buildScenario({routes: {'**/products': handler}}, checkProducts([]));
 
 export const STUDIO_SCENARIOS = {
+  ...STUDIO_CARD_SCENARIOS,
+
   'studio-new': buildScenario({}),
   'studio-editor': buildScenario(
     {steps: INVITATION},
@@ -92,6 +76,48 @@ export const STUDIO_SCENARIOS = {
   'studio-one-product': buildScenario(
     {steps: {...PRODUCT_CARD, products: ['Evening Tea']}},
     waitUntilLoaded,
+    scrollEditorTo(END_OFFSET),
+  ),
+  'studio-returning-member': buildScenario(
+    {steps: INVITATION},
+    verifySubdomain,
+    keepCard({}),
+    restartInStudio,
+  ),
+  'studio-event': buildScenario(
+    {steps: INVITATION},
+    verifySubdomain,
+    keepCard({eventIndex: 0}),
+    restartInStudio,
+    scrollEditorTo(ROWS_OFFSET),
+  ),
+  'studio-event-withdrawn': buildScenario(
+    {steps: {...INVITATION, eventIndex: 0}},
+    verifySubdomain,
+    withdrawEvents,
+    scrollEditorTo(ROWS_OFFSET),
+  ),
+  'studio-contact-fields': buildScenario(
+    {steps: BUSINESS_CARD},
+    verifySubdomain,
+    keepCard({}),
+    restartInStudio,
+    scrollEditorTo(SECOND_STEP_OFFSET),
+  ),
+  'studio-claim-warning': buildScenario(
+    {
+      steps: {
+        ...PRODUCT_CARD,
+        language: 'English',
+        message:
+          'Evening Tea cured my sleepless nights. Come and try a cup with me.',
+      },
+    },
+    waitUntilLoaded,
+    scrollEditorTo(END_OFFSET),
+  ),
+  'studio-message-too-long': buildScenario(
+    {steps: {message: 'Clara Novak\nLipová 12\nPraha 6\n555 010 482'}},
     scrollEditorTo(END_OFFSET),
   ),
   'studio-profile-loading': buildScenario(
@@ -128,33 +154,29 @@ export const STUDIO_SCENARIOS = {
   'studio-picker-offline': buildPickerScenario(abortRequest),
   'studio-picker-failed': buildPickerScenario(respondWithServerError),
 
-  'studio-export': buildScenario(
-    {steps: {...PRODUCT_CARD, format: 'portrait'}},
-    openExport,
+  'studio-event-picker': buildScenario(
+    {steps: {eventIndex: 0}},
+    openRow('event'),
   ),
-  'studio-export-loading': buildScenario(
-    {routes: {'**/media/**': respondNever}, steps: INVITATION},
-    studio => studio.openExport(),
+  'studio-event-picker-loading': buildEventPickerScenario(respondNever),
+  'studio-event-picker-empty': buildEventPickerScenario(respondWithEmptyList),
+  'studio-event-picker-offline': buildEventPickerScenario(abortRequest),
+  'studio-event-picker-failed': buildEventPickerScenario(
+    respondWithServerError,
   ),
-  'studio-export-saved': buildScenario(
-    {steps: {...INVITATION, style: 'dark'}},
-    verifySubdomain,
-    studio => studio.exportCard(),
+  'studio-language-picker': buildScenario({}, openRow('language')),
+
+  'studio-adjust-photo': buildScenario(
+    {steps: BUSINESS_CARD},
+    openAdjustPhoto,
+    ({app, strings}) => app.pressButton(strings.photo.zoomIn),
   ),
-  'studio-export-denied': buildScenario(
-    {steps: {...INVITATION, type: 'business'}},
-    verifySubdomain,
-    ({page}) =>
-      page.evaluate(() => localStorage.setItem('photoPermission', 'denied')),
-    openExport,
-  ),
-  'studio-export-missing-images': buildScenario(
-    {routes: {'**/media/**': abortRequest}, steps: PRODUCT_CARD},
-    openExport,
-  ),
-  'studio-export-failed': buildScenario(
+  'studio-adjust-photo-round': buildScenario(
     {steps: INVITATION},
-    ({page}) => page.evaluate(() => delete HTMLCanvasElement.prototype.toBlob),
-    openExport,
+    openAdjustPhoto,
+  ),
+  'studio-adjust-photo-failed': buildScenario(
+    {routes: {'**/media/**': abortRequest}, steps: INVITATION},
+    openAdjustPhoto,
   ),
 };

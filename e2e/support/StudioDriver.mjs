@@ -1,5 +1,7 @@
 import {readFile} from 'node:fs/promises';
 
+const FORMAT_LABEL_KEYS = {square: 'squarePost', portrait: 'portraitStory'};
+
 /** Operates Studio through an AppDriver, in the browser's language. */
 export class StudioDriver {
   constructor(app) {
@@ -19,21 +21,38 @@ export class StudioDriver {
     type,
     memberId,
     subdomain,
+    phone,
+    email,
+    eventIndex,
     message,
     products,
+    language,
     style,
     format,
   }) {
     await this.selectOption('type', type);
-    await this.fillField('memberId', memberId);
-    await this.fillField('subdomain', subdomain);
-    await this.fillField('message', message);
+    await this.fillField(this.strings.memberId.title, memberId);
+    await this.fillField(this.strings.subdomain.title, subdomain);
+    await this.fillField(this.strings.contact.phone, phone);
+    await this.fillField(this.strings.contact.email, email);
+    if (eventIndex !== undefined) {
+      await this.openRow('event');
+      await this.getSheetOptions()
+        .filter({hasNotText: this.strings.event.noneDetail})
+        .nth(eventIndex)
+        .click();
+    }
+    await this.fillField(this.strings.message.title, message);
     if (products) {
       await this.checkProducts(products);
       await this.page.getByRole('dialog').getByRole('button').last().click();
     }
+    if (language) {
+      await this.openRow('language');
+      await this.getSheetOptions().filter({hasText: language}).click();
+    }
     await this.selectOption('style', style);
-    await this.selectOption('format', format);
+    await this.selectOption('format', FORMAT_LABEL_KEYS[format]);
   }
 
   async selectOption(step, value) {
@@ -44,15 +63,27 @@ export class StudioDriver {
     }
   }
 
-  getField(step) {
-    return this.page.getByRole('textbox', {name: this.strings[step].title});
+  async fillField(name, text) {
+    if (text) {
+      const field = this.page.getByRole('textbox', {name});
+      await field.fill(text);
+      await field.blur();
+    }
   }
 
-  async fillField(step, text) {
-    if (text) {
-      await this.getField(step).fill(text);
-      await this.getField(step).blur();
-    }
+  openRow(step) {
+    return this.page
+      .getByRole('button')
+      .getByText(this.strings[step].title, {exact: true})
+      .click();
+  }
+
+  getSheetOptions() {
+    return this.page.getByRole('dialog').getByRole('radio');
+  }
+
+  openAdjustPhoto() {
+    return this.app.pressRow(this.strings.photo.adjust);
   }
 
   verifySubdomain() {
@@ -61,7 +92,7 @@ export class StudioDriver {
 
   /** Opens the picker and selects products, without confirming them. */
   async checkProducts(names) {
-    await this.app.pressButton(this.strings.products.add);
+    await this.openRow('products');
     for (const name of names) {
       await this.page.getByRole('checkbox', {name}).click();
     }
@@ -81,5 +112,43 @@ export class StudioDriver {
   async exportCard() {
     await this.openExport();
     return this.saveCard();
+  }
+
+  /** Saves the card and returns to the editor. Resolves to the PNG. */
+  async keepCard() {
+    const png = await this.exportCard();
+    await this.page
+      .getByRole('button', {
+        name: this.strings.export.save,
+        exact: true,
+        disabled: false,
+      })
+      .waitFor();
+    await this.app.pressButton(this.app.strings.common.close);
+    return png;
+  }
+
+  openMyCards() {
+    return this.app.openTab(this.app.strings.tabs.myCards);
+  }
+
+  async openKeptCard(type) {
+    await this.openMyCards();
+    await this.app.pressRow(`${this.strings.type[type]}, `);
+  }
+
+  /** Each of `positions` lists the points of the fingers at one moment. */
+  async touchAlong(positions) {
+    const session = await this.page.context().newCDPSession(this.page);
+    for (const [index, touchPoints] of positions.entries()) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: index === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
   }
 }

@@ -5,7 +5,7 @@ import {ROUTES} from '../constants/routes';
 import BottomTabBar from './components/BottomTabBar';
 import {renderInErrorBoundary} from './components/ErrorBoundary';
 import TopBar from './components/TopBar';
-import NewsTabs from './NewsTabs';
+import {NewsTabs, StudioTabs} from './TopTabs';
 
 const Tabs = createBottomTabNavigator();
 
@@ -46,7 +46,7 @@ const BottomTabs = () => {
       />
       <Tabs.Screen
         name={ROUTES.studio}
-        getComponent={() => require('../screens/studio/StudioScreen').default}
+        component={StudioTabs}
         options={{title: t('tabs.studio')}}
       />
     </Tabs.Navigator>

@@ -30,8 +30,27 @@ export const STACK_SCREENS = [
       require('../screens/testimonials/TestimonialScreen').default,
   },
   {
+    name: ROUTES.adjustPhoto,
+    getComponent: () =>
+      require('../screens/studio/photo/AdjustPhotoScreen').default,
+    options: {animation: 'slide_from_bottom', gestureEnabled: false},
+  },
+  {
     name: ROUTES.cardExport,
-    getComponent: () => require('../screens/studio/CardExportScreen').default,
+    getComponent: () =>
+      require('../screens/studio/export/CardExportScreen').default,
+    options: {animation: 'slide_from_bottom'},
+  },
+  {
+    name: ROUTES.keptCard,
+    getComponent: () =>
+      require('../screens/studio/myCards/KeptCardScreen').default,
+    options: {animation: 'slide_from_bottom'},
+  },
+  {
+    name: ROUTES.cardCode,
+    getComponent: () =>
+      require('../screens/studio/code/CardCodeScreen').default,
     options: {animation: 'slide_from_bottom'},
   },
   {

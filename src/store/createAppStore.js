@@ -29,6 +29,7 @@ import {createSliceStorage} from './persistence/createSliceStorage';
 import {persistSlice} from './persistence/persistSlice';
 import {settingsFormat} from './settingsFormat';
 import {settingsSlice} from './settingsSlice';
+import {keptCardsSlice} from './studio/keptCardsSlice';
 import {studioDraftFormat} from './studio/studioDraftFormat';
 import {studioDraftSlice} from './studio/studioDraftSlice';
 
@@ -73,6 +74,7 @@ export const createAppStore = dependencies => {
     reducer: combineSlices(
       contentApi,
       deviceSlice,
+      keptCardsSlice,
       listCacheSlice,
       ...PERSISTED_SLICES.map(([slice, format]) =>
         persistSlice(slice, format, sliceStorage),

@@ -1,20 +1,25 @@
 // What a member does and sees in Studio.
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {buildProduct, buildProfile} from './builders';
+import {buildEvent, buildProduct, buildProfile} from './builders';
 import {waitUntil} from './time';
 import {findText, openTab, pressButton, pressRole} from './user';
 
 // A card is one image to screen readers, so its parts are hidden from them.
-const HIDDEN = {includeHiddenElements: true};
+export const HIDDEN = {includeHiddenElements: true};
 
 export const typeInField = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
-/** Serves `profiles` and `products`, given by their distinctive fields, and opens Studio. */
-export const openStudio = async (app, {profiles = [], products = []} = {}) => {
+/** Serves `profiles`, `products` and `events`, given by their distinctive fields, and opens Studio. */
+export const openStudio = async (
+  app,
+  {profiles = [], products = [], events = []} = {},
+) => {
   app.backend.content.profiles = profiles.map(buildProfile);
   app.backend.content.products = products.map(buildProduct);
+  app.backend.content.events = events.map(buildEvent);
   await app.launch();
   await openTab('Studio');
 };
@@ -22,9 +27,9 @@ export const openStudio = async (app, {profiles = [], products = []} = {}) => {
 /** Opens Studio and enters the ID of `profile`. */
 export const openStudioAsMember = async (
   app,
-  {profile = {}, products} = {},
+  {profile = {}, ...content} = {},
 ) => {
-  await openStudio(app, {profiles: [profile], products});
+  await openStudio(app, {profiles: [profile], ...content});
   const [{memberId, displayName}] = app.backend.content.profiles;
   await typeInField('Member ID', memberId);
   await findText(displayName);
@@ -36,7 +41,7 @@ export const verifySubdomain = async text => {
 };
 
 export const checkProducts = async (...names) => {
-  await pressButton('Add products');
+  await pressButton('Products');
   for (const name of names) {
     await pressRole('checkbox', name);
   }
@@ -47,6 +52,34 @@ export const addProducts = async (...names) => {
   await pressButton(/^Add \d product/);
 };
 
+export const chooseEvent = async title => {
+  await pressButton('Event');
+  await pressRole('radio', title);
+};
+
+export const chooseCardLanguage = async name => {
+  await pressButton('Card language');
+  await pressRole('radio', name);
+};
+
+/** Opens Adjust photo, through the picker when the card has no photo. Any photo measures 800 × 400. */
+export const openAdjustPhoto = async () => {
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation((uri, onSuccess) => onSuccess(800, 400));
+  await pressButton('Photo');
+};
+
+export const pickPhoto = async (app, fileName) => {
+  const hasPhoto = screen.queryByText('Adjust') !== null;
+  app.adapters.photoPicker.nextFileName = fileName;
+  await openAdjustPhoto();
+  if (hasPhoto) {
+    await pressButton('Change photo');
+  }
+  await pressButton('Done');
+};
+
 const getLivePreview = () =>
   within(screen.getByRole('img', {name: 'Live preview of your card'}));
 
@@ -55,10 +88,11 @@ export const getQrLink = () =>
 
 export const queryCardText = text => getLivePreview().queryByText(text, HIDDEN);
 
+export const getCardImages = () =>
+  getLivePreview().queryAllByTestId('card-image', HIDDEN);
+
 export const getCardImageUris = () =>
-  getLivePreview()
-    .queryAllByTestId('card-image', HIDDEN)
-    .map(({props: {source}}) => source.uri ?? source.testUri);
+  getCardImages().map(({props: {source}}) => source.uri ?? source.testUri);
 
 export const getExportButton = () =>
   screen.getByRole('button', {name: 'Preview and share'});

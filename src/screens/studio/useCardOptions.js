@@ -30,10 +30,16 @@ export const useCardOptions = () => {
       {value: 'dark', label: t('studio.style.dark'), icon: 'weather-night'},
     ],
     format: [
-      {value: 'square', label: t('studio.format.square'), icon: 'crop-square'},
+      {
+        value: 'square',
+        label: t('studio.format.square'),
+        longLabel: t('studio.format.squarePost'),
+        icon: 'crop-square',
+      },
       {
         value: 'portrait',
         label: t('studio.format.portrait'),
+        longLabel: t('studio.format.portraitStory'),
         icon: 'crop-portrait',
       },
     ],

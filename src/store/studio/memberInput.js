@@ -20,3 +20,31 @@ export const normalizeSubdomain = (text, businessDomain) => {
   const suffix = `.${businessDomain.toLowerCase()}`;
   return (host.endsWith(suffix) && host.slice(0, -suffix.length)) || input;
 };
+
+const PHONE_PATTERN = /^\(?\+?[\d ()./-]+$/;
+const PHONE_DIGITS_PATTERN = /^\d{5,17}$/;
+const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
+
+/** Keeps the typed spacing, and strips what comes with a pasted link. */
+const normalizeContact = text =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/^\s*(tel|mailto):/i, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Returns the number as a card prints it: '' when `text` is blank, and null when it is invalid. */
+export const parsePhone = text => {
+  const phone = normalizeContact(text).replace(/\p{Pd}/gu, '-');
+  const isValid =
+    PHONE_PATTERN.test(phone) &&
+    PHONE_DIGITS_PATTERN.test(phone.replace(/\D/g, ''));
+  return isValid || phone === '' ? phone : null;
+};
+
+/** Returns the address as a card prints it: '' when `text` is blank, and null when it is invalid. */
+export const parseEmail = text => {
+  const email = normalizeContact(text);
+  return EMAIL_PATTERN.test(email) || email === '' ? email : null;
+};

@@ -1,16 +1,29 @@
 import mapValues from 'lodash-es/mapValues';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
+import {CARD_PALETTES} from './cardTokens';
+import {useCardTranslation} from './useCardTranslation';
 
-export const CardContext = createContext(null);
+const CardContext = createContext(null);
+
+/** `scale` is in dp per exported pixel. */
+export const CardProvider = ({card, scale, onImageStatus, children}) => {
+  const t = useCardTranslation(card.lang);
+  const context = useMemo(
+    () => ({card, colors: CARD_PALETTES[card.style], scale, t, onImageStatus}),
+    [card, scale, t, onImageStatus],
+  );
+  return <CardContext value={context}>{children}</CardContext>;
+};
 
 /**
  * @returns {{
- *   card: import('../buildCardContent').CardContent,
- *   colors: typeof import('./cardTokens').CARD_PALETTES.dark,
+ *   card: import('../../../store/studio/keptCardFormat').CardContent,
+ *   colors: typeof CARD_PALETTES.dark,
  *   scale: number,
- *   onImageStatus?: (imageId: string, status: 'loading' | 'loaded' | 'failed') => void,
- * }} `scale` is in dp per exported pixel.
+ *   t: import('i18next').TFunction,
+ *   onImageStatus?: (imageId: string, status?: 'loading' | 'loaded' | 'failed') => void,
+ * }} `t` translates into the card's language.
  */
 export const useCard = () => useContext(CardContext);
 

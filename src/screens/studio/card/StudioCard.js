@@ -1,13 +1,13 @@
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import BusinessCard from './BusinessCard';
-import CardBox from './CardBox';
-import {CardContext} from './CardContext';
-import {CARD_HEIGHTS, CARD_PALETTES, CARD_WIDTH} from './cardTokens';
-import InvitationCard from './InvitationCard';
-import PortraitDivider from './PortraitDivider';
-import ProductCard from './ProductCard';
-import QrTile from './QrTile';
+import {CardProvider} from './CardContext';
+import {CARD_HEIGHTS, CARD_WIDTH} from './cardTokens';
+import BusinessCard from './designs/BusinessCard';
+import InvitationCard from './designs/InvitationCard';
+import PortraitDivider from './designs/PortraitDivider';
+import ProductCard from './designs/ProductCard';
+import CardBox from './parts/CardBox';
+import QrTile from './parts/QrTile';
 
 const DESIGNS_BY_TYPE = {
   invitation: InvitationCard,
@@ -18,13 +18,8 @@ const DESIGNS_BY_TYPE = {
 /** Draws `card` at `scale` dp per exported pixel, for the previews and the export alike. */
 const StudioCard = ({card, scale, onImageStatus}) => {
   const Design = DESIGNS_BY_TYPE[card.type];
-  const context = useMemo(
-    () => ({card, colors: CARD_PALETTES[card.style], scale, onImageStatus}),
-    [card, scale, onImageStatus],
-  );
-
   return (
-    <CardContext value={context}>
+    <CardProvider card={card} scale={scale} onImageStatus={onImageStatus}>
       <CardBox
         fill="background"
         style={[styles.card, {height: CARD_HEIGHTS[card.format]}]}>
@@ -32,7 +27,7 @@ const StudioCard = ({card, scale, onImageStatus}) => {
         {card.format === 'portrait' && <PortraitDivider />}
         <QrTile />
       </CardBox>
-    </CardContext>
+    </CardProvider>
   );
 };
 

@@ -10,6 +10,8 @@ export const CONTENT_WIDTH = CARD_WIDTH - 2 * MARGIN;
 export const FOOTER_TOPS = {square: 675, portrait: 1329};
 export const FOOTER_HEIGHT = 333;
 export const FOOTER_WIDTH = 570;
+/** The rule above the footer. */
+export const RULE_TOPS = {square: 635, portrait: 1289};
 
 export const CARD_PALETTES = {
   dark: {
@@ -40,5 +42,13 @@ export const CARD_PALETTES = {
   },
 };
 
+export const getAspectRatio = format => CARD_WIDTH / CARD_HEIGHTS[format];
+
 export const formatCardSize = format =>
   `${CARD_WIDTH} × ${CARD_HEIGHTS[format]}`;
+
+export const buildCircleStyle = size => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+});

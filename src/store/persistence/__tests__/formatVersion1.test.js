@@ -43,7 +43,9 @@ it('opens a download in the stored font size', async () => {
 it('opens the Studio draft', async () => {
   await openTab('Studio');
 
-  expect(screen.getByDisplayValue('Join me for tea')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Personal message')).toHaveTextContent(
+    'Join me for tea',
+  );
 });
 
 it('opens the notification preferences', () => {

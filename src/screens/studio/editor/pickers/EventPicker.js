@@ -1,0 +1,103 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import Button from '../../../../components/Button';
+import DateArch from '../../../../components/DateArch';
+import Icon from '../../../../components/Icon';
+import Notice from '../../../../components/Notice';
+import OfflineBanner from '../../../../components/OfflineBanner';
+import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
+import {CORNER, SPACE} from '../../../../constants/tokens';
+import {useDateFormatter} from '../../../../hooks/useDateFormatter';
+import EventOption from './EventOption';
+import {useUpcomingEvents} from './useUpcomingEvents';
+
+const MAX_HEIGHT_RATIO = 0.62;
+const OPTION_HEIGHT = 88;
+
+const EmptyListStatus = ({list}) => {
+  const {t} = useTranslation();
+  if (list.isKnown) {
+    return (
+      <Notice icon="calendar-blank-outline" text={t('calendar.emptyTitle')} />
+    );
+  }
+  if (list.isLoading) {
+    return (
+      <Skeleton style={styles.skeleton}>
+        <SkeletonBlock height={OPTION_HEIGHT} borderRadius={CORNER.lg} />
+        <SkeletonBlock height={OPTION_HEIGHT} borderRadius={CORNER.lg} />
+      </Skeleton>
+    );
+  }
+  return (
+    list.hasFailed && (
+      <>
+        <Notice severity="warning" text={t('errors.load')} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          variant="tonal"
+          isCompact
+          isBusy={list.isRefreshing}
+          onPress={list.refresh}
+        />
+      </>
+    )
+  );
+};
+
+/** Passes the chosen event to `onSelect`, or null for a general invitation. */
+const EventPicker = ({selectedId, cardLanguage, onSelect}) => {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const {formatTimeRange} = useDateFormatter();
+  const list = useUpcomingEvents(cardLanguage);
+
+  return (
+    <ScrollView
+      style={{maxHeight: height * MAX_HEIGHT_RATIO}}
+      contentContainerStyle={styles.content}>
+      {list.isOffline && (
+        <View style={styles.banner}>
+          <OfflineBanner onRetry={list.refresh} />
+        </View>
+      )}
+      {!list.isOffline && list.items.length === 0 && (
+        <EmptyListStatus list={list} />
+      )}
+      {list.items.map(event => (
+        <EventOption
+          key={event.id}
+          leading={
+            <DateArch
+              time={event.startsAt}
+              isFilled={event.id === selectedId}
+              isSmall
+            />
+          }
+          title={event.title}
+          detail={`${formatTimeRange(event.startsAt, event.endsAt)} · ${event.location ?? t('calendar.online')}`}
+          isSelected={event.id === selectedId}
+          onPress={() => onSelect(event)}
+        />
+      ))}
+      <EventOption
+        leading={
+          <Icon name="email-heart-outline" size={22} color="onSurfaceVariant" />
+        }
+        title={t('studio.event.none')}
+        detail={t('studio.event.noneDetail')}
+        isSelected={!selectedId}
+        onPress={() => onSelect(null)}
+      />
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {gap: SPACE.sm, paddingHorizontal: SPACE.lg},
+  banner: {marginHorizontal: -SPACE.lg, marginBottom: -SPACE.md},
+  skeleton: {gap: SPACE.sm},
+});
+
+export default EventPicker;
