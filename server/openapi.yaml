@@ -545,6 +545,7 @@ components:
         - publishedAt
         - updatedAt
         - coverUrl
+        - coverDisplayUrl
         - thumbnailUrl
         - excerpt
         - topic
@@ -573,7 +574,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/NewsletterSummary'
         - type: object
-          required: [bodyMarkdown, videoUrls]
+          required: [bodyMarkdown, videoUrls, media]
           properties:
             bodyMarkdown: {type: string}
             videoUrls:
@@ -647,6 +648,7 @@ components:
         - originalLang
         - productIds
         - photoUrls
+        - photoDisplayUrls
         - thumbnailUrl
         - publishedAt
       properties:
@@ -711,7 +713,8 @@ components:
     Product:
       type: object
       additionalProperties: false
-      required: [id, name, imageUrl, thumbnailUrl, shopPath]
+      required:
+        [id, name, imageUrl, thumbnailUrl, shopPath, isArchived, imageGeometry]
       properties:
         id:
           $ref: '#/components/schemas/Id'
