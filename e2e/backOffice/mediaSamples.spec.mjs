@@ -27,12 +27,13 @@ const fetchSource = async element => {
   return response.body();
 };
 
-/** Returns the mean red, green and blue values that the browser displays. */
+/** Returns the mean red, green and blue values of the image's central 5:3 crop. */
 const measureMeanColor = element =>
   element.evaluate(async image => {
     await image.decode();
     const context = new OffscreenCanvas(320, 192).getContext('2d');
-    context.drawImage(image, 0, 0, 320, 192);
+    const width = (192 * image.naturalWidth) / image.naturalHeight;
+    context.drawImage(image, (320 - width) / 2, 0, width, 192);
     const {data} = context.getImageData(0, 0, 320, 192);
     const sums = [0, 0, 0, 0];
     data.forEach((value, index) => {

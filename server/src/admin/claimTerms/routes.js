@@ -12,6 +12,7 @@ import {
 } from '../../resources/claimTerms/repository.js';
 import {getStarterTerms} from '../../resources/claimTerms/starterTerms.js';
 import {requireRecord} from '../errorPages.js';
+import {createFormIdentity} from '../forms/formIdentity.js';
 import {readFormValues} from '../forms/formValues.js';
 import {LANGUAGE_OPTIONS, LANGUAGES} from '../languages.js';
 import {redirectWithToast, sendPage} from '../rendering.js';
@@ -20,7 +21,11 @@ import {checkTerms, splitTerms} from './termsForm.js';
 
 const section = SECTIONS.claimTerm;
 
-const formSchema = z.object({terms: z.string(), initialTerms: z.string()});
+const formSchema = z.object({
+  terms: z.string(),
+  initialTerms: z.string(),
+  isBackup: z.string(),
+});
 
 const describeChange = ({addedTerms, removedTerms}) =>
   Object.entries({Added: addedTerms, Removed: removedTerms})
@@ -29,6 +34,18 @@ const describeChange = ({addedTerms, removedTerms}) =>
       ([verb, terms]) => `${verb} ${truncate(terms.join(', '), {length: 200})}`,
     )
     .join('. ');
+
+const sendForm = (response, {lang, values, error}) =>
+  sendPage(response.status(error ? 422 : 200), 'claimTerms/form', {
+    section,
+    lang,
+    heading: `${LANGUAGES[lang].name} claim terms`,
+    stored: {id: lang},
+    identity: createFormIdentity(),
+    form: {values, errors: {terms: error}},
+    isSubmitted: response.req.method === 'POST',
+    isInvalid: Boolean(error),
+  });
 
 // The ID of a list is its language code.
 export const createClaimTermEditingRouter = ({pool, clock}) => {
@@ -70,8 +87,7 @@ export const createClaimTermEditingRouter = ({pool, clock}) => {
   router.get(`${section.path}/:id`, async (request, response) => {
     const lang = request.params.id;
     const terms = (await listSortedTerms(lang)).join('\n');
-    const form = {values: {terms, initialTerms: terms}, errors: {}};
-    sendPage(response, 'claimTerms/form', {section, lang, form});
+    sendForm(response, {lang, values: {terms, initialTerms: terms}});
   });
 
   router.post(`${section.path}/:id`, async (request, response) => {
@@ -79,13 +95,8 @@ export const createClaimTermEditingRouter = ({pool, clock}) => {
     const values = readFormValues(formSchema, request.body);
     const terms = splitTerms(values.terms);
     const error = checkTerms(terms);
-    if (error) {
-      const form = {values, errors: {terms: error}};
-      return sendPage(response.status(422), 'claimTerms/form', {
-        section,
-        lang,
-        form,
-      });
+    if (error || values.isBackup) {
+      return sendForm(response, {lang, values, error});
     }
 
     // Only the difference is saved, which keeps a concurrent editor's changes.
