@@ -5,7 +5,7 @@
     right -8px top -12px,
     right -116px top -124px;
   background-size:
-    262px,
+    min(262px, 100vw - 128px),
     310px 310px;
 }
 
@@ -64,7 +64,6 @@
 
 .event-schedule {
   display: flex;
-  align-items: center;
   gap: 16px;
 }
 
@@ -86,7 +85,7 @@
 .event-schedule ul {
   display: grid;
   gap: 6px;
-  padding: 0;
+  padding: 3px 0;
   font: 15px / 22px var(--sans-serif);
 }
 

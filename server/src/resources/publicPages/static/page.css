@@ -161,7 +161,8 @@ footer {
 }
 
 .app p {
-  flex: 1 0 130px;
+  /* The links grow only when they wrap onto a line of their own. */
+  flex: 1000 0 120px;
   color: var(--reader-secondary-text);
   font: 13px / 18px var(--sans-serif);
 }
@@ -174,10 +175,12 @@ footer {
 
 .store-links {
   display: flex;
+  flex-grow: 1;
   gap: 8px;
 }
 
 .store-links .button {
+  flex-grow: 1;
   min-height: 48px;
 }
 
