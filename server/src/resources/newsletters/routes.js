@@ -13,7 +13,7 @@ import {
 export const createNewsletterRouter = ({pool, clock, responseCache}) => {
   const router = Router();
   const cacheResponse = responseCache.createMiddleware({
-    skip: ({query}) => query.q || query.cursor,
+    skip: ({query}) => query.q || query.topic || query.cursor,
   });
 
   router.get('/', cacheResponse, gzipResponse, async (request, response) => {
