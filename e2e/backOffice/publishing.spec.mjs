@@ -16,7 +16,7 @@ const NEWSLETTER = {
       Text: 'Dew.',
     });
     await backOffice.uploadInPicker('Insert image', PHOTO_FILE);
-    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.openLanguageTab('German');
     await backOffice.fillFields({
       Title: 'Ein Morgen auf der Wiese',
       Text: 'Tau.',
@@ -35,12 +35,18 @@ const TESTIMONIAL = {
     await backOffice.getField('Original language').selectOption('Swedish');
     await backOffice.fillFields({
       'Original text': 'Doften påminner mig om juni.',
+      Name: 'Maja Lind',
+      Contact: 'maja.lind@example.com',
+      'Date of consent': '2026-06-02',
     });
-    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.getField('How it was given').selectOption('Email');
+    await backOffice.openLanguageTab('German');
     await backOffice.fillFields({
       Translation: 'Der Duft erinnert mich an Juni.',
     });
+    await backOffice.openDropdown('Products');
     await backOffice.getField('Room Mist').check();
+    await backOffice.openDropdown('Photos');
     await backOffice.uploadInPicker('Add photo', PHOTO_FILE);
   },
   openScreen: app => app.openTab(app.strings.tabs.testimonials),
@@ -68,7 +74,7 @@ const ADVICE = {
   germanText: 'Darf der Tee kalt ziehen?',
   fillForm: async backOffice => {
     await backOffice.openPage('advice/new');
-    await backOffice.openLanguageTab('Deutsch');
+    await backOffice.getField('Original language').selectOption('German');
     await backOffice.fillFields({
       Question: 'Darf der Tee kalt ziehen?',
       Answer: 'Ja.',
@@ -94,7 +100,12 @@ for (const content of [NEWSLETTER, TESTIMONIAL, EVENT, ADVICE]) {
     await page.reload();
     await content.openScreen(app);
 
-    await page.getByTestId('content-list').last().waitFor();
+    await page
+      .getByTestId('content-list')
+      .last()
+      .getByRole('button')
+      .first()
+      .waitFor();
     await expect(app.getText(content.germanText)).toBeHidden();
   });
 }
