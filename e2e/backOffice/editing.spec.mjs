@@ -4,6 +4,8 @@ test.describe('the newsletter editor', () => {
   test.beforeEach(({backOffice}) => backOffice.openPage('newsletters/new'));
 
   test('previews an inserted video', async ({backOffice}) => {
+    await backOffice.getField('Text').click();
+
     await backOffice.chooseInPicker('Insert video', '.mp4');
 
     await expect(backOffice.preview.locator('video')).toBeVisible();

@@ -20,11 +20,16 @@ const HAS_MATCHING_VERSION = `(
   SELECT true FROM content_versions
   WHERE item_id = item.id AND search_text LIKE ALL ($3) LIMIT 1)`;
 
-const NEEDS_TRANSLATION = `EXISTS (
-  SELECT unnest($6::text[]) INTERSECT SELECT unnest(coalesce(audience, $6))
-  EXCEPT
-  SELECT lang FROM content_versions
-  WHERE item_id = item.id AND is_ready AND source_revision = original.source_revision)`;
+const TRANSLATION_LANGS = `
+  CASE WHEN audience IS NULL THEN $6::text[]
+       ELSE ARRAY(SELECT unnest(audience) INTERSECT SELECT unnest($6)) END`;
+
+const NEEDS_TRANSLATION = `cardinality(${TRANSLATION_LANGS}) > (
+  SELECT count(*) FILTER (WHERE lang = ANY (${TRANSLATION_LANGS}))
+  FROM content_versions
+  WHERE item_id = item.id AND is_ready AND source_revision = (
+    SELECT source_revision FROM content_versions
+    WHERE item_id = item.id AND lang = original_lang))`;
 
 // One statement returns the page and the counts, so a search scans the text once.
 const matchItems = async (pool, {contentType, filter}) => {
@@ -37,7 +42,7 @@ const matchItems = async (pool, {contentType, filter}) => {
            SELECT FROM content_versions WHERE item_id = item.id AND lang = $5
          ) AS has_lang,
          ${NEEDS_TRANSLATION} AS needs_translation
-       FROM ${ITEMS_WITH_ORIGINAL}
+       FROM content_items item
        WHERE item.type = $2 AND deleted_at IS NULL
          AND (cardinality($3::text[]) = 0 OR ${HAS_MATCHING_VERSION}
            OR $4 AND (${PRIVATE_SEARCH_TEXT_SQL}) LIKE ALL ($3))

@@ -42,12 +42,16 @@ export const setUpTranslationActions = pane => {
     }
   });
 
-  const showOriginalName = () => {
+  const updateLabels = () => {
     const {textContent} = getTab(originalLang.value).querySelector('span');
     for (const label of pane.querySelectorAll('[data-original-name]')) {
       label.textContent = textContent;
     }
+    for (const label of pane.querySelectorAll('[data-text-label]')) {
+      const isOriginal = label.dataset.textLabel === originalLang.value;
+      label.textContent = isOriginal ? 'Original text' : 'Translation';
+    }
   };
-  originalLang.addEventListener('change', showOriginalName);
-  showOriginalName();
+  originalLang.addEventListener('change', updateLabels);
+  updateLabels();
 };
