@@ -25,7 +25,7 @@ const TestimonialCard = ({testimonial, isLead, findProducts, onOpen}) => {
   } = testimonial;
 
   return (
-    <Touchable hitSlop={0} onPress={() => onOpen(testimonial.id)}>
+    <Touchable hitSlop={0} onPress={() => onOpen(testimonial)}>
       <Card corner={isLead ? 'xl' : 'lg'}>
         {isLead && thumbnailUrl && <LeadPhoto photoUrls={photoDisplayUrls} />}
         <View style={styles.excerpt}>
