@@ -96,6 +96,7 @@ const ContentList = ({
         />
       }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      scrollEnabled={list.items.length > 0 || !list.isLoading}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // Android would scroll to selectable text when it takes the focus.
