@@ -9,6 +9,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 
 // The iOS container path changes with each update, so callers hold relative paths.
@@ -16,14 +17,8 @@ const resolvePath = path => `${DocumentDirectoryPath}/${path}`;
 
 const TEMPORARY_PATH = resolvePath('write.tmp');
 
-let lastMutation = Promise.resolve();
-
-/** Runs writes and removals one at a time, in the order of their calls. */
-const enqueueMutation = mutate => {
-  const result = lastMutation.then(mutate);
-  lastMutation = result.catch(() => {});
-  return result;
-};
+// Writes share the temporary file, and a read must not see a file that is being replaced.
+const enqueueOperation = pLimit(1);
 
 const unlinkIfPresent = async absolutePath => {
   if (await exists(absolutePath)) {
@@ -45,15 +40,17 @@ const replaceFile = async (absolutePath, writeTemporaryFile) => {
 /** Files in the app's private directory. */
 export const fileStorage = {
   /** Resolves to null when the file does not exist. */
-  readText: async path => {
-    await lastMutation;
-    const absolutePath = resolvePath(path);
-    return (await exists(absolutePath)) ? readFile(absolutePath, 'utf8') : null;
-  },
+  readText: path =>
+    enqueueOperation(async () => {
+      const absolutePath = resolvePath(path);
+      return (await exists(absolutePath))
+        ? readFile(absolutePath, 'utf8')
+        : null;
+    }),
 
   /** A failed write leaves no partial file. */
   writeText: (path, text) =>
-    enqueueMutation(() =>
+    enqueueOperation(() =>
       replaceFile(resolvePath(path), () =>
         writeFile(TEMPORARY_PATH, text, 'utf8'),
       ),
@@ -61,7 +58,7 @@ export const fileStorage = {
 
   /** Copies the file at `sourceUri`, a file:// URI. */
   importFile: (path, sourceUri) =>
-    enqueueMutation(() =>
+    enqueueOperation(() =>
       replaceFile(resolvePath(path), () =>
         copyFile(sourceUri.replace('file://', ''), TEMPORARY_PATH),
       ),
@@ -69,7 +66,8 @@ export const fileStorage = {
 
   getFileUri: async path => `file://${resolvePath(path)}`,
 
-  removeFile: path => enqueueMutation(() => unlinkIfPresent(resolvePath(path))),
+  removeFile: path =>
+    enqueueOperation(() => unlinkIfPresent(resolvePath(path))),
 
   listFileNames: async directory => {
     const absolutePath = resolvePath(directory);

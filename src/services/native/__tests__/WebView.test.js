@@ -42,7 +42,7 @@ it('enables the Payment Request API for Google Pay', () => {
   expect(renderNativeProps().paymentRequestEnabled).toBe(true);
 });
 
-it('answers a navigation request of any scheme synchronously', () => {
+it('responds to a navigation request of any scheme synchronously', () => {
   const nativeProps = renderNativeProps({onRequest: () => true});
 
   nativeProps.onShouldStartLoadWithRequest({
