@@ -12,7 +12,14 @@ import {useConfig} from '../../context/RuntimeContext';
 import {useOpenLink} from '../../hooks/useOpenLink';
 import {useToggledIds} from '../../hooks/useToggledIds';
 
-const QUESTION_IDS = ['downloads', 'notifications', 'studio', 'signIn'];
+const QUESTION_IDS = [
+  'downloads',
+  'english',
+  'notifications',
+  'studio',
+  'sharing',
+  'signIn',
+];
 
 const HelpScreen = () => {
   const {t} = useTranslation();

@@ -12,7 +12,7 @@ it.each([
   ['Registration', 'https://www.example/register'],
   ['Presentations', 'https://www.example/presentations'],
   ['Catalog', 'https://www.example/catalog'],
-])('opens %s at its configured address', async (label, url) => {
+])('opens %s at its configured URL', async (label, url) => {
   await pressRole('link', label);
 
   expect(app.adapters.browser.openedUrls).toEqual([url]);
@@ -25,10 +25,14 @@ it("shows the app's version", async () => {
 describe('Help', () => {
   beforeEach(() => pressButton('Help'));
 
-  it('expands a question to its answer', async () => {
-    await pressButton('How do I read without a connection?');
+  it.each([
+    ['How do I read without a connection?', /stays on your phone for 30 days/],
+    ['Why is some content in English?', /under More in English/],
+    ['How do I share an event or an article?', /lead to your shop/],
+  ])('expands "%s" to its answer', async (question, answer) => {
+    await pressButton(question);
 
-    expect(await findText(/stays on your phone for 30 days/)).toBeOnTheScreen();
+    expect(await findText(answer)).toBeOnTheScreen();
   });
 
   it('shows the health disclaimer', async () => {
