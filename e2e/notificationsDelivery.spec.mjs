@@ -66,6 +66,39 @@ test('a language change replays nothing', async ({app, page}) => {
   expect(await runBackgroundFetch(page)).toHaveLength(1);
 });
 
+test('a language change delivers nothing that was published before it', async ({
+  app,
+  page,
+  server,
+}) => {
+  await createNewsletter(server, {
+    notifyReaders: true,
+    versions: [{lang: 'en', title: 'Only in English'}],
+  });
+
+  await app.openMoreEntry(app.strings.language.title);
+  await page.getByRole('radio', {name: /^English/}).click();
+
+  expect(await runBackgroundFetch(page)).toEqual([]);
+});
+
+test('a phone whose time zone is GMT+01:00 stays registered', async ({
+  app,
+  page,
+}) => {
+  // No browser reports such a name, so the test replaces it at its source.
+  await page.evaluate(() => {
+    Intl.DateTimeFormat.prototype.resolvedOptions = () => ({
+      timeZone: 'GMT+01:00',
+    });
+  });
+  const prefsResponse = page.waitForResponse('**/devices/*/prefs');
+
+  await app.returnToForeground();
+
+  expect((await prefsResponse).status()).toBe(204);
+});
+
 test('a reinstallation replays nothing', async ({app, page}) => {
   await runBackgroundFetch(page);
   await page.addInitScript(() => {

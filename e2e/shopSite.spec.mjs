@@ -10,7 +10,7 @@ const configuredPaths = Object.values(
   .map(url => new URL(url).pathname);
 
 const PATHS_BY_KIND = {
-  'configured address': configuredPaths,
+  'configured URL': configuredPaths,
   product: PRODUCTS.map(({slug}) => `/p/${slug}`),
   'referral link': MEMBERS.map(({memberId}) => `/r/${memberId}`),
   'event link': EVENTS.flatMap(({linkPaths}) => linkPaths),

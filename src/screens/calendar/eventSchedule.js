@@ -3,7 +3,7 @@ import {hasEventEnded} from '../../utils/hasEventEnded';
 
 const CALENDAR_EVENT_COUNT = 2;
 
-/** @param {import('../services/api/types').Event[]} events Ordered by start time. */
+/** @param {import('../../services/api/types').Event[]} events Ordered by start time. */
 export const pickNearestEvents = (events, now) =>
   events
     .filter(event => !hasEventEnded(event, now))

@@ -44,7 +44,7 @@ describe('a link', () => {
     expect(getLoadedUrls()).toEqual([HOME_URL]);
   });
 
-  it('is refused with a message when it targets a local file', async () => {
+  it('is rejected with a message when it targets a local file', async () => {
     expect(await requestNavigation('file:///invoice.pdf')).toBe(false);
     expect(
       screen.getByText('This link can’t be opened in the app.'),
@@ -113,7 +113,7 @@ if (Platform.OS === 'ios') {
   describe('on iOS', () => {
     beforeEach(() => openLoadedShop(app));
 
-    it('refuses to submit a form twice', async () => {
+    it('rejects a form resubmission', async () => {
       const isAllowed = await requestNavigation('https://shop.example/pay', {
         navigationType: 'formresubmit',
       });
