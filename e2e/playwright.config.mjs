@@ -22,7 +22,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'tests', testMatch: '*.spec.mjs'},
-    {name: 'benchmark', testMatch: 'benchmark/measureApp.mjs'},
+    {name: 'benchmark', testMatch: 'benchmark/measure*.mjs'},
     {name: 'screenshots', testMatch: 'capture.mjs'},
   ],
 });
