@@ -52,3 +52,18 @@ test('a double tap on "Aa" selects the large font', async ({app, page}) => {
 
   await expect(page.getByRole('radio', {name: 'Large'})).toBeChecked();
 });
+
+test('a double tap on Delete removes one download', async ({app, page}) => {
+  await app.launch();
+  for (const title of ['Ten days in June', 'The slow art']) {
+    await app.pressRow(title);
+    await app.pressButton('Download');
+    await app.goBack();
+  }
+  await app.openMoreEntry('Downloaded articles');
+  const deleteButtons = page.getByRole('button', {name: 'Delete “'});
+
+  await doubleTap(deleteButtons.first());
+
+  await expect(deleteButtons).toHaveCount(1);
+});
