@@ -1,4 +1,11 @@
-import {respondNever, serveArticleBody} from '../support/routeHandlers.mjs';
+import {createMedia} from '../../server/test/support/factories.js';
+import {readSample} from '../../server/test/support/mediaSamples.js';
+import {publishArticle, scrollArticle} from '../support/articles.mjs';
+import {
+  respondNever,
+  respondWithEmptyList,
+  serveArticleBody,
+} from '../support/routeHandlers.mjs';
 
 const ARTICLE_URL = '**/newsletters/*';
 const DAY_MS = 86_400_000;
@@ -23,11 +30,25 @@ const openArticleWithRoute = handler => async fixtures => {
   await openArticle(fixtures);
 };
 
+const openArticleWithSample =
+  fileName =>
+  async ({app, server}) => {
+    const media = await createMedia(server, {content: readSample(fileName)});
+    await publishArticle(server, {
+      bodyMarkdown: `![The poster](${media.path})`,
+    });
+    await openArticle({app});
+  };
+
+const waitForToastRemoval = async page => {
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({state: 'detached'});
+};
+
 export const downloadArticle = async ({app, page}) => {
   await openArticle({app});
   await app.pressButton(app.strings.article.download);
-  await page.getByRole('alert').waitFor();
-  await page.getByRole('alert').waitFor({state: 'detached'});
+  await waitForToastRemoval(page);
   await app.goBack();
 };
 
@@ -37,7 +58,32 @@ const openDownloads = async ({app, page}) => {
 };
 
 export const READER_SCENARIOS = {
+  'news-continue-reading': async ({app, page}) => {
+    await openArticle({app});
+    await scrollArticle({app, page}, 0.4);
+    await app.goBack();
+    await app
+      .getText(app.strings.news.continueReading)
+      .scrollIntoViewIfNeeded();
+  },
+  'news-saved-withdrawn': async ({app, page}) => {
+    await app.launch();
+    await app.pressButton(app.strings.news.save);
+    await waitForToastRemoval(page);
+    await page.route('**/newsletter-summaries?*', respondWithEmptyList);
+    await page.getByRole('checkbox').click();
+    await app.returnToForeground();
+    await app.getText(app.strings.article.withdrawnTitle).waitFor();
+  },
+
   article: openArticle,
+  'article-end': async ({app, page}) => {
+    await openArticle({app});
+    await scrollArticle({app, page}, 1);
+  },
+  'article-tall-photo': openArticleWithSample('tall.png'),
+  'article-portrait-video': openArticleWithSample('rotated-with-location.mov'),
+  'article-unreachable': openArticleWithRoute(route => route.abort()),
   'article-loading': openArticleWithRoute(respondNever),
   'article-withdrawn': openArticleWithRoute(route =>
     route.fulfill({status: 404, json: {code: 'newsletter_not_found'}}),
@@ -67,7 +113,11 @@ export const READER_SCENARIOS = {
   },
   'article-not-downloaded': async ({app, page}) => {
     await app.launch();
-    await page.getByTestId('content-list').waitFor();
+    await page
+      .getByTestId('content-list')
+      .getByRole('button')
+      .first()
+      .waitFor();
     await app.setAirplaneMode(true);
     await app.openListItem(0);
   },
@@ -82,6 +132,12 @@ export const READER_SCENARIOS = {
   'downloads-confirmation': async ({app, page}) => {
     await openDownloads({app, page});
     await app.pressButton(app.strings.downloads.deleteAll);
+  },
+  'downloads-undo': async ({app, page}) => {
+    await openDownloads({app, page});
+    const namePattern = app.strings.downloads.delete.replace('{{title}}', '.+');
+    await app.pressRow(new RegExp(namePattern));
+    await page.getByRole('alert').waitFor();
   },
   'downloads-empty': async ({app}) => {
     await app.launch();
