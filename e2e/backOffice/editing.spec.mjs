@@ -70,6 +70,18 @@ test('a testimonial keeps the chosen order of its photos', async ({
   ).toHaveAccessibleName('cover-tea-table.jpg');
 });
 
+test('a half-entered date of consent is pointed out from a translation', async ({
+  backOffice,
+}) => {
+  await backOffice.openPage('testimonials/new');
+  await backOffice.getField('Date of consent').pressSequentially('0107');
+  await backOffice.openLanguageTab('German');
+
+  await backOffice.pressButton('Save draft');
+
+  await expect(backOffice.getField('Date of consent')).toBeFocused();
+});
+
 test('an event keeps its other link when one is removed', async ({
   backOffice,
 }) => {

@@ -42,6 +42,7 @@ export const createAdminRouter = dependencies => {
     requireEditor,
     createRouteGuard(),
     express.urlencoded({limit: FORM_BODY_LIMIT}),
+    express.json({limit: FORM_BODY_LIMIT}),
     requireCsrfToken,
     dependencies.responseCache.clearAfterWrite,
   );

@@ -9,7 +9,13 @@ const MARKUP = `"'></textarea></title><x-injected>`;
 
 const VALID_FIELDS = {
   intent: 'publish',
+  isConfirmed: 'true',
   revision: '1',
+  formId: '',
+  itemId: '',
+  unit: 'en',
+  sourceLang: 'en',
+  'resolution.en.1': 'mine',
   activeLang: 'en',
   publishAt: '2027-06-01T09:00',
   timeZone: 'UTC',
@@ -17,13 +23,15 @@ const VALID_FIELDS = {
   originalLang: 'en',
   productIds: [],
   photoPaths: [],
-  title: 'Picnic',
-  location: '',
-  description: '',
+  authorName: 'Clara',
+  authorContact: 'clara@example.com',
+  consentDate: '2027-06-01',
+  consentMethod: 'Email',
+  audience: [],
   startsAt: '2027-07-01T09:00',
   endsAt: '',
-  linkLabels: 'Register',
-  linkUrls: 'https://example.com',
+  'en.linkLabel1': 'Register',
+  linkUrl1: 'https://example.com',
   name: 'Tea',
   shopPath: '/p/tea',
   imagePath: '',
@@ -69,7 +77,7 @@ describe('untrusted input', () => {
 
   const createFormUrls = async text =>
     (await createRecordUrls(server, 'post', text)).filter(
-      url => !/(delete|sign-out)$/.test(url),
+      url => !/(delete|erase|sign-out)$/.test(url),
     );
 
   it('stays text on every page that shows it', async () => {
@@ -115,6 +123,24 @@ describe('untrusted input', () => {
     );
   });
 
+  it('never causes a server error in a form that is sent as JSON', async () => {
+    const urls = fc.constantFrom(...(await createFormUrls('Text')));
+    const bodies = fc.dictionary(
+      fc.constantFrom(...Object.keys(VALID_FIELDS)),
+      fc.oneof(fc.jsonValue(), fc.constant('\ud83d')),
+    );
+
+    await fc.assert(
+      fc.asyncProperty(urls, bodies, async (url, fields) => {
+        const {status} = await browser.agent
+          .post(url)
+          .send({...VALID_FIELDS, ...fields, csrfToken: browser.csrfToken});
+        return status < 500;
+      }),
+      {seed: 1, numRuns: 100},
+    );
+  });
+
   it('never causes a server error in a query', async () => {
     const urls = fc.constantFrom(
       ...(await createRecordUrls(server, 'get', 'Text')),
@@ -125,6 +151,10 @@ describe('untrusted input', () => {
       'state',
       'language',
       'lang',
+      'revision',
+      'unit',
+      'action',
+      'actor',
       'kind',
       'returnTo',
     ]);

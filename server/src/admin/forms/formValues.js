@@ -10,9 +10,9 @@ import {z} from 'zod';
  * @property {Record<string, string>} errors
  */
 
-/** PostgreSQL refuses NUL, and browsers submit a line break as CRLF. */
+/** PostgreSQL rejects NUL and lone surrogates, and browsers submit a line break as CRLF. */
 export const normalizeInputText = text =>
-  text.replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
+  text.toWellFormed().replaceAll('\0', '').replace(/\r\n?/g, '\n').trim();
 
 /**
  * Reads each field of `schema` from a request's body or query: a list of strings

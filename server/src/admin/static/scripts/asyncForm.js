@@ -42,14 +42,25 @@ export const replacePage = response => {
   document.dispatchEvent(new Event('pagereplace'));
 };
 
-const sendWithProgress = async (url, body) => {
+// Percent-encoding would triple 25 long Cyrillic articles, and decoding them
+// would block the server for a quarter of a second.
+const encodeAsJson = fields => {
+  const entries = [...fields.keys()].map(name => {
+    const values = fields.getAll(name);
+    return [name, values.length > 1 ? values : values[0]];
+  });
+  const json = JSON.stringify(Object.fromEntries(entries));
+  return new Blob([json], {type: 'application/json'});
+};
+
+const sendWithProgress = async (url, fields) => {
   const indicator = Object.assign(document.createElement('p'), {
     className: 'save-progress',
     textContent: 'Saving…',
   });
   document.querySelector('.toast-region').replaceChildren(indicator);
   try {
-    return await sendEditorRequest(url, {body});
+    return await sendEditorRequest(url, {body: encodeAsJson(fields)});
   } finally {
     indicator.remove();
   }

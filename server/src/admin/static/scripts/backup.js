@@ -5,7 +5,7 @@ import {encodeForm, reportRequestErrors} from './http.js';
 import {sendEditorRequest} from './session.js';
 
 const KEY_PREFIX = 'tilia.backup.';
-const DEBOUNCE_DELAY_MS = 500;
+const WRITE_INTERVAL_MS = 1000;
 const MAX_AGE_MS = 7 * 86_400_000;
 const IDENTITY_NAMES = ['revision', 'formId'];
 const IGNORED_NAMES = [...IDENTITY_NAMES, 'csrfToken', 'itemId', 'activeLang'];
@@ -125,12 +125,19 @@ export const backUpUnsavedChanges = () => {
   if (new URLSearchParams(location.search).has('signedOut')) {
     listKeys().forEach(key => localStorage.removeItem(key));
   }
-  let timer;
+  // Only new input is written, so a tab that closes after sign-out leaves nothing.
+  let hasNewInput = false;
+  const flushInput = () => {
+    if (hasNewInput) {
+      hasNewInput = false;
+      backUpForm();
+    }
+  };
   document.addEventListener('input', () => {
-    clearTimeout(timer);
-    timer = setTimeout(backUpForm, DEBOUNCE_DELAY_MS);
+    hasNewInput = true;
   });
-  window.addEventListener('pagehide', backUpForm);
+  setInterval(flushInput, WRITE_INTERVAL_MS);
+  window.addEventListener('pagehide', flushInput);
   document.addEventListener('submit', deleteErasedBackups);
   document.addEventListener('pagereplace', trackForm);
   trackForm();

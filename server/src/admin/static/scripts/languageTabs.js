@@ -102,6 +102,12 @@ export const setUpLanguageTabs = bar => {
   form.addEventListener('decline', ({detail: lang}) =>
     activateLanguage(form, lang || activeLang.value),
   );
+  // The browser can point to a half-entered date only while it is displayed.
+  for (const input of form.querySelectorAll('.when-original input')) {
+    input.addEventListener('invalid', () =>
+      activateLanguage(form, originalLang.value),
+    );
+  }
   form.addEventListener('input', () => refreshBar(form));
   activateLanguage(form, activeLang.value);
 };
