@@ -128,19 +128,19 @@ for (const fileName of ['product-on-white.jpg', 'product-without-margin.png']) {
       products: PRODUCTS,
     });
 
+    await expectCardsToOpen(studio, buildSiteUrl('/p/linden-drops'));
     const [middle, left, right] = await page
       .getByTestId('card-image')
       .evaluateAll(images =>
         images.map(image => image.getBoundingClientRect().toJSON()),
       );
     const name = await page
-      .getByTestId('card-text')
+      .getByText('Linden Drops', {exact: true})
       .first()
-      .evaluate(text => text.firstChild.getBoundingClientRect().toJSON());
+      .boundingBox();
     expect(left.right).toBeLessThan(middle.left);
     expect(middle.right).toBeLessThan(right.left);
-    expect(middle.bottom).toBeLessThan(name.top);
-    await expectCardsToOpen(studio, buildSiteUrl('/p/linden-drops'));
+    expect(middle.bottom).toBeLessThan(name.y);
   });
 }
 

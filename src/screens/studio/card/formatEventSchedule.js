@@ -12,6 +12,9 @@ const CLOCK_FIELDS = {
   hourCycle: 'h23',
 };
 
+// The last word, or the last two in "GMT +2".
+const ZONE_NAME_PATTERN = /\S+(\s[+−-]\S+)?$/;
+
 const formatInZone = (time, locale, options) =>
   new Intl.DateTimeFormat(locale, options).format(new Date(time));
 
@@ -30,7 +33,7 @@ const convertToZone = (time, timeZone, lang) => {
     });
     return {
       clockTime: moment.utc([year, month - 1, day, hour, minute]),
-      zoneName: yearAndZone.split(/\s/).at(-1),
+      zoneName: ZONE_NAME_PATTERN.exec(yearAndZone)[0],
     };
   } catch {
     // An old phone lacks zones that were added or renamed since, such as Europe/Kyiv.

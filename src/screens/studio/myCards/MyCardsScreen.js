@@ -68,6 +68,7 @@ const MyCardsScreen = ({navigation}) => {
   ) : (
     <EmptyState
       artwork={<SampleCards />}
+      artworkMinHeight={480}
       title={t('studio.myCards.emptyTitle')}
       text={t('studio.myCards.emptyText')}
       action={{

@@ -13,7 +13,12 @@ import {ProductColumn, ProductRow} from './ProductDiscs';
 
 const SQUARE_COLUMN = {left: 600, width: 408};
 const PORTRAIT_COLUMN = {left: MARGIN, width: CONTENT_WIDTH};
-const PORTRAIT_NAME = {fontSize: 112, lineHeight: 124, isCentered: true};
+const PORTRAIT_NAME = {
+  fontSize: 112,
+  lineHeight: 124,
+  maxHeight: 124,
+  isCentered: true,
+};
 const TAGLINE_GAP = 8;
 const TAGLINE_HEIGHT = 48;
 

@@ -9,7 +9,7 @@ import CardText from '../text/CardText';
 
 const PHOTO_GAP = 24;
 
-const REGULAR_LAYOUT = {photoSize: 148, nameMaxHeight: 76, message: {}};
+const REGULAR_LAYOUT = {photoSize: 148, nameMaxHeight: 66, message: {}};
 const COMPACT_LAYOUT = {
   photoSize: 120,
   nameMaxHeight: 54,

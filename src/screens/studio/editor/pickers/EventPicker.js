@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import Button from '../../../../components/Button';
 import DateArch from '../../../../components/DateArch';
 import Icon from '../../../../components/Icon';
@@ -58,9 +58,7 @@ const EventPicker = ({selectedId, cardLanguage, onSelect}) => {
       style={{maxHeight: height * MAX_HEIGHT_RATIO}}
       contentContainerStyle={styles.content}>
       {list.isOffline && (
-        <View style={styles.banner}>
-          <OfflineBanner onRetry={list.refresh} />
-        </View>
+        <OfflineBanner onRetry={list.refresh} style={styles.banner} />
       )}
       {!list.isOffline && list.items.length === 0 && (
         <EmptyListStatus list={list} />
@@ -96,7 +94,7 @@ const EventPicker = ({selectedId, cardLanguage, onSelect}) => {
 
 const styles = StyleSheet.create({
   content: {gap: SPACE.sm, paddingHorizontal: SPACE.lg},
-  banner: {marginHorizontal: -SPACE.lg, marginBottom: -SPACE.md},
+  banner: {marginHorizontal: 0, marginBottom: 0},
   skeleton: {gap: SPACE.sm},
 });
 
