@@ -1,10 +1,7 @@
 import identity from 'lodash-es/identity';
 import {useMemo, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
-import {
-  refetchFailedLists,
-  useGetListInfiniteQuery,
-} from '../store/api/listApi';
+import {useSelector} from 'react-redux';
+import {useGetListInfiniteQuery} from '../store/api/listApi';
 import {selectCachedItems} from '../store/api/listCacheSlice';
 import {
   getListKey,
@@ -26,7 +23,6 @@ export const useContentList = (
   listQuery,
   {filterCachedItems = identity, skip = false} = {},
 ) => {
-  const dispatch = useDispatch();
   const unfilteredQuery = {resource: listQuery.resource, lang: listQuery.lang};
   const request = useGetListInfiniteQuery(listQuery, {skip});
   // The stored list is refreshed under a filter too.
@@ -71,14 +67,11 @@ export const useContentList = (
     isRefreshing,
     refresh: async () => {
       setIsRefreshing(true);
-      const [{error}] = await Promise.all([
+      await Promise.all([
         request.refetch(),
         isFiltered(listQuery) && unfilteredRequest.refetch(),
       ]);
       setIsRefreshing(false);
-      if (!error) {
-        dispatch(refetchFailedLists());
-      }
     },
     loadNextPage: request.fetchNextPage,
   };

@@ -8,6 +8,7 @@ import {contentApi} from './api/contentApi';
 import {listCacheListeners} from './api/listCacheListeners';
 import {listCacheSlice} from './api/listCacheSlice';
 import {reconnectListener} from './api/reconnectListener';
+import {recoveryListener} from './api/recoveryListener';
 import {requestFailureListener} from './api/requestFailureListener';
 import {
   downloadsFormat,
@@ -46,6 +47,7 @@ const PERSISTED_SLICES = [
 const LISTENERS = [
   languageListener,
   reconnectListener,
+  recoveryListener,
   requestFailureListener,
   ...listCacheListeners,
   ...articleListeners,

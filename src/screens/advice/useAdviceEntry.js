@@ -1,10 +1,7 @@
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {isOfflineCause, useFailureCause} from '../../hooks/useFailureCause';
-import {
-  isAdviceWithdrawn,
-  useGetAdviceEntryQuery,
-} from '../../store/api/adviceApi';
+import {useGetAdviceEntryQuery} from '../../store/api/adviceApi';
 import {
   loadCachedList,
   selectCachedItem,
@@ -32,7 +29,7 @@ export const useAdviceEntry = id => {
   const entry = currentData ?? cachedEntry;
   return {
     entry,
-    isWithdrawn: isAdviceWithdrawn(error),
+    isWithdrawn: currentData === null,
     isLoading: !entry && (isAwaitingFile || !failureCause),
     isOffline: isOfflineCause(failureCause),
     isFetching,

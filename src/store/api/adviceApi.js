@@ -1,21 +1,21 @@
 import {contentApi} from './contentApi';
+import {createItemQueryFn} from './createItemQueryFn';
 import {itemsWithdrawn} from './listCacheSlice';
-
-/** A 404 with another code can come from a proxy, and says nothing about the entry. */
-export const isAdviceWithdrawn = failure =>
-  failure?.code === 'advice_not_found';
 
 export const {useGetAdviceEntryQuery} = contentApi.injectEndpoints({
   endpoints: builder => ({
-    /** Returns an {@link import('../../services/api/types').AdviceEntry}. */
+    /** Returns an {@link import('../../services/api/types').AdviceEntry}, or null for a withdrawn one. */
     getAdviceEntry: builder.query({
-      query: id => ({route: '/advice/{id}', pathParams: {id}}),
-      onQueryStarted: (id, {dispatch, queryFulfilled}) =>
-        queryFulfilled.catch(({error}) => {
-          if (isAdviceWithdrawn(error)) {
-            dispatch(itemsWithdrawn({resource: 'advice', ids: [id]}));
-          }
-        }),
+      queryFn: createItemQueryFn('advice_not_found', id => ({
+        route: '/advice/{id}',
+        pathParams: {id},
+      })),
+      onQueryStarted: async (id, {dispatch, queryFulfilled}) => {
+        const {data} = await queryFulfilled.catch(() => ({}));
+        if (data === null) {
+          dispatch(itemsWithdrawn({resource: 'advice', ids: [id]}));
+        }
+      },
     }),
   }),
 });

@@ -10,8 +10,6 @@ import {
 import {hasEnglishSection, isFiltered} from './listQuery';
 import {sendRequest} from './sendRequest';
 
-const FAILED_LIST_TAG = 'FailedList';
-
 // A screen works without these, so their failure shows no toast.
 const AUXILIARY_RESOURCES = ['topics', 'claim-terms'];
 
@@ -73,35 +71,29 @@ const continueLoading = async (list, {dispatch, getState, queryFulfilled}) => {
   }
 };
 
-const listApi = contentApi
-  .enhanceEndpoints({addTagTypes: [FAILED_LIST_TAG]})
-  .injectEndpoints({
-    endpoints: builder => ({
-      /**
-       * Takes a ListQuery, and tracks its requests. The items are in
-       * listCacheSlice, where they outlast a refetch and its failure.
-       */
-      getList: builder.infiniteQuery({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextPageParam,
-          refetchCachedPages: false,
-        },
-        queryFn: fetchPage,
-        onQueryStarted: continueLoading,
-        providesTags: (result, error) => (error ? [FAILED_LIST_TAG] : []),
-        keepUnusedDataFor: 0,
-        onCacheEntryAdded: async (list, {dispatch, cacheEntryRemoved}) => {
-          await cacheEntryRemoved;
-          if (isFiltered(list)) {
-            dispatch(listsDiscarded([list]));
-          }
-        },
-      }),
+const listApi = contentApi.injectEndpoints({
+  endpoints: builder => ({
+    /**
+     * Takes a ListQuery, and tracks its requests. The items are in
+     * listCacheSlice, where they outlast a refetch and its failure.
+     */
+    getList: builder.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextPageParam,
+        refetchCachedPages: false,
+      },
+      queryFn: fetchPage,
+      onQueryStarted: continueLoading,
+      keepUnusedDataFor: 0,
+      onCacheEntryAdded: async (list, {dispatch, cacheEntryRemoved}) => {
+        await cacheEntryRemoved;
+        if (isFiltered(list)) {
+          dispatch(listsDiscarded([list]));
+        }
+      },
     }),
-  });
+  }),
+});
 
 export const {useGetListInfiniteQuery} = listApi;
-
-export const refetchFailedLists = () =>
-  listApi.util.invalidateTags([FAILED_LIST_TAG]);
