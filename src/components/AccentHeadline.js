@@ -1,4 +1,4 @@
-import {Trans} from 'react-i18next';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text} from 'react-native';
 import {BAR_MAX_FONT_SCALE} from '../constants/tokens';
 import {useThemedStyles} from '../hooks/useThemedStyles';
@@ -11,18 +11,22 @@ const AccentHeadline = ({
   variant = 'headlineLarge',
   style,
 }) => {
+  const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
+  // `values` go in last, so they stay text. <Trans> would interpolate them twice.
+  const [before, accent, after] = t(i18nKey, {skipInterpolation: true})
+    .split(/<\/?accent>/)
+    .map(part => part.replace(/{{(\w+)}}/g, (match, name) => values[name]));
+
   return (
     <AppText
       role="heading"
       variant={variant}
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       style={style}>
-      <Trans
-        i18nKey={i18nKey}
-        values={values}
-        components={{accent: <Text style={styles.accent} />}}
-      />
+      {before}
+      <Text style={styles.accent}>{accent}</Text>
+      {after}
     </AppText>
   );
 };
