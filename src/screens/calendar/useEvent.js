@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
 import {useContentList} from '../../hooks/useContentList';
 import {useFailureCause} from '../../hooks/useFailureCause';
-import {useGetEventQuery} from '../../store/eventApi';
+import {useGetEventQuery} from '../../store/api/eventApi';
 import {selectLanguage} from '../../store/settingsSlice';
 
 /** One event: from the cached list at once, then from the server. */

@@ -1,22 +1,15 @@
 import {contentApi} from '../api/contentApi';
+import {createItemQueryFn} from '../api/createItemQueryFn';
 
 export const profileApi = contentApi.injectEndpoints({
   endpoints: builder => ({
-    /**
-     * Returns a {@link import('../../services/api/types').PublicProfile}, or null
-     * for an unknown ID. As data, null replaces a cached profile; an error would not.
-     */
+    /** Returns a {@link import('../../services/api/types').PublicProfile}, or null for an unknown ID. */
     getProfile: builder.query({
-      queryFn: async (memberId, api, extraOptions, baseQuery) => {
-        const result = await baseQuery({
-          route: '/profiles/{memberId}',
-          pathParams: {memberId},
-          isSilent: true,
-        });
-        return result.error?.code === 'profile_not_found'
-          ? {data: null}
-          : result;
-      },
+      queryFn: createItemQueryFn('profile_not_found', memberId => ({
+        route: '/profiles/{memberId}',
+        pathParams: {memberId},
+        isSilent: true,
+      })),
     }),
   }),
 });

@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
-import {useGetEventQuery} from '../../../store/eventApi';
+import {useGetEventQuery} from '../../../store/api/eventApi';
 import {eventRefreshed} from '../../../store/studio/studioDraftSlice';
 import {hasEventEnded} from '../../../utils/hasEventEnded';
 

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useTranslation} from 'react-i18next';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
-import {useGetEventQuery} from '../../../store/eventApi';
+import {useGetEventQuery} from '../../../store/api/eventApi';
 import {hasEventEnded} from '../../../utils/hasEventEnded';
 
 const SCHEDULE_FIELDS = ['startsAt', 'endsAt', 'location'];
