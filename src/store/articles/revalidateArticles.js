@@ -1,11 +1,10 @@
 import chunk from 'lodash-es/chunk';
+import {MAX_SUMMARY_COUNT} from '../../constants/api';
 import {sendRequest} from '../api/sendRequest';
 import {articlesWithdrawn, summariesReceived} from './articleActions';
 import {selectDownloads, selectUnexpiredDownload} from './downloadsSlice';
 import {loadNewsletter} from './newsletterApi';
 import {selectSavedItems} from './savedSlice';
-
-const MAX_IDS_PER_REQUEST = 50;
 
 const selectStoredIds = state => [
   ...new Set(
@@ -47,7 +46,7 @@ const refreshSummaries = ids => async dispatch => {
  * server fails or `signal` aborts.
  */
 export const revalidateArticles = signal => async (dispatch, getState) => {
-  for (const ids of chunk(selectStoredIds(getState()), MAX_IDS_PER_REQUEST)) {
+  for (const ids of chunk(selectStoredIds(getState()), MAX_SUMMARY_COUNT)) {
     const summaries = await dispatch(refreshSummaries(ids));
     if (!summaries || signal.aborted) {
       return;
