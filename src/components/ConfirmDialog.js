@@ -18,7 +18,6 @@ const ConfirmDialog = ({
   return (
     <Modal
       visible={isVisible}
-      aria-label={title}
       transparent
       statusBarTranslucent
       animationType="fade"
