@@ -17,7 +17,7 @@ const PART_TYPES_BY_ELEMENT = {
 /** A line break travels as a code, so one in the text belongs to the file's layout. */
 const splitText = text =>
   text
-    .split(/([ \t\n]+)/)
+    .split(/((?<![ \t])[ \t]*\n[ \t\n]*)/)
     .filter(Boolean)
     .map(part =>
       part.includes('\n') ? INDENTATION : {type: 'text', text: part},
@@ -67,14 +67,6 @@ const createTextNode = (text, openCodes) =>
     ),
   );
 
-const trimSpaces = nodes => {
-  const isContent = node => !node.isText || /[^ \t]/.test(node.text);
-  return nodes.slice(
-    nodes.findIndex(isContent),
-    nodes.findLastIndex(isContent) + 1,
-  );
-};
-
 /**
  * Reads a <target> as inline nodes, with the marks and nodes that its codes have
  * in `sourceNodes`. The text is kept whatever is wrong with the codes.
@@ -112,7 +104,7 @@ export const readTarget = (target, sourceNodes) => {
 
   const missingImages = [...unusedCodes].filter(code => code.ctype === 'image');
   return {
-    nodes: [...trimSpaces(nodes), ...missingImages.map(code => code.node)],
+    nodes: [...nodes, ...missingImages.map(code => code.node)],
     brokenCodes: [...unusedCodes, ...openCodes.values()],
     hasUnknownCode,
   };

@@ -87,12 +87,11 @@ export const createClipboardPlugin = () => {
       },
 
       handlePaste: (view, {clipboardData}, slice) => {
+        const hasCells = /<t[dh]\b/.test(normalized?.html);
         if (handlePictures(view, clipboardData?.files, slice)) {
           return true;
         }
-        const isTextInCell =
-          isInTable(view.state) &&
-          !slice.content.firstChild?.type.spec.tableRole;
+        const isTextInCell = isInTable(view.state) && !hasCells;
         if (isTextInCell) {
           pasteIntoCell(view, slice);
         }
