@@ -46,6 +46,6 @@ export const buildCodeDelimiter = (code, minLength) =>
 export const serializeCodeSpan = code => {
   const delimiter = buildCodeDelimiter(code, 1);
   // The parser removes one space from each end when both have one.
-  const padding = /^[` ]|`$/.test(code) && code.trim() ? ' ' : '';
+  const padding = /^[` ]|`$/.test(code) ? ' ' : '';
   return delimiter + padding + code + padding + delimiter;
 };

@@ -47,7 +47,7 @@ const listRuns = node => {
     return {markdown: serializeMedia(node), marks};
   }
   const text = node.text.replace(/(?!\t)\p{Cc}/gu, ' ');
-  if (code.isInSet(node.marks)) {
+  if (code.isInSet(node.marks) && text.trim()) {
     return {markdown: serializeCodeSpan(text), marks};
   }
   const [, before, words = '', after] =

@@ -1,6 +1,3 @@
-@import '../packages/prosemirror-view/style/prosemirror.css';
-@import '../packages/prosemirror-gapcursor/style/gapcursor.css';
-
 .rich-text {
   flex: 1;
 }
