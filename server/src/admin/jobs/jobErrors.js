@@ -3,7 +3,7 @@ import {ProfilesLockedError} from '../../resources/profiles/editingRepository.js
 import {InvalidImportError} from '../../resources/profiles/import/InvalidImportError.js';
 import {RemovalLimitError} from '../../resources/profiles/import/RemovalLimitError.js';
 
-/** The job process was killed, by its memory watchdog or by the system's. */
+/** The job process exceeded a memory limit. */
 export class JobMemoryError extends Error {}
 
 const ERROR_CLASSES = {

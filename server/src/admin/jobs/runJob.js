@@ -6,6 +6,9 @@ import {deserializeError, JobMemoryError} from './jobErrors.js';
 // Without limits, V8 lets the garbage of a long import grow past 150 MB.
 const HEAP_LIMITS = ['--max-semi-space-size=4', '--max-old-space-size=256'];
 
+// The watchdog and the kernel send SIGKILL. V8 aborts at its heap limit.
+const OUT_OF_MEMORY_SIGNALS = ['SIGKILL', 'SIGABRT'];
+
 // One large photo can take all the memory that a job process is allowed.
 const enqueueJob = pLimit(1);
 
@@ -30,7 +33,9 @@ const runJobProcess = async ({name, options, signal}) => {
 
   if (!outcome) {
     signal.throwIfAborted();
-    const ErrorClass = signalName === 'SIGKILL' ? JobMemoryError : Error;
+    const ErrorClass = OUT_OF_MEMORY_SIGNALS.includes(signalName)
+      ? JobMemoryError
+      : Error;
     throw new ErrorClass(
       `The ${name} process ended with ${signalName ?? exitCode}.`,
     );
