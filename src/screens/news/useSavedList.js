@@ -1,8 +1,9 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {isOfflineCause, useFailureCause} from '../../hooks/useFailureCause';
 import {useSearchSummariesQuery} from '../../store/api/summarySearchApi';
+import {revalidationRequested} from '../../store/articles/articleActions';
 import {selectSavedItems} from '../../store/articles/savedSlice';
 import {filterByTopic, searchSummaries} from './articleFilters';
 import {useBodySearchTexts} from './useBodySearchTexts';
@@ -12,6 +13,7 @@ import {useBodySearchTexts} from './useBodySearchTexts';
  * bodies, which the phone holds only while they are downloaded.
  */
 export const useSavedList = (newsList, {searchQuery = '', topic}) => {
+  const dispatch = useDispatch();
   const savedItems = useSelector(selectSavedItems);
   const summaries = useMemo(
     () =>
@@ -56,6 +58,9 @@ export const useSavedList = (newsList, {searchQuery = '', topic}) => {
     isOffline,
     hasFailed: searchFailureCause === 'rejected',
     isRefreshing: newsList.isRefreshing,
-    refresh: () => Promise.all([newsList.refresh(), isSearching && refetch()]),
+    refresh: () => {
+      dispatch(revalidationRequested());
+      return Promise.all([newsList.refresh(), isSearching && refetch()]);
+    },
   };
 };

@@ -5,3 +5,8 @@ export const summariesReceived = createAction('articles/summariesReceived');
 
 /** The payload is the IDs of newsletters that our server reported as unpublished. */
 export const articlesWithdrawn = createAction('articles/articlesWithdrawn');
+
+/** The user refreshed the saved articles. */
+export const revalidationRequested = createAction(
+  'articles/revalidationRequested',
+);

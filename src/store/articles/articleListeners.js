@@ -1,7 +1,11 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {connectivityChanged, selectIsConnected} from '../deviceSlice';
 import {appForegrounded, appLaunched} from '../lifecycle';
-import {articlesWithdrawn, summariesReceived} from './articleActions';
+import {
+  articlesWithdrawn,
+  revalidationRequested,
+  summariesReceived,
+} from './articleActions';
 import {
   correctDownload,
   deleteDownloads,
@@ -17,7 +21,12 @@ export const articleListeners = [
     effect: (action, {dispatch}) => dispatch(purgeDownloads()),
   },
   {
-    matcher: isAnyOf(appLaunched, appForegrounded, connectivityChanged),
+    matcher: isAnyOf(
+      appLaunched,
+      appForegrounded,
+      connectivityChanged,
+      revalidationRequested,
+    ),
     effect: async (
       action,
       {cancelActiveListeners, dispatch, getState, signal},

@@ -5,6 +5,7 @@ import {
   findText,
   pressButton,
   pressRole,
+  pullToRefresh,
   typeSearch,
   waitForTextRemoval,
 } from '../../../../test/support/user';
@@ -67,6 +68,17 @@ it('lists a saved article offline and after a language change', async () => {
   await pressRole('checkbox', 'Gemerkt');
 
   expect(await findText('Lead article')).toBeOnTheScreen();
+});
+
+it('shows a correction in another language on pull to refresh', async () => {
+  const newsletter = buildNewsletter({lang: 'de', title: 'Ernte'});
+  await act(async () => app.store.dispatch(toggleSaved(newsletter)));
+  await showSaved();
+  app.backend.content.newsletters.push({...newsletter, title: 'Lindenernte'});
+
+  await pullToRefresh();
+
+  expect(await findText('Lindenernte')).toBeOnTheScreen();
 });
 
 it('searches the bodies of saved articles', async () => {
