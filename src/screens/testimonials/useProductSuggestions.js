@@ -5,7 +5,17 @@ import {filterBySearchQuery, normalizeSearchText} from '../../utils/search';
 
 const MAX_SUGGESTION_COUNT = 3;
 
-/** The unselected products whose name matches `query`, the closest match first. */
+/** A query names a product with a part of its name, or with all of it among other words. */
+const findNamedProducts = (products, query) => {
+  const getName = product => normalizeSearchText(product.name);
+  const matches = filterBySearchQuery(products, query, getName);
+  const paddedQuery = ` ${normalizeSearchText(query)} `;
+  return matches.length > 0
+    ? matches
+    : products.filter(product => paddedQuery.includes(` ${getName(product)} `));
+};
+
+/** The unselected products that `query` names, the shortest name first. */
 export const useProductSuggestions = (query, selectedIds) => {
   const products = useSelector(selectProducts);
 
@@ -13,9 +23,7 @@ export const useProductSuggestions = (query, selectedIds) => {
     if (query === '') {
       return [];
     }
-    return filterBySearchQuery(products, query, ({name}) =>
-      normalizeSearchText(name),
-    )
+    return findNamedProducts(products, query)
       .filter(({id}) => !selectedIds.includes(id))
       .sort((a, b) => a.name.length - b.name.length)
       .slice(0, MAX_SUGGESTION_COUNT);

@@ -44,11 +44,14 @@ describe('a search that names a product', () => {
     await findText('“So soft”');
   });
 
-  it('offers its filter instead of an empty result', async () => {
-    await typeSearch('hand balm');
+  it.each(['hand', 'Hand Balm', 'hand balm in winter'])(
+    'offers its filter instead of an empty result for %p',
+    async query => {
+      await typeSearch(query);
 
-    expect(await findText('Looking for Hand Balm?')).toBeOnTheScreen();
-  });
+      expect(await findText('Looking for Hand Balm?')).toBeOnTheScreen();
+    },
+  );
 
   it('offers each of several products', async () => {
     await typeSearch('cream');

@@ -6,8 +6,6 @@ import Chip from '../../../components/Chip';
 import {SPACE} from '../../../constants/tokens';
 import ProductThumbnail from './ProductThumbnail';
 
-const SCROLL_ANCHORING = {disabled: true};
-
 /**
  * `selection` comes from useToggledIds. `pinnedProduct` moves to the start, so
  * that a product that was selected elsewhere is in view.
@@ -55,7 +53,7 @@ const ProductChips = ({products, pinnedProduct, selection}) => {
         />
       }
       ListHeaderComponentStyle={styles.cell}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={{disabled: true}}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.chips}
