@@ -84,10 +84,8 @@ describe('newsletters', () => {
 
     const {coverUrl, thumbnailUrl} = await fetchFirstSummary();
 
-    assert.deepEqual(
-      [coverUrl, thumbnailUrl],
-      [cover.path, cover.thumbnailPath],
-    );
+    assert.equal(coverUrl, cover.path);
+    assert.equal(thumbnailUrl, cover.thumbnailPath);
   });
 
   it('rejects an unsupported language', async () => {
@@ -120,7 +118,7 @@ describe('newsletters', () => {
     assert.deepEqual(response.body.videoUrls, ['/media/b.mp4']);
   });
 
-  it('answers newsletter_not_found for a withdrawn newsletter', async () => {
+  it('responds with newsletter_not_found for a withdrawn newsletter', async () => {
     const item = await createNewsletter(server);
     const {id} = await fetchFirstSummary();
     await unpublishItem(server, item);
@@ -130,7 +128,7 @@ describe('newsletters', () => {
     assertProblem(response, {status: 404, code: 'newsletter_not_found'});
   });
 
-  it('answers newsletter_not_found for a malformed id', async () => {
+  it('responds with newsletter_not_found for a malformed id', async () => {
     const response = await server.client.get(
       '/newsletters/99999999999999999999%00',
     );

@@ -44,10 +44,15 @@ describe('a notification', () => {
     ]);
   });
 
-  it('of a scheduled item appears at its publication time', async () => {
+  it('of a scheduled item waits for its publication time', async () => {
     await publishNewsletter('Harvest', '2027-06-20T08:00:00Z');
 
     assert.deepEqual(await fetchTitlesAt('2027-06-20T07:59:59Z'), []);
+  });
+
+  it('of a scheduled item appears at its publication time', async () => {
+    await publishNewsletter('Harvest', '2027-06-20T08:00:00Z');
+
     assert.deepEqual(await fetchTitlesAt('2027-06-20T08:00:00Z'), ['Harvest']);
   });
 
@@ -57,24 +62,33 @@ describe('a notification', () => {
     assert.deepEqual(await fetchNotificationTitles(server), ['Harvest']);
   });
 
-  it('expires after 7 days', async () => {
+  it('lasts 7 days', async () => {
     await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
 
     assert.deepEqual(await fetchTitlesAt('2027-06-15T12:00:00Z'), ['Harvest']);
+  });
+
+  it('expires after 7 days', async () => {
+    await publishNewsletter('Harvest', '2027-06-08T12:00:00Z');
+
     assert.deepEqual(await fetchTitlesAt('2027-06-15T12:00:01Z'), []);
   });
 
-  it('of an event expires when the event ends', async () => {
-    await createEvent(server, {
-      title: 'Picnic',
-      startsAt: new Date('2027-06-09T10:00:00Z'),
-      endsAt: new Date('2027-06-09T14:00:00Z'),
-      notifyReaders: true,
-    });
+  for (const [description, time, expected] of [
+    ['lasts while the event runs', '2027-06-09T13:59:59Z', ['Picnic']],
+    ['expires when the event ends', '2027-06-09T14:00:00Z', []],
+  ]) {
+    it(`of an event ${description}`, async () => {
+      await createEvent(server, {
+        title: 'Picnic',
+        startsAt: new Date('2027-06-09T10:00:00Z'),
+        endsAt: new Date('2027-06-09T14:00:00Z'),
+        notifyReaders: true,
+      });
 
-    assert.deepEqual(await fetchTitlesAt('2027-06-09T13:59:59Z'), ['Picnic']);
-    assert.deepEqual(await fetchTitlesAt('2027-06-09T14:00:00Z'), []);
-  });
+      assert.deepEqual(await fetchTitlesAt(time), expected);
+    });
+  }
 
   it('does not exist for a draft', async () => {
     await createNewsletter(server, {publishedAt: null, notifyReaders: true});

@@ -30,7 +30,7 @@ describe('profiles', () => {
     assert.equal(response.body.memberId, 'AB1234');
   });
 
-  it('answers profile_not_found for an unknown member ID', async () => {
+  it('responds with profile_not_found for an unknown member ID', async () => {
     const response = await server.client.get('/profiles/ZZ0000');
 
     assertProblem(response, {status: 404, code: 'profile_not_found'});

@@ -32,10 +32,9 @@ describe('testimonials', () => {
       '/testimonials?lang=en',
     );
 
-    assert.deepEqual(
-      [text, originalText, originalLang],
-      ['Wonderful', 'Wunderbar', 'de'],
-    );
+    assert.equal(text, 'Wonderful');
+    assert.equal(originalText, 'Wunderbar');
+    assert.equal(originalLang, 'de');
   });
 
   it('lists no draft', async () => {

@@ -32,6 +32,8 @@ const timeOfDay = allowAnyText(
 const lang = allowAnyText(fc.constant('en'));
 const pageFields = {
   lang,
+  missingLang: lang,
+  q: anyText,
   limit: allowAnyText(fc.integer({min: 0, max: 51})),
   cursor: allowAnyText(
     fc
@@ -40,10 +42,14 @@ const pageFields = {
   ),
 };
 
-const buildListUrl = (path, extraFields) =>
+/** The first of `fields` is always present. */
+const buildQueryUrl = (path, fields) =>
   fc
-    .record({...pageFields, ...extraFields}, {requiredKeys: ['lang']})
+    .record(fields, {requiredKeys: Object.keys(fields).slice(0, 1)})
     .map(query => `${path}?${new URLSearchParams(query)}`);
+
+const buildListUrl = (path, extraFields) =>
+  buildQueryUrl(path, {...pageFields, ...extraFields});
 
 const buildItemUrl = (template, validValue = fc.uuid()) =>
   fc
@@ -71,17 +77,29 @@ const devicePrefs = fc.record({
 });
 
 const ENDPOINTS = {
-  'GET /newsletters': {url: buildListUrl('/newsletters', {q: anyText})},
+  'GET /newsletters': {url: buildListUrl('/newsletters', {topic: anyText})},
   'GET /newsletters/{id}': {url: buildItemUrl('/newsletters/*')},
+  'GET /newsletter-summaries': {
+    url: buildQueryUrl('/newsletter-summaries', {
+      ids: allowAnyText(fc.array(fc.uuid())),
+      q: anyText,
+    }),
+  },
+  'GET /topics': {url: buildQueryUrl('/topics', {lang})},
+  'GET /claim-terms': {url: buildQueryUrl('/claim-terms', {lang})},
   'GET /testimonials': {
     url: buildListUrl('/testimonials', {
-      q: anyText,
       productIds: allowAnyText(fc.array(fc.uuid())),
     }),
   },
   'GET /advice': {url: buildListUrl('/advice')},
+  'GET /advice/{id}': {url: buildItemUrl('/advice/*')},
   'GET /products': {url: buildItemUrl('/products?*')},
-  'GET /events': {url: buildItemUrl('/events?*')},
+  'GET /events': {url: buildQueryUrl('/events', {lang})},
+  'GET /events/{id}': {url: buildItemUrl('/events/*')},
+  'GET /events/{id}/calendar.ics': {
+    url: buildItemUrl('/events/*/calendar.ics'),
+  },
   'GET /health': {url: buildItemUrl('/health?*')},
   'GET /profiles/{memberId}': {
     url: buildItemUrl('/profiles/*', fc.stringMatching(/^\w{3,21}$/)),
@@ -90,6 +108,7 @@ const ENDPOINTS = {
     url: buildItemUrl('/media/*', fc.constant('a'.repeat(5000))),
   },
   'GET /articles/{id}': {url: buildItemUrl('/articles/*')},
+  'GET /invitations/{id}': {url: buildItemUrl('/invitations/*')},
   'GET /devices/{deviceId}/notifications': {
     url: buildItemUrl('/devices/*/notifications'),
   },

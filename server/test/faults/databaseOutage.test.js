@@ -37,7 +37,7 @@ describe('a database outage', {timeout: 120_000}, () => {
       interruptOperation: proxy.dropConnections,
     });
 
-  it('answers only 200 and 503 when connections drop under load', async () => {
+  it('responds only with 200 and 503 when connections drop under load', async () => {
     const responses = await dropConnectionsAt('content_versions', () =>
       Promise.all(Array.from({length: 50}, () => client.get(UNCACHED_URL))),
     );
@@ -56,7 +56,7 @@ describe('a database outage', {timeout: 120_000}, () => {
     assert.deepEqual(await fetchItems(server, '/newsletters?lang=en'), []);
   });
 
-  it('answers 503 from /health when the database refuses connections', async () => {
+  it('responds with 503 from /health when the database rejects connections', async () => {
     proxy.stop();
 
     assertProblem(await client.get('/health'), {
@@ -65,7 +65,7 @@ describe('a database outage', {timeout: 120_000}, () => {
     });
   });
 
-  it("answers 503 before the app's timeout when the database stops answering", async () => {
+  it("responds with 503 before the app's timeout when the database is unresponsive", async () => {
     proxy.isUnresponsive = true;
 
     // One request uses the open connection; the other has to open a new one.
@@ -79,7 +79,7 @@ describe('a database outage', {timeout: 120_000}, () => {
     );
   });
 
-  it('recovers when the database answers again', async () => {
+  it('recovers when the database responds again', async () => {
     proxy.isUnresponsive = true;
     await client.get('/health').expect(503);
 
