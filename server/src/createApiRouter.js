@@ -33,11 +33,11 @@ const requireRevalidation = (request, response, next) => {
 /**
  * The app's operations of openapi.yaml.
  *
- * @param {import('./createApp.js').Dependencies & {responseCache: object}} dependencies
+ * @param {import('./createApp.js').RouterDependencies} dependencies
  */
 export const createApiRouter = dependencies => {
   const router = express.Router();
-  router.use(express.json({limit: '16kb'}));
+  router.use('/devices', express.json({limit: '16kb'}));
   router.use(validateRequest);
   router.use(requireRevalidation);
 

@@ -10,13 +10,12 @@ import {createRateLimiter} from './middleware/rateLimiter.js';
 import {createRequestLogger} from './middleware/requestLogger.js';
 import {createResponseCache} from './middleware/responseCache.js';
 import {createMediaRouter} from './resources/media/routes.js';
+import {createArticlePageRouter} from './resources/publicPages/articleRoutes.js';
 import {createAssociationRouter} from './resources/publicPages/associationRoutes.js';
 import {createPublicErrorHandler} from './resources/publicPages/errorPages.js';
+import {createEventPageRouter} from './resources/publicPages/eventRoutes.js';
 import {PUBLIC_STATIC_DIRECTORY} from './resources/publicPages/rendering.js';
-import {
-  createPublicPageRouter,
-  PUBLIC_PAGE_PATHS,
-} from './resources/publicPages/routes.js';
+import {PUBLIC_PAGE_PATHS} from './resources/publicPages/sharedPage.js';
 
 /**
  * @typedef {object} Dependencies
@@ -66,7 +65,8 @@ export const createApp = dependencies => {
   app.use(createRateLimiter(config.rateLimitPerMinute));
   app.use('/media', createMediaRouter(dependencies));
   app.use('/.well-known', createAssociationRouter(dependencies));
-  app.use(createPublicPageRouter(routerDependencies));
+  app.use('/articles', createArticlePageRouter(routerDependencies));
+  app.use('/invitations', createEventPageRouter(routerDependencies));
   app.use(PUBLIC_PAGE_PATHS, createPublicErrorHandler(dependencies));
   app.use(
     '/admin',

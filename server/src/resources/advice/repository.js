@@ -2,17 +2,18 @@ import {ID_PATTERN} from '../../apiSpec.js';
 import {selectIsoTime} from '../../db/selectIsoTime.js';
 import {listPublishedVersions} from '../contentItems/publishedRepository.js';
 
-const SELECT_ENTRIES = `
-  SELECT id, lang, fields ->> 'question' AS question, fields ->> 'answer' AS answer,
-    ${selectIsoTime('published_at')} AS "publishedAt"
-  FROM content_versions version`;
+const ENTRY_COLUMNS = `
+  id, lang, fields ->> 'question' AS question, fields ->> 'answer' AS answer,
+  ${selectIsoTime('published_at')} AS "publishedAt"`;
+
+/** @type {import('../contentItems/publishedRepository.js').PublishedList} */
+const ADVICE_LIST = {
+  type: 'advice',
+  selectSql: `SELECT ${ENTRY_COLUMNS}`,
+};
 
 export const listPublishedAdvice = (pool, query) =>
-  listPublishedVersions(
-    pool,
-    {type: 'advice', selectSql: SELECT_ENTRIES},
-    query,
-  );
+  listPublishedVersions(pool, ADVICE_LIST, query);
 
 /** `id` identifies one language version. */
 export const findPublishedAdviceEntry = async (pool, {id, now}) => {
@@ -21,7 +22,8 @@ export const findPublishedAdviceEntry = async (pool, {id, now}) => {
   }
   const {rows} = await pool.query({
     name: 'findPublishedAdviceEntry',
-    text: `${SELECT_ENTRIES}
+    text: `
+      SELECT ${ENTRY_COLUMNS} FROM content_versions
       WHERE id = $1 AND type = 'advice' AND is_ready AND published_at <= $2`,
     values: [id, now],
   });

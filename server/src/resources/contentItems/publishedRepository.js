@@ -17,7 +17,8 @@ const COMMON_FILTERS = {
  *
  * @typedef {object} PublishedList
  * @property {string} type
- * @property {string} selectSql A SELECT without WHERE, from `content_versions version`.
+ * @property {string} selectSql Selects the API's item for the content_versions row
+ *   `version`. It runs only for the rows of the page.
  * @property {Record<string, (placeholder: string) => string>} [filters] The type's own
  *   SQL conditions. Each applies when the query has a value of its name.
  */
@@ -41,13 +42,17 @@ export const listPublishedVersions = async (pool, list, query) => {
     // One prepared statement for each combination of filters.
     name: [list.type, ...filterNames].join(' '),
     text: `
-      ${list.selectSql}
-      WHERE version.type = '${list.type}' AND version.is_ready AND version.lang = $1
-        AND (version.published_at, version.id) < ($2, $3)
+      SELECT (SELECT to_json(entry) FROM (${list.selectSql}) entry) AS entry
+      FROM content_versions version
+      WHERE type = '${list.type}' AND is_ready AND lang = $1
+        AND (published_at, id) < ($2, $3)
         ${conditions.join(' ')}
-      ORDER BY version.published_at DESC, version.id DESC
+      ORDER BY published_at DESC, id DESC
       ${buildPageLimit('$4')}`,
     values: [...values, ...filterNames.map(name => query[name])],
   });
-  return buildPage(rows, limit);
+  return buildPage(
+    rows.map(({entry}) => entry),
+    limit,
+  );
 };

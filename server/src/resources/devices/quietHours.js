@@ -1,8 +1,16 @@
+import {LRUCache} from 'lru-cache';
 import {DateTime} from 'luxon';
 
 // A phone without a named zone reports "GMT+01:00" on Android and "GMT+0100" on iOS.
 const OFFSET_PATTERN =
   /^(?:GMT|UTC)?(?<hours>[+-][01]?\d)(?::?(?<minutes>[0-5]\d))?$/;
+
+// Constructing a formatter costs more than the rest of a registration.
+const canonicalNames = new LRUCache({
+  max: 1000,
+  memoMethod: timeZone =>
+    new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone,
+});
 
 /** Returns the name by which luxon knows `timeZone`, or undefined when it is unknown. */
 export const canonicalizeTimeZone = timeZone => {
@@ -11,7 +19,7 @@ export const canonicalizeTimeZone = timeZone => {
     return `UTC${offset.hours}:${offset.minutes ?? '00'}`;
   }
   try {
-    return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+    return canonicalNames.memo(timeZone);
   } catch {
     return undefined;
   }

@@ -60,6 +60,10 @@ export const deleteExpiredDevices = async (pool, now) => {
 
 /** Returns the device's quiet hours and due notifications, or undefined if it is unregistered. */
 export const findDeviceWithNotifications = async (pool, {id, now}) => {
+  // The subquery lets PostgreSQL reuse its plan, as in buildPageLimit.
+  const dueNotificationsSql = selectDueNotifications(
+    '(SELECT $2::timestamptz)',
+  );
   const {rows} = await pool.query({
     name: 'findDeviceWithNotifications',
     text: `
@@ -67,7 +71,7 @@ export const findDeviceWithNotifications = async (pool, {id, now}) => {
         to_char(quiet_start, 'HH24:MI') AS "quietStart",
         to_char(quiet_end, 'HH24:MI') AS "quietEnd",
         last_contact_at > $2::timestamptz - interval '1 day' AS "hasRecentContact",
-        to_json(ARRAY(${selectDueNotifications('$2')})) AS notifications
+        to_json(ARRAY(${dueNotificationsSql})) AS notifications
       FROM devices reader
       WHERE reader.id = $1`,
     values: [id, now],

@@ -5,23 +5,23 @@ import {
   listPublishedVersions,
 } from '../contentItems/publishedRepository.js';
 
-const SUMMARY_COLUMNS = `
-  version.id, lang, title, summary AS excerpt, topic,
-  ${selectIsoTime('version.published_at')} AS "publishedAt",
-  ${selectIsoTime('item.updated_at')} AS "updatedAt",
-  cover.path AS "coverUrl", cover.display_path AS "coverDisplayUrl",
-  cover.thumbnail_path AS "thumbnailUrl"`;
-
-const VERSIONS_WITH_COVER = `
-  content_versions version
-  JOIN newsletters USING (item_id)
+const SELECT_SUMMARY = `
+  SELECT version.id, lang, title, summary AS excerpt, topic,
+    ${selectIsoTime('version.published_at')} AS "publishedAt",
+    ${selectIsoTime('item.updated_at')} AS "updatedAt",
+    cover.path AS "coverUrl", cover.display_path AS "coverDisplayUrl",
+    cover.thumbnail_path AS "thumbnailUrl"
+  FROM newsletters
   JOIN content_items item ON item.id = item_id
-  LEFT JOIN media cover ON cover.path = newsletters.cover_path`;
+  LEFT JOIN media cover ON cover.path = cover_path
+  WHERE item.id = version.item_id`;
+
+const VERSIONS_WITH_SUMMARY = `content_versions version, LATERAL (${SELECT_SUMMARY}) newsletter`;
 
 /** @type {import('../contentItems/publishedRepository.js').PublishedList} */
 const NEWSLETTER_LIST = {
   type: 'newsletter',
-  selectSql: `SELECT ${SUMMARY_COLUMNS} FROM ${VERSIONS_WITH_COVER}`,
+  selectSql: SELECT_SUMMARY,
   filters: {topic: placeholder => `topic = ${placeholder}`},
 };
 
@@ -33,8 +33,8 @@ export const findPublishedSummaries = async (pool, {ids, searchTerms, now}) => {
   const {rows} = await pool.query({
     name: 'findPublishedSummaries',
     text: `
-      SELECT ${SUMMARY_COLUMNS}
-      FROM ${VERSIONS_WITH_COVER}
+      SELECT newsletter.*
+      FROM ${VERSIONS_WITH_SUMMARY}
       WHERE version.id = ANY ($1) AND is_ready AND version.published_at <= $2
         AND ${buildSearchCondition('$3')}
       ORDER BY version.published_at DESC, version.id DESC`,
@@ -51,7 +51,7 @@ export const findPublishedNewsletter = async (pool, {id, now}) => {
   const {rows} = await pool.query({
     name: 'findPublishedNewsletter',
     text: `
-      SELECT ${SUMMARY_COLUMNS},
+      SELECT newsletter.*,
         fields ->> 'bodyMarkdown' AS "bodyMarkdown",
         ARRAY(
           SELECT target FROM unnest(media_paths) target WHERE target LIKE '%.mp4'
@@ -61,7 +61,7 @@ export const findPublishedNewsletter = async (pool, {id, now}) => {
             'url', path, 'displayUrl', display_path, 'width', width, 'height', height)
           FROM media WHERE path = ANY (media_paths)
         )) AS media
-      FROM ${VERSIONS_WITH_COVER}
+      FROM ${VERSIONS_WITH_SUMMARY}
       WHERE version.id = $1 AND is_ready AND version.published_at <= $2`,
     values: [id, now],
   });
@@ -73,14 +73,19 @@ export const listPublishedTopics = async (pool, {lang, now}) => {
   const {rows} = await pool.query({
     name: 'listPublishedTopics',
     text: `
+      WITH version AS NOT MATERIALIZED (
+        SELECT * FROM content_versions
+        WHERE type = 'newsletter' AND is_ready AND lang = $1 AND published_at <= $2
+      )
       SELECT topic, count(*)::integer AS "articleCount",
-        (array_agg(cover.thumbnail_path ORDER BY version.published_at DESC)
-          FILTER (WHERE cover.path IS NOT NULL))[1] AS "thumbnailUrl"
-      FROM ${VERSIONS_WITH_COVER}
-      WHERE version.type = 'newsletter' AND is_ready AND lang = $1
-        AND version.published_at <= $2 AND topic <> ''
+        (SELECT thumbnail_path
+         FROM version JOIN newsletters USING (item_id) JOIN media ON path = cover_path
+         WHERE topic = counted.topic
+         ORDER BY published_at DESC LIMIT 1) AS "thumbnailUrl"
+      FROM version counted
+      WHERE topic <> ''
       GROUP BY topic
-      ORDER BY max(version.published_at) DESC, topic`,
+      ORDER BY max(published_at) DESC, topic`,
     values: [lang, now],
   });
   return rows;

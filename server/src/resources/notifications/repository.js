@@ -38,15 +38,15 @@ export const selectNotificationState = nowPlaceholder => `
        ELSE 'sent' END`;
 
 /** Selects the notifications of the last 7 days for the device row `reader`, oldest first. */
-export const selectDueNotifications = nowPlaceholder => `
+export const selectDueNotifications = nowSql => `
   SELECT json_build_object(
     'id', notifications.id, 'topic', topic, 'contentId', content.id,
     'title', title, 'body', body)
   FROM notifications JOIN content_items item ON item.id = item_id, ${NOTIFICATION_CONTENT}
   WHERE NOT is_withdrawn
-    AND send_at BETWEEN ${nowPlaceholder}::timestamptz - interval '168 hours' AND ${nowPlaceholder}
+    AND send_at BETWEEN ${nowSql} - interval '168 hours' AND ${nowSql}
     AND send_at >= (reader.subscriptions ->> topic)::timestamptz
-    AND expires_at > ${nowPlaceholder}
+    AND expires_at > ${nowSql}
   ORDER BY send_at, notifications.id`;
 
 /**

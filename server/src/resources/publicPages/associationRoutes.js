@@ -1,6 +1,6 @@
 import {Router} from 'express';
 import {rejectUnknownPath} from '../../middleware/errorHandler.js';
-import {PUBLIC_PAGE_PATHS} from './routes.js';
+import {PUBLIC_PAGE_PATHS} from './sharedPage.js';
 
 const APPLICATION_ID = 'app.tilia.members';
 
