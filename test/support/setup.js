@@ -34,6 +34,8 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // React Native's mocks record their arguments, which would retain each test's whole app.
+  jest.clearAllMocks();
   if (loggedErrors.length > 0) {
     throw new Error(`The test called console.error:\n${loggedErrors[0]}`);
   }
