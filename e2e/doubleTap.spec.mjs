@@ -44,6 +44,22 @@ test('a double tap on Back closes one screen', async ({app, page}) => {
   await expect(page.getByRole('heading', {name: 'More'})).toBeVisible();
 });
 
+test('a double tap on Close leaves the photo and keeps the article', async ({
+  app,
+  page,
+}) => {
+  const cover = page
+    .getByRole('button', {name: app.strings.media.enlargePhoto})
+    .first();
+  await app.launch();
+  await app.openListItem(0);
+  await cover.click();
+
+  await doubleTap(page.getByRole('button', {name: 'Close', exact: true}));
+
+  await expect(cover).toBeVisible();
+});
+
 test('a double tap on "Aa" selects the large font', async ({app, page}) => {
   await app.launch();
   await app.openMoreEntry('Advice');

@@ -1,6 +1,7 @@
 // Phones hold data in this format, so later releases must open it. Never edit the fixture.
 import {screen} from '@testing-library/react-native';
 import {setUpTestApp} from '../../../../test/support/testApp';
+import {waitUntil} from '../../../../test/support/time';
 import {
   findText,
   openTab,
@@ -52,4 +53,11 @@ it('opens the notification preferences', () => {
   expect(selectNotificationPrefs(app.store.getState())).toEqual(
     slices.notifications.prefs,
   );
+});
+
+it('updates the stored registration without deleting it first', async () => {
+  await app.setAirplaneMode(false);
+
+  await waitUntil(() => expect(app.backend.prefsByDeviceId.size).toBe(1));
+  expect(app.backend.requests).not.toContain('DELETE /devices/device-0001');
 });
