@@ -13,17 +13,15 @@ import StudioCard from '../card/StudioCard';
 const SAMPLES = [
   {
     type: 'business',
-    style: 'light',
     size: 112,
     transform: [{translateX: -94}, {translateY: 12}, {rotate: '-8deg'}],
   },
   {
     type: 'invitation',
-    style: 'dark',
     size: 112,
     transform: [{translateX: 94}, {translateY: 12}, {rotate: '8deg'}],
   },
-  {type: 'invitation', style: 'light', size: 136, transform: []},
+  {type: 'invitation', size: 136, transform: []},
 ];
 
 /** The artwork of an empty My cards: real designs, without a member, before an arch. */
@@ -32,6 +30,7 @@ const SampleCards = () => {
   const {colors} = useTheme();
   const content = {
     ...buildCardLink({config: useConfig()}),
+    style: 'light',
     format: 'square',
     lang: i18n.language,
     message: '',
@@ -44,12 +43,9 @@ const SampleCards = () => {
     <View aria-hidden style={styles.artwork}>
       <ArchFrame width={196} height={232} color={colors.secondaryContainer} />
       <LeafMark size={40} fill={colors.secondary} style={styles.leaf} />
-      {SAMPLES.map(({size, transform, ...design}, index) => (
+      {SAMPLES.map(({type, size, transform}, index) => (
         <Card key={index} corner="md" style={[styles.card, {transform}]}>
-          <StudioCard
-            card={{...content, ...design}}
-            scale={size / CARD_WIDTH}
-          />
+          <StudioCard card={{...content, type}} scale={size / CARD_WIDTH} />
         </Card>
       ))}
     </View>

@@ -46,6 +46,7 @@ const AdjustPhotoScreen = ({navigation, route}) => {
         <RoundButton
           label={t('studio.photo.removeLabel')}
           icon="trash-can-outline"
+          isRepeatable={false}
           onPress={() => applyAndClose(removePhoto())}
         />
       }>

@@ -6,6 +6,7 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
+import {CARD_PALETTES} from '../card/cardTokens';
 import {getPhotoBounds, MAX_ZOOM} from '../card/photoGeometry';
 import FrameMask from './FrameMask';
 
@@ -76,7 +77,7 @@ const CropStage = ({uri, crop, frame, onMove, onZoom, onError}) => {
 };
 
 const styles = StyleSheet.create({
-  stage: {overflow: 'hidden'},
+  stage: {overflow: 'hidden', backgroundColor: CARD_PALETTES.dark.background},
   photo: {position: 'absolute', transformOrigin: 'top left'},
 });
 

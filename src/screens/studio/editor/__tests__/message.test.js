@@ -50,6 +50,14 @@ describe('the message', () => {
     expect(getExportButton()).toBeDisabled();
   });
 
+  it('keeps its line breaks on the card', async () => {
+    await typeMessage('Lipová 12\n555 010 482');
+
+    expect(queryCardText(/^Lipová/).children).toEqual([
+      'Lipová 12\n555 010 482',
+    ]);
+  });
+
   it('shows markup as it was typed', async () => {
     await typeMessage('<accent>{{id}}');
 

@@ -5,14 +5,20 @@ import Touchable from '../../../../components/Touchable';
 import {CORNER, SPACE} from '../../../../constants/tokens';
 import {useThemedStyles} from '../../../../hooks/useThemedStyles';
 
-const EventOption = ({leading, title, detail, isSelected, onPress}) => {
+const EventOption = ({
+  leading,
+  title,
+  detail,
+  isSelected,
+  ...touchableProps
+}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       hitSlop={0}
-      onPress={onPress}
+      {...touchableProps}
       style={[styles.option, isSelected && styles.selected]}>
       <View style={styles.leading}>{leading}</View>
       <View style={styles.texts}>

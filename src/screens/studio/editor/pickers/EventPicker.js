@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import Button from '../../../../components/Button';
-import DateArch from '../../../../components/DateArch';
 import Icon from '../../../../components/Icon';
 import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
 import {CORNER, SPACE} from '../../../../constants/tokens';
-import {useDateFormatter} from '../../../../hooks/useDateFormatter';
 import EventOption from './EventOption';
+import UpcomingEvent from './UpcomingEvent';
 import {useUpcomingEvents} from './useUpcomingEvents';
 
 const MAX_HEIGHT_RATIO = 0.62;
@@ -50,7 +49,6 @@ const EmptyListStatus = ({list}) => {
 const EventPicker = ({selectedId, cardLanguage, onSelect}) => {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const {formatTimeRange} = useDateFormatter();
   const list = useUpcomingEvents(cardLanguage);
 
   return (
@@ -64,17 +62,9 @@ const EventPicker = ({selectedId, cardLanguage, onSelect}) => {
         <EmptyListStatus list={list} />
       )}
       {list.items.map(event => (
-        <EventOption
+        <UpcomingEvent
           key={event.id}
-          leading={
-            <DateArch
-              time={event.startsAt}
-              isFilled={event.id === selectedId}
-              isSmall
-            />
-          }
-          title={event.title}
-          detail={`${formatTimeRange(event.startsAt, event.endsAt)} · ${event.location ?? t('calendar.online')}`}
+          event={event}
           isSelected={event.id === selectedId}
           onPress={() => onSelect(event)}
         />
