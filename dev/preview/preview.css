@@ -33,6 +33,11 @@ body {
   padding-left: 1px;
 }
 
+/* Chromium would round each glyph's width to a pixel, which cards do not measure. */
+[data-testid='card-text'] {
+  text-rendering: geometricPrecision;
+}
+
 /* In a desktop window, the document is the size of a phone. */
 @media (min-width: 600px) {
   html {
