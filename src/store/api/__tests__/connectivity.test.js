@@ -1,5 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
-import {buildNewsletter, buildProduct} from '../../../../test/support/builders';
+import {
+  buildNewsletter,
+  buildTestimonial,
+} from '../../../../test/support/builders';
 import {listImageUrls} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime, waitUntil} from '../../../../test/support/time';
@@ -53,12 +56,12 @@ it('notices on foreground a connection that was lost in the background', async (
 });
 
 it('loads a failed thumbnail again on Retry after an outage', async () => {
-  app.backend.content.products = [
-    buildProduct({name: 'Tea', thumbnailUrl: '/media/small.jpg'}),
+  app.backend.content.testimonials = [
+    buildTestimonial(),
+    buildTestimonial({text: 'With a photo', thumbnailUrl: '/media/small.jpg'}),
   ];
   await openTab('Testimonials');
-  await findText('Tea');
-  await findText('No experiences yet');
+  await findText('“With a photo”');
   await stopServer();
   await act(async () => screen.UNSAFE_getByType('Image').props.onError());
   app.backend.isOffline = false;
