@@ -83,7 +83,7 @@ describe('untrusted input', () => {
   it('stays text on every page that shows it', async () => {
     for (const url of await createRecordUrls(server, 'get', MARKUP)) {
       const {$, status} = await browser.openPage(
-        `${url}?q=${encodeURIComponent(MARKUP)}`,
+        `${url}?lang=de&q=${encodeURIComponent(MARKUP)}`,
       );
 
       assert.ok(status < 400, url);

@@ -36,7 +36,11 @@ const getOriginalRevision = (request, {lang, storedItem, base}) => {
 };
 
 const buildRequestedUnits = (request, {storedItem, getBase}) => {
-  const shared = {...getBase(SHARED_UNIT), ...request.shared};
+  const shared = {
+    ...storedItem.shared,
+    ...getBase(SHARED_UNIT),
+    ...request.shared,
+  };
   const originalRevision = getOriginalRevision(request, {
     lang: shared.originalLang,
     storedItem,
