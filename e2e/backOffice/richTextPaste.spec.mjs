@@ -43,6 +43,27 @@ for (const [description, [html, expectedMarkdown]] of Object.entries(
   });
 }
 
+test('pastes what the browser copied from a styled page', async ({
+  editor,
+  backOffice,
+}) => {
+  const page = await backOffice.page.context().newPage();
+  await page.setContent(`
+    <style>body {color: teal; font: 20px serif} .name {font-weight: 600}</style>
+    <h1>Teas</h1>
+    <p>Try <span class="name">linden</span> from our <a href="https://example.com/teas">shop</a> today.</p>
+    <ul><li>Code <code>TEA10</code></li><li>Free honey</li></ul>
+    <pre>Linden Street 4\nPrague</pre>`);
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.press('ControlOrMeta+c');
+
+  await editor.text.press('ControlOrMeta+v');
+
+  await expect(editor.markdown).toHaveValue(
+    '## Teas\n\nTry **linden** from our [shop](https://example.com/teas) today.\n\n- Code TEA10\n- Free honey\n\nLinden Street 4\nPrague',
+  );
+});
+
 test('paragraphs that are pasted into a cell stay in it', async ({
   editor,
   backOffice,

@@ -9,8 +9,8 @@ import {serializeDocument} from 'richText/serializeDocument.js';
 import {createClipboardPlugin} from './clipboard.js';
 import {KEYMAPS} from './keymaps.js';
 import {limitsPlugin} from './limitsPlugin.js';
-import {MediaView} from './MediaView.js';
 import {blockSavingDuringUploads} from './mediaUploads.js';
+import {MediaView} from './MediaView.js';
 import {showNotice} from './notice.js';
 import {createToolbarPlugin} from './toolbar.js';
 

@@ -1,6 +1,6 @@
 export const getField = view => view.dom.closest('[data-rich-text]');
 
-/** Shows `message` under the text until the next edit. An empty one hides it. */
+/** Shows `message` above the text until the next edit. An empty one hides it. */
 export const showNotice = (view, message) => {
   getField(view).querySelector('[data-notice]').textContent = message;
 };

@@ -1,4 +1,10 @@
-import {HEADINGS, readStyle, renameElement, wrapNode} from './elements.js';
+import {
+  HEADINGS,
+  readStyle,
+  renameElement,
+  unwrapElement,
+  wrapNode,
+} from './elements.js';
 import {normalizeEmphasis} from './emphasis.js';
 import {normalizeLists} from './lists.js';
 import {normalizePictures} from './pictures.js';
@@ -41,6 +47,16 @@ const convertStyledParagraphs = body => {
     'p.MsoQuote, p.MsoIntenseQuote',
   )) {
     wrapNode(element, 'blockquote');
+  }
+};
+
+// The toolbar could not turn code off again.
+const convertCodeToText = body => {
+  body.querySelectorAll('code').forEach(unwrapElement);
+  for (const element of body.querySelectorAll('pre')) {
+    const text = element.textContent;
+    // The setter of `innerText` writes a <br> for each line break.
+    renameElement(element, 'p').innerText = text;
   }
 };
 
@@ -101,6 +117,7 @@ export const normalizePastedHtml = (html, {canUpload}) => {
   }
   removeNonContent(body);
   convertStyledParagraphs(body);
+  convertCodeToText(body);
   normalizeLists(body);
   normalizeEmphasis(body);
   resolveRedirects(body);
