@@ -208,3 +208,11 @@
     display: none;
   }
 }
+
+@container rich-text (width < 26rem) {
+  .table-actions .text-button {
+    gap: 0;
+    padding-inline: 3px;
+    font-size: 0.75rem;
+  }
+}
