@@ -7,7 +7,7 @@ export const showUploadProgress = (element, {fileName, onCancel}) => {
   const [label, progressBar, cancelButton] = indicator.children;
   cancelButton.addEventListener('click', onCancel);
   // The form around `element` may be inert while it is submitted.
-  element.closest('dialog, main').append(indicator);
+  element.closest('.media-picker, dialog, main').append(indicator);
 
   const setLabel = text => {
     // A screen reader announces every assignment.

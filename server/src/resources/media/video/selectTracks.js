@@ -1,4 +1,3 @@
-import {EncodedPacketSink} from 'mediabunny';
 import {VIDEO_EXPORT_HINT} from '../formats.js';
 import {
   createCorruptFileError,
