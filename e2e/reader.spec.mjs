@@ -1,3 +1,4 @@
+import {scrollArticle} from './support/articles.mjs';
 import {expect, test} from './support/fixtures.mjs';
 
 const ARTICLE_TITLE = 'Ten days in June';
@@ -45,6 +46,36 @@ test.describe('a downloaded article in airplane mode', () => {
 
     await expect(app.getText('Connect to read')).toBeVisible();
   });
+});
+
+test('a saved article opens in airplane mode', async ({app}) => {
+  await app.pressButton('Save for later');
+  await app.getText('Read it offline until').waitFor();
+  await app.goBack();
+  await app.setAirplaneMode(true);
+
+  await app.pressRow(ARTICLE_TITLE);
+
+  await expect(app.getText(ARTICLE_TEXT)).toBeVisible();
+});
+
+test('Read next opens another article', async ({app, page}) => {
+  await scrollArticle({app, page}, 1);
+
+  await app.pressRow('The slow art');
+
+  await expect(page.getByRole('heading', {name: 'The slow art'})).toBeVisible();
+});
+
+test('Undo restores a deleted download', async ({app}) => {
+  await app.pressButton('Download');
+  await app.goBack();
+  await app.openMoreEntry('Downloaded articles');
+  await app.pressRow(`Delete “${ARTICLE_TITLE}`);
+
+  await app.pressButton('Undo');
+
+  await expect(app.getText(ARTICLE_TITLE)).toBeVisible();
 });
 
 test.describe('after two presses on "Aa"', () => {

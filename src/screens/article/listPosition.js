@@ -2,6 +2,8 @@
 
 // An article is finished when its end has risen to this part of the list's height.
 const FINISH_LINE_FRACTION = 0.7;
+// Scroll offsets are rounded to device pixels.
+const END_TOLERANCE = 1;
 
 /** Returns the part of the article that has been read, from 0 to 1. */
 export const calculateProgress = (list, {offset, maxOffset}) => {
@@ -14,11 +16,16 @@ export const calculateProgress = (list, {offset, maxOffset}) => {
 };
 
 /**
- * Returns the anchor of the point that is `y` below the top of the content.
+ * Returns the anchor of the point that is `topInset` below the top of the list.
+ * It is null at either end, so a finished article opens at its start again.
  *
- * @returns {import('../../store/articles/readingSlice').Anchor}
+ * @returns {import('../../store/articles/readingSlice').Anchor | null}
  */
-export const findAnchor = (list, y) => {
+export const findAnchor = (list, {offset, maxOffset, topInset}) => {
+  if (offset <= 0 || offset >= maxOffset - END_TOLERANCE) {
+    return null;
+  }
+  const y = offset + topInset;
   let blockIndex = Math.max(list.getFirstVisibleIndex(), 0);
   while (list.getLayout(blockIndex + 1)?.y <= y) {
     blockIndex += 1;
@@ -31,18 +38,16 @@ export const findAnchor = (list, y) => {
   };
 };
 
-/** Scrolls the point of `anchor` to `topInset` below the top of the list. */
-export const scrollToAnchor = (list, anchor, topInset) => {
-  const {blockKey, blockIndex, blockFraction} = anchor;
-  const blocks = list.props.data;
+export const findBlockIndex = (blocks, {blockKey, blockIndex}) => {
   const keyIndex = blocks.findIndex(({key}) => key === blockKey);
-  // The block's height is unknown until it renders. `viewPosition` aligns a
-  // fraction of the block with that fraction of the list, and `viewOffset`
-  // moves that point to `topInset`.
-  list.scrollToIndex({
-    index: keyIndex >= 0 ? keyIndex : Math.min(blockIndex, blocks.length - 1),
-    viewPosition: blockFraction,
-    viewOffset: list.getWindowSize().height * blockFraction - topInset,
-    animated: false,
-  });
+  return keyIndex >= 0 ? keyIndex : Math.min(blockIndex, blocks.length - 1);
+};
+
+/**
+ * Returns the `y` of the anchor's block, and the `viewOffset` from there that
+ * puts the anchor's point `topInset` below the top of the list.
+ */
+export const measureAnchor = (list, anchor, topInset) => {
+  const {y, height} = list.getLayout(findBlockIndex(list.props.data, anchor));
+  return {y, viewOffset: height * anchor.blockFraction - topInset};
 };

@@ -7,11 +7,36 @@ import {
   selectPosition,
 } from '../../store/articles/readingSlice';
 import {selectFontSize} from '../../store/settingsSlice';
-import {calculateProgress, findAnchor, scrollToAnchor} from './listPosition';
+import {
+  calculateProgress,
+  findAnchor,
+  findBlockIndex,
+  measureAnchor,
+} from './listPosition';
 
 const RECORD_DEBOUNCE_MS = 300;
-// Scroll offsets are rounded to device pixels.
-const END_TOLERANCE = 1;
+// While FlashList measures the blocks above, its own correction can undo the first.
+const REALIGN_DELAYS_MS = [0, 250];
+
+/** Returns the props that make a FlashList mount at `anchor`, or undefined without one. */
+const useInitialScrollProps = ({listRef, blocks, anchor, topInset}) => {
+  const [viewOffset, setViewOffset] = useState();
+  if (!anchor) {
+    return undefined;
+  }
+  return {
+    initialScrollIndex: findBlockIndex(blocks, anchor),
+    initialScrollIndexParams: {viewOffset},
+    // The block's height is known after the first layout, which precedes painting.
+    onCommitLayoutEffect: () => {
+      if (viewOffset === undefined) {
+        setViewOffset(
+          measureAnchor(listRef.current, anchor, topInset).viewOffset,
+        );
+      }
+    },
+  };
+};
 
 /**
  * Records the reading position while the list scrolls. Returns to it when the
@@ -20,19 +45,41 @@ const END_TOLERANCE = 1;
  * @param {object} options
  * @param {number} options.topInset The height of the toolbar that covers the list.
  */
-export const useReadingPosition = ({id, newsletter, body, topInset}) => {
+export const useReadingPosition = ({
+  id,
+  newsletter,
+  body,
+  blocks,
+  topInset,
+}) => {
   const store = useStore();
   const fontSize = useSelector(selectFontSize);
   const listRef = useRef(null);
-  const anchorRef = useRef(selectPosition(store.getState(), id)?.anchor);
+  const [storedAnchor] = useState(
+    () => selectPosition(store.getState(), id)?.anchor,
+  );
+  const anchorRef = useRef(null);
+  const initialScrollProps = useInitialScrollProps({
+    listRef,
+    blocks,
+    anchor: body && storedAnchor,
+    topInset,
+  });
   const [animatedProgress] = useState(() => new Animated.Value(0));
 
+  // It measures when it runs, since a fast scroll ends among blocks of estimated height.
   const recordPosition = useMemo(
     () =>
-      debounce(
-        position => store.dispatch(positionRecorded(position)),
-        RECORD_DEBOUNCE_MS,
-      ),
+      debounce((list, scroll, article) => {
+        anchorRef.current = findAnchor(list, scroll);
+        store.dispatch(
+          positionRecorded({
+            ...article,
+            anchor: anchorRef.current,
+            progress: calculateProgress(list, scroll),
+          }),
+        );
+      }, RECORD_DEBOUNCE_MS),
     [store],
   );
   useEffect(() => () => recordPosition.flush(), [recordPosition]);
@@ -40,34 +87,37 @@ export const useReadingPosition = ({id, newsletter, body, topInset}) => {
   useLayoutEffect(() => {
     // The new layout causes scroll events, which replace anchorRef.current.
     const anchor = anchorRef.current;
-    if (body && anchor) {
-      const frameId = requestAnimationFrame(() =>
-        scrollToAnchor(listRef.current, anchor, topInset),
-      );
-      return () => cancelAnimationFrame(frameId);
+    if (!anchor) {
+      return;
     }
-  }, [body, fontSize, topInset]);
+    const scrollToAnchor = () => {
+      const list = listRef.current;
+      const {y, viewOffset} = measureAnchor(list, anchor, topInset);
+      list.scrollToOffset({offset: y + viewOffset, animated: false});
+    };
+    const timers = REALIGN_DELAYS_MS.map(delayMs =>
+      setTimeout(scrollToAnchor, delayMs),
+    );
+    return () => timers.forEach(timer => clearTimeout(timer));
+  }, [blocks, fontSize, topInset]);
 
   const handleScroll = ({contentOffset, contentSize, layoutMeasurement}) => {
     if (!body) {
       return;
     }
-    const offset = contentOffset.y;
-    const maxOffset = contentSize.height - layoutMeasurement.height;
-    const progress = calculateProgress(listRef.current, {offset, maxOffset});
-    // An article that is left at its very end opens at its start again.
-    const isInside = offset > 0 && offset < maxOffset - END_TOLERANCE;
-    anchorRef.current = isInside
-      ? findAnchor(listRef.current, offset + topInset)
-      : null;
-    animatedProgress.setValue(progress);
-    recordPosition({
+    const list = listRef.current;
+    const scroll = {
+      offset: contentOffset.y,
+      maxOffset: contentSize.height - layoutMeasurement.height,
+      topInset,
+    };
+    anchorRef.current = findAnchor(list, scroll);
+    animatedProgress.setValue(calculateProgress(list, scroll));
+    recordPosition(list, scroll, {
       newsletter,
-      anchor: anchorRef.current,
-      progress,
       readingMinutes: body.readingMinutes,
     });
   };
 
-  return {listRef, animatedProgress, handleScroll};
+  return {listRef, animatedProgress, initialScrollProps, handleScroll};
 };

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import EmptyState from '../../components/EmptyState';
 import StackScreen from '../../components/StackScreen';
 import {SPACE} from '../../constants/tokens';
@@ -14,7 +15,6 @@ import {useReadNewsAction} from '../../hooks/useReadNewsAction';
 import {useUnexpiredDownloads} from '../../hooks/useUnexpiredDownloads';
 import {deleteDownloads} from '../../store/articles/downloadThunks';
 import {countDaysLeft} from '../../utils/downloadExpiry';
-import DeleteAllDialog from './components/DeleteAllDialog';
 import DownloadRow from './components/DownloadRow';
 import {useDeleteWithUndo} from './useDeleteWithUndo';
 
@@ -77,8 +77,11 @@ const DownloadsScreen = () => {
           }}
         />
       )}
-      <DeleteAllDialog
+      <ConfirmDialog
         isVisible={isConfirming}
+        title={t('downloads.confirmTitle')}
+        text={t('downloads.confirmText')}
+        confirmLabel={t('downloads.confirm')}
         onConfirm={deleteAll}
         onCancel={() => setIsConfirming(false)}
       />

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {
   launchAndDownload,
   launchAndSave,
@@ -62,6 +63,16 @@ it('opens a download before a slow server responds', async () => {
   await pressButton('Harvest');
 
   expect(await findText('Body text')).toBeOnTheScreen();
+});
+
+it('caches the thumbnail that News shows offline', async () => {
+  const prefetchImage = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+
+  await launchAndDownload(app, {thumbnailUrl: '/media/small.jpg'});
+
+  expect(prefetchImage).toHaveBeenCalledWith(
+    `${app.backend.url}/media/small.jpg`,
+  );
 });
 
 it('renews the 30 days on a second download', async () => {

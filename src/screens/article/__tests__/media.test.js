@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {launchOnArticle} from '../../../../test/support/articles';
 import {setUpTestApp} from '../../../../test/support/testApp';
+import {tapRole} from '../../../../test/support/touch';
 import {findRole, findText, pressButton} from '../../../../test/support/user';
 
 const app = setUpTestApp();
@@ -49,6 +50,16 @@ describe('a photo', () => {
 
     expect(screen.getByTestId('article-photo')).toBeOnTheScreen();
   });
+});
+
+it('does not enlarge the cover on a double tap of the lead card', async () => {
+  await launchOnArticle(app, {title: 'Harvest', coverUrl: '/media/a.jpg'});
+  await pressButton('Back');
+
+  await tapRole('button', 'Harvest');
+  await tapRole('button', 'Enlarge photo', {delayMs: 150});
+
+  expect(screen.queryByText(/Pinch to zoom/)).not.toBeOnTheScreen();
 });
 
 describe('a video', () => {

@@ -81,6 +81,17 @@ describe('an article that was not prefetched', () => {
 
     expect(await findText('No longer available')).toBeOnTheScreen();
   });
+
+  it('removes a withdrawn article from News', async () => {
+    app.backend.content.newsletters.pop();
+    await pressButton('Harvest');
+    await findText('No longer available');
+
+    await pressButton('Back');
+
+    await findRole('searchbox');
+    expect(screen.queryByText('Harvest')).not.toBeOnTheScreen();
+  });
 });
 
 it('lets the user remove a withdrawn article from the saved ones', async () => {

@@ -5,6 +5,7 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import RemoteImage from '../../../components/RemoteImage';
 import {ROUTES} from '../../../constants/routes';
 import {CORNER, PALETTES, SPACE} from '../../../constants/tokens';
+import {useGuardedPress} from '../../../hooks/useGuardedPress';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 
 const COVER_HEIGHT = 340;
@@ -17,7 +18,7 @@ const HeroCover = ({summary, onLoad}) => {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
 
-  const openPhotoViewer = () =>
+  const openPhotoViewer = useGuardedPress(() =>
     navigation.navigate(ROUTES.photoViewer, {
       photos: [
         {
@@ -26,7 +27,8 @@ const HeroCover = ({summary, onLoad}) => {
           caption: summary.title,
         },
       ],
-    });
+    }),
+  );
 
   return (
     <Pressable
@@ -35,7 +37,7 @@ const HeroCover = ({summary, onLoad}) => {
       onPress={openPhotoViewer}
       style={styles.hero}>
       <RemoteImage
-        url={summary.coverDisplayUrl ?? summary.coverUrl}
+        url={summary.coverDisplayUrl}
         onLoad={onLoad}
         style={styles.cover}
       />

@@ -22,8 +22,10 @@ const DRAW_DISTANCE = 1500;
 
 // FlashList keeps the text in place when an item above it changes its height,
 // but not when its ListHeaderComponent does.
-const HEADER_BLOCK = {key: 'header', type: 'header'};
-const FOOTER_BLOCK = {key: 'footer', type: 'footer'};
+const HEADER_BLOCK = {key: 'header'};
+const FOOTER_BLOCK = {key: 'footer'};
+
+const getBlockKey = block => block.key;
 
 /**
  * @param {object} props
@@ -35,7 +37,7 @@ const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
   const toolbarHeight = useSafeAreaInsets().top + BAR_HEIGHT;
   const [isCoverLoaded, setIsCoverLoaded] = useState(false);
   const [isPastCover, setIsPastCover] = useState(false);
-  const coverUrl = summary?.coverDisplayUrl ?? summary?.coverUrl;
+  const coverUrl = summary?.coverDisplayUrl;
   const hasHero = Boolean(coverUrl) && (isCoverLoaded || !isOffline);
 
   const body = useMemo(
@@ -49,7 +51,7 @@ const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
   const context = useMemo(
     () => ({
       photos: body?.photos,
-      mediaByUrl: new Map(newsletter?.media?.map(media => [media.url, media])),
+      mediaByUrl: new Map(newsletter?.media.map(media => [media.url, media])),
       posterUrl: coverUrl,
       isOffline,
     }),
@@ -60,6 +62,7 @@ const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
     id,
     newsletter,
     body,
+    blocks,
     topInset: toolbarHeight,
   });
 
@@ -117,13 +120,19 @@ const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
         progress={isPastCover ? position.animatedProgress : null}
       />
       <FlashList
+        // An initial index applies only on mount, and the body can arrive later.
+        key={position.initialScrollProps ? 'resumed' : 'start'}
         ref={position.listRef}
         testID="article-body"
         data={blocks}
         renderItem={renderBlock}
-        keyExtractor={block => block.key}
-        getItemType={block => block.type}
+        keyExtractor={getBlockKey}
+        // FlashList estimates heights by a running average for each type. Blocks
+        // vary so much that shared types would shift a resumed article by pages.
+        getItemType={getBlockKey}
+        maxItemsInRecyclePool={0}
         drawDistance={DRAW_DISTANCE}
+        {...position.initialScrollProps}
         onScroll={handleScroll}
         onScrollBeginDrag={fontSizeControl.closeBar}
         scrollEventThrottle={16}

@@ -46,6 +46,7 @@ const ReaderToolbar = ({
               label={t('common.share')}
               icon="share-variant-outline"
               variant={variant}
+              isRepeatable={false}
               onPress={() => shareArticle(summary)}
             />
           </>

@@ -2,6 +2,7 @@ import {PixelRatio, ScrollView, Text, View} from 'react-native';
 import ArticlePhoto from '../components/ArticlePhoto';
 import ArticleVideo from '../components/ArticleVideo';
 import LeafDivider from '../../../components/LeafDivider';
+import LinkText from './LinkText';
 import {describeMediaNode, isVideoUrl} from './parseArticleBody';
 
 const MIN_COLUMN_WIDTH_EM = 6.5;
@@ -68,12 +69,9 @@ export const MARKDOWN_RULES = {
   ),
 
   link: (node, children, parents, styles, onLinkPress) => (
-    <Text
-      key={node.key}
-      role="link"
-      onPress={() => onLinkPress(node.attributes.href)}>
+    <LinkText key={node.key} onPress={() => onLinkPress(node.attributes.href)}>
       {children}
-    </Text>
+    </LinkText>
   ),
 
   // A tap on a linked photo enlarges it, so the link's target shows below it.
@@ -86,13 +84,12 @@ export const MARKDOWN_RULES = {
   ) => (
     <View key={key}>
       {children}
-      <Text
-        role="link"
+      <LinkText
         numberOfLines={1}
         onPress={() => onLinkPress(href)}
         style={[styles.linkTarget, styles.link]}>
         {href}
-      </Text>
+      </LinkText>
     </View>
   ),
 

@@ -27,7 +27,7 @@ const buildBlocks = nodes => {
     const text = extractNodeText(node).trim().slice(0, KEY_TEXT_LENGTH);
     const occurrenceCount = (occurrenceCounts.get(text) ?? 0) + 1;
     occurrenceCounts.set(text, occurrenceCount);
-    return {key: `${occurrenceCount} ${text}`, type: node.type, node};
+    return {key: `${occurrenceCount} ${text}`, node};
   });
 };
 

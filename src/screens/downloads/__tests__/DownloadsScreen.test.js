@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime} from '../../../../test/support/time';
+import {tapRole} from '../../../../test/support/touch';
 import {
   findRole,
   findText,
@@ -75,6 +76,15 @@ it('deletes one download', async () => {
   await openDownloads(['First article', 'Second article']);
 
   await pressButton('Delete “First article”');
+
+  expect(screen.getByText(/ article$/)).toHaveTextContent('Second article');
+});
+
+it('deletes one download on a double tap', async () => {
+  await openDownloads(['First article', 'Second article']);
+
+  await tapRole('button', 'Delete “First article”');
+  await tapRole('button', 'Delete “Second article”', {delayMs: 150});
 
   expect(screen.getByText(/ article$/)).toHaveTextContent('Second article');
 });

@@ -50,6 +50,7 @@ const DownloadRow = ({download, daysLeft, isFirst, isLast, onDelete}) => {
         <Touchable
           aria-label={t('downloads.delete', {title})}
           hitSlop={0}
+          isRepeatable={false}
           onPress={onDelete}
           style={styles.deleteButton}>
           <Icon name="trash-can-outline" size={22} color="onSurfaceVariant" />

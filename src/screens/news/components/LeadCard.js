@@ -19,10 +19,7 @@ const LeadCard = ({newsletter}) => {
     <View style={styles.container}>
       <Touchable hitSlop={0} {...linkProps}>
         <Card corner="xl">
-          <RemoteImage
-            url={newsletter.coverDisplayUrl ?? newsletter.coverUrl}
-            style={styles.cover}
-          />
+          <RemoteImage url={newsletter.coverDisplayUrl} style={styles.cover} />
           <View style={styles.texts}>
             <ArticleMeta newsletter={newsletter} />
             <AppText variant="headlineMedium">{newsletter.title}</AppText>
