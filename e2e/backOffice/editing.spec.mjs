@@ -108,3 +108,20 @@ test('deleting from a filtered list returns to that list', async ({
   await expect(backOffice.toast).toHaveText('The newsletter was removed');
   await expect(backOffice.page).toHaveURL('/admin/newsletters?state=draft');
 });
+
+test('a concurrent editor’s product is replaced only on request', async ({
+  backOffice,
+}) => {
+  await backOffice.openItem('products', 'Room Mist');
+  const concurrentEditor = await backOffice.openSecondTab();
+  await concurrentEditor.fillFields({Name: 'Their Mist'});
+  await concurrentEditor.saveWith('Save product');
+
+  await backOffice.fillFields({Name: 'My Mist'});
+  await backOffice.saveWith('Save product');
+  await backOffice.saveWith('Replace it with mine');
+
+  await expect(
+    backOffice.page.getByRole('link', {name: 'My Mist'}),
+  ).toBeVisible();
+});
