@@ -44,6 +44,17 @@ describe('public event page', () => {
     assert.match(getText(page, 'time'), /^12 Jun.*14:00.*13 Jun.*12:00/);
   });
 
+  for (const [lang, expected] of [
+    ['en', 'Jun 12'],
+    ['lt', 'bir 12'],
+  ]) {
+    it(`names the month on the date tile in ${lang}`, async () => {
+      const page = await publishAndOpenPage({...GATHERING, versions: [{lang}]});
+
+      assert.equal(getText(page, '.date-arch'), expected);
+    });
+  }
+
   it('shows "Online" without a location', async () => {
     const page = await publishAndOpenPage({location: ''});
 

@@ -12,6 +12,14 @@ const localizeTime = (time, {lang, timeZone}) =>
     locale: LOCALES[lang] ?? lang,
   });
 
+// The short form of a month is its number in Bulgarian and Lithuanian.
+const abbreviateMonth = time => {
+  const shortName = time.toLocaleString({month: 'short'});
+  return /\d/.test(shortName)
+    ? time.toLocaleString({month: 'long'}).slice(0, 3)
+    : shortName;
+};
+
 export const formatPublicationDate = article =>
   localizeTime(article.publishedAt, article).toLocaleString(DateTime.DATE_FULL);
 
@@ -24,10 +32,7 @@ export const formatSchedule = event => {
     ? [DateTime.DATE_HUGE, TIME_FORMAT]
     : [DateTime.DATE_FULL, {...TIME_FORMAT, day: 'numeric', month: 'short'}];
   return {
-    // Bulgarian and Lithuanian abbreviate a month as its number.
-    month: /\d/.test(start.monthShort)
-      ? start.monthLong.slice(0, 3)
-      : start.monthShort,
+    month: abbreviateMonth(start),
     day: start.day,
     date: upperFirst(interval.toLocaleString(dateFormat)),
     time: interval.toLocaleString(timeFormat),
