@@ -29,7 +29,7 @@ const disableCaching = (request, response, next) => {
 /**
  * The back office, for mounting at /admin.
  *
- * @param {import('../createApp.js').Dependencies & {responseCache: object}} dependencies
+ * @param {import('../createApp.js').RouterDependencies} dependencies
  */
 export const createAdminRouter = dependencies => {
   const router = express.Router();
