@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
-import {refetchFailedLists} from '../../../../store/api/listApi';
 import {memberIdEdited} from '../../../../store/studio/studioDraftSlice';
 import {getProfileNotice} from '../cardNotices';
 import {
@@ -17,11 +16,6 @@ const MemberIdStep = ({
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const name = lookup.profile?.displayName;
-
-  const retryRequests = () => {
-    lookup.refetch();
-    dispatch(refetchFailedLists());
-  };
 
   const noticesByStatus = {
     invalid: {
@@ -43,7 +37,7 @@ const MemberIdStep = ({
       />
     ),
     unreachable: (
-      <FieldButton label={t('common.retry')} onPress={retryRequests} />
+      <FieldButton label={t('common.retry')} onPress={lookup.refetch} />
     ),
   };
 
