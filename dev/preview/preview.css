@@ -27,6 +27,11 @@ textarea {
   min-width: 0;
 }
 
+/* An icon is text, which Yoga shrinks only when it has a flexShrink. */
+[style*='MaterialDesignIcons'] {
+  flex-shrink: 0;
+}
+
 /* React Navigation scrolls the page instead of a screen that is exactly as wide as the body. */
 body {
   margin-left: -1px;
