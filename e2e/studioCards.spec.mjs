@@ -2,16 +2,21 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import kebabCase from 'lodash-es/kebabCase.js';
 import {storeMedia} from '../server/src/resources/media/storeMedia.js';
-import {compressImage, readCard} from './support/cardImages.mjs';
+import {compressImage, readCard, readPixel} from './support/cardImages.mjs';
 import {buildSiteUrl, expect, test} from './support/studioFixtures.mjs';
 
 const OUTPUT_DIRECTORY = 'build/cards';
 const HEIGHTS_BY_FORMAT = {square: 1080, portrait: 1920};
+const PANEL_COLOR = '#E6E6C2';
+const BASE_COLOR = '#EFE6CD';
 const PRODUCTS = ['Linden Drops', 'Evening Tea', 'Hand Balm'];
 const LONGEST_MESSAGE =
   'Come over on Saturday morning, meet my wonderful team and taste what’s new here.';
 
 test.use({deviceScaleFactor: 2.625, reducedMotion: 'reduce'});
+
+const getCardPath = format =>
+  `${OUTPUT_DIRECTORY}/${format}-${kebabCase(test.info().title)}.png`;
 
 /** Exports the draft in both formats, and checks each at full size and compressed. */
 const expectCardsToOpen = async (studio, link) => {
@@ -19,10 +24,7 @@ const expectCardsToOpen = async (studio, link) => {
   for (const [format, height] of Object.entries(HEIGHTS_BY_FORMAT)) {
     await studio.fillSteps({format});
     const png = await studio.keepCard();
-    await writeFile(
-      `${OUTPUT_DIRECTORY}/${format}-${kebabCase(test.info().title)}.png`,
-      png,
-    );
+    await writeFile(getCardPath(format), png);
 
     expect(await readCard(png)).toEqual({width: 1080, height, link});
     expect(await readCard(await compressImage(png))).toMatchObject({link});
@@ -129,18 +131,16 @@ for (const fileName of ['product-on-white.jpg', 'product-without-margin.png']) {
     });
 
     await expectCardsToOpen(studio, buildSiteUrl('/p/linden-drops'));
-    const [middle, left, right] = await page
-      .getByTestId('card-image')
-      .evaluateAll(images =>
-        images.map(image => image.getBoundingClientRect().toJSON()),
-      );
-    const name = await page
-      .getByText('Linden Drops', {exact: true})
-      .first()
-      .boundingBox();
-    expect(left.right).toBeLessThan(middle.left);
-    expect(middle.right).toBeLessThan(right.left);
-    expect(middle.bottom).toBeLessThan(name.y);
+    const portraitPath = getCardPath('portrait');
+    expect(await readPixel(portraitPath, 382, 1120), 'left gap').toBe(
+      PANEL_COLOR,
+    );
+    expect(await readPixel(portraitPath, 698, 1120), 'right gap').toBe(
+      PANEL_COLOR,
+    );
+    expect(await readPixel(portraitPath, 540, 1194), 'above the name').toBe(
+      BASE_COLOR,
+    );
   });
 }
 
