@@ -96,6 +96,7 @@ module.exports = defineConfig([
     plugins: {import: importPlugin},
     settings: {'import/ignore': ['node_modules']},
     rules: {
+      'import/named': 'error',
       'import/no-duplicates': 'error',
       'import/order': [
         'error',
