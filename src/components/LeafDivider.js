@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {SPACE} from '../constants/tokens';
 import LeafMark from './LeafMark';
 import Separator from './Separator';
-import {SPACE} from '../constants/tokens';
 
 const LeafDivider = ({style}) => {
   const {colors} = useTheme();

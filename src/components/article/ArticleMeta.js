@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import AppText from '../AppText';
-import Icon from '../Icon';
 import {CORNER, SPACE} from '../../constants/tokens';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {useThemedStyles} from '../../hooks/useThemedStyles';
 import {selectIsUnread} from '../../store/articles/openedSlice';
+import AppText from '../AppText';
+import Icon from '../Icon';
 
 /** The unread dot, topic, date and bookmark above a list item's title. */
 const ArticleMeta = ({newsletter, hasBookmark = false, isReadable = true}) => {

@@ -8,7 +8,6 @@ import {
 } from '../../../../test/support/articles';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {waitUntil} from '../../../../test/support/time';
 import {findText, pressButton} from '../../../../test/support/user';
 import {selectDownloads} from '../../../store/articles/downloadsSlice';
 

@@ -26,8 +26,10 @@ const getCellTop = element =>
  */
 const readRestoredOffset = async () => {
   await findRole('button', 'Text size');
-  await advanceTime(500);
-  await advanceTime(500);
+  // React renders only between two calls, and the list needs several renders.
+  for (let frameIndex = 0; frameIndex < 25; frameIndex++) {
+    await advanceTime(16);
+  }
   const [target] = scrollTo.mock.lastCall ?? [];
   return target && target.y - getCellTop(screen.getByText(/^\w+ 12 /));
 };

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import ArticleRow from '../../../components/article/ArticleRow';
-import {SPACE} from '../../../constants/tokens';
 import LeafDivider from '../../../components/LeafDivider';
+import {SPACE} from '../../../constants/tokens';
 import SharePrompt from './SharePrompt';
 
 const ArticleFooter = ({summary, nextArticles, isOffline}) => {

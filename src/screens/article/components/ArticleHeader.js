@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from '../../../components/AppText';
+import LeafDivider from '../../../components/LeafDivider';
 import {READER_TYPE, SPACE} from '../../../constants/tokens';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {selectFontSize} from '../../../store/settingsSlice';
-import LeafDivider from '../../../components/LeafDivider';
 import MediaPlaceholder from './MediaPlaceholder';
 
 const ArticleHeader = ({summary, readingMinutes, hasCoverPlaceholder}) => {

@@ -1,7 +1,7 @@
 import {PixelRatio, ScrollView, Text, View} from 'react-native';
+import LeafDivider from '../../../components/LeafDivider';
 import ArticlePhoto from '../components/ArticlePhoto';
 import ArticleVideo from '../components/ArticleVideo';
-import LeafDivider from '../../../components/LeafDivider';
 import LinkText from './LinkText';
 import {describeMediaNode, isVideoUrl} from './parseArticleBody';
 
