@@ -129,6 +129,20 @@ test.describe('the photo viewer', () => {
   });
 });
 
+test('closing a photo returns to the same position', async ({app, page}) => {
+  const photo = page.getByRole('button', {name: 'Enlarge photo The first cup'});
+  await scrollArticle({app, page}, 0.8);
+  await photo.scrollIntoViewIfNeeded();
+  const box = await photo.boundingBox();
+  await photo.click();
+  // The article is detached once the viewer's transition has ended.
+  await page.waitForTimeout(1000);
+
+  await app.pressButton('Close');
+
+  await expect.poll(() => photo.boundingBox()).toEqual(box);
+});
+
 test('plays the video inside the article', async ({app, page}) => {
   await app.pressButton('Play video');
 
