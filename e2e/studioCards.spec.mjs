@@ -112,7 +112,6 @@ test('a card with one product opens it', async ({studio}) => {
 
 for (const fileName of ['product-on-white.jpg', 'product-without-margin.png']) {
   test(`three of ${fileName} stay in their slots, above their names`, async ({
-    page,
     server,
     studio,
   }) => {

@@ -41,15 +41,18 @@ export class StudioDriver {
         .filter({hasNotText: this.strings.event.noneDetail})
         .nth(eventIndex)
         .click();
+      await this.waitForSheetRemoval();
     }
     await this.fillField(this.strings.message.title, message);
     if (products) {
       await this.checkProducts(products);
       await this.page.getByRole('dialog').getByRole('button').last().click();
+      await this.waitForSheetRemoval();
     }
     if (language) {
       await this.openRow('language');
       await this.getSheetOptions().filter({hasText: language}).click();
+      await this.waitForSheetRemoval();
     }
     await this.selectOption('style', style);
     await this.selectOption('format', FORMAT_LABEL_KEYS[format]);
@@ -80,6 +83,11 @@ export class StudioDriver {
 
   getSheetOptions() {
     return this.page.getByRole('dialog').getByRole('radio');
+  }
+
+  /** A closed sheet returns the focus to its row, and that scroll would cancel a click. */
+  waitForSheetRemoval() {
+    return this.page.locator('[aria-modal]').waitFor({state: 'detached'});
   }
 
   openAdjustPhoto() {
