@@ -48,31 +48,28 @@ const listLinkedLibraries = dependencies => {
 
 describe('autolinking', () => {
   it('links every native library except Firebase without the Firebase files', t => {
-    assert.deepEqual(listLinkedLibraries(readDependencies(t, [])), {
-      android: librariesWithoutFirebase,
-      ios: librariesWithoutFirebase,
-    });
+    const {android, ios} = listLinkedLibraries(readDependencies(t, []));
+
+    assert.deepEqual(android, librariesWithoutFirebase);
+    assert.deepEqual(ios, librariesWithoutFirebase);
   });
 
   it('links every native library with both Firebase files', t => {
-    const dependencies = readDependencies(t, [
-      ANDROID_FIREBASE_FILE,
-      IOS_FIREBASE_FILE,
-    ]);
+    const {android, ios} = listLinkedLibraries(
+      readDependencies(t, [ANDROID_FIREBASE_FILE, IOS_FIREBASE_FILE]),
+    );
 
-    assert.deepEqual(listLinkedLibraries(dependencies), {
-      android: allLibraries,
-      ios: allLibraries,
-    });
+    assert.deepEqual(android, allLibraries);
+    assert.deepEqual(ios, allLibraries);
   });
 
   it('links Firebase only on the platform that has its file', t => {
-    const dependencies = readDependencies(t, [ANDROID_FIREBASE_FILE]);
+    const {android, ios} = listLinkedLibraries(
+      readDependencies(t, [ANDROID_FIREBASE_FILE]),
+    );
 
-    assert.deepEqual(listLinkedLibraries(dependencies), {
-      android: allLibraries,
-      ios: librariesWithoutFirebase,
-    });
+    assert.deepEqual(android, allLibraries);
+    assert.deepEqual(ios, librariesWithoutFirebase);
   });
 
   it('keeps the build phase that uploads symbols to Crashlytics', t => {

@@ -3,18 +3,22 @@ import {describe, it} from 'node:test';
 import sharp from 'sharp';
 import {ANDROID_RESOURCES, resolvePath} from './support/projectFiles.mjs';
 
+const APP_STORE_ICON_PATH = resolvePath(
+  'ios/Tilia/Images.xcassets/AppIcon.appiconset/AppIcon.png',
+);
+
 describe('the icons', () => {
-  it('include an App Store icon of 1024 pixels without alpha', async () => {
-    const iconPath = resolvePath(
-      'ios/Tilia/Images.xcassets/AppIcon.appiconset/AppIcon.png',
-    );
+  it('include an App Store icon of 1024 × 1024 pixels', async () => {
+    const {width, height} = await sharp(APP_STORE_ICON_PATH).metadata();
 
-    const {width, height, hasAlpha} = await sharp(iconPath).metadata();
+    assert.equal(width, 1024);
+    assert.equal(height, 1024);
+  });
 
-    assert.deepEqual(
-      {width, height, hasAlpha},
-      {width: 1024, height: 1024, hasAlpha: false},
-    );
+  it('include an App Store icon without an alpha channel', async () => {
+    const {hasAlpha} = await sharp(APP_STORE_ICON_PATH).metadata();
+
+    assert.equal(hasAlpha, false);
   });
 
   // Android draws only the alpha channel, so an opaque icon appears as a square.

@@ -21,13 +21,18 @@ describe('the Complete Info.plist phase', () => {
     });
   };
 
-  it('writes the version of package.json and its build number', t => {
+  it('writes the version of package.json', t => {
     const {stdout} = completeInfoPlist(t, {version: '2.3.4'});
 
     assert.match(
       stdout,
       /-replace CFBundleShortVersionString -string 2\.3\.4 /,
     );
+  });
+
+  it('writes the build number of that version', t => {
+    const {stdout} = completeInfoPlist(t, {version: '2.3.4'});
+
     assert.match(stdout, /-replace CFBundleVersion -string 2003004 /);
   });
 

@@ -111,13 +111,18 @@ describe('changing one’s password', () => {
     );
   });
 
+  it('keeps this browser signed in', async () => {
+    await submitChange();
+
+    assert.equal(await browser.isSignedIn(), true);
+  });
+
   it('signs out every other browser', async () => {
     const otherBrowser = createBrowser(server.app);
     await otherBrowser.signIn();
 
     await submitChange();
 
-    assert.equal(await browser.isSignedIn(), true);
     assert.equal(await otherBrowser.isSignedIn(), false);
   });
 

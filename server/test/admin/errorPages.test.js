@@ -9,7 +9,8 @@ import {
 import {setUpTestServer} from '../support/testServer.js';
 
 const assertErrorPage = (page, expectedStatus, expectedText) => {
-  assert.deepEqual([page.status, page.type], [expectedStatus, 'text/html']);
+  assert.equal(page.status, expectedStatus);
+  assert.equal(page.type, 'text/html');
   assert.match(getText(page, '.error-page'), expectedText);
 };
 
@@ -17,7 +18,7 @@ describe('the back office', () => {
   const server = setUpTestServer();
   const browser = setUpSignedInBrowser(server);
 
-  it('has a page for an unknown address', async () => {
+  it('has a page for an unknown URL', async () => {
     assertErrorPage(
       await browser.openPage('/admin/unknown'),
       404,

@@ -78,7 +78,7 @@ describe('the event form', () => {
     assert.equal(getFieldValue(page, 'startsAt'), '2027-07-01T18:00');
   });
 
-  it('makes an event without a place an online event', async () => {
+  it('makes an event without a location an online event', async () => {
     await submitEvent({'en.location': ''});
 
     const [{location}] = await fetchItems(server, '/events');

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
-import sharp from 'sharp';
 import {saveMedia} from '../../src/resources/media/repository.js';
 import {
   getText,
@@ -15,6 +14,7 @@ import {
   createProfile,
   createTestimonial,
 } from '../support/factories.js';
+import {fetchMetadata} from '../support/images.js';
 import {
   listMediaEntries,
   withFileSystemError,
@@ -49,9 +49,7 @@ describe('the media library', () => {
     it(`serves the ${rendition} of a photo without GPS data`, async () => {
       const {body: media} = await uploadMedia(photo);
 
-      const {body} = await server.client.get(media[rendition]).expect(200);
-
-      const {exif, xmp} = await sharp(body).metadata();
+      const {exif, xmp} = await fetchMetadata(server, media[rendition]);
       assert.equal(exif, undefined);
       assert.equal(xmp, undefined);
     });
@@ -117,16 +115,23 @@ describe('the media library', () => {
     assert.deepEqual(await listMediaEntries(server), []);
   });
 
-  it('keeps listing a file that a read-only directory keeps public', async () => {
-    const {path} = await createMedia(server, {originalName: 'Anna.jpg'});
+  describe('on a read-only directory', () => {
+    const deleteFile = ({path}) =>
+      withFileSystemError({functionName: 'rm', code: 'EROFS'}, () =>
+        browser.submitForm(`/admin${path}/delete`),
+      );
 
-    const page = await withFileSystemError(
-      {functionName: 'rm', code: 'EROFS'},
-      () => browser.submitForm(`/admin${path}/delete`),
-    );
+    it('names the cause of a failed deletion', async () => {
+      const page = await deleteFile(await createMedia(server));
 
-    assert.match(getText(page, '[data-message]'), /is read-only/);
-    assert.deepEqual(await listNames(), ['Anna.jpg']);
+      assert.match(getText(page, '[data-message]'), /is read-only/);
+    });
+
+    it('keeps listing a file that it could not delete', async () => {
+      await deleteFile(await createMedia(server, {originalName: 'Anna.jpg'}));
+
+      assert.deepEqual(await listNames(), ['Anna.jpg']);
+    });
   });
 
   it('keeps a thumbnail that another entry shares', async () => {

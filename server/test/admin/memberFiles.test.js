@@ -9,27 +9,27 @@ import {setUpTestServer} from '../support/testServer.js';
 
 const HEADER = 'member_id,display_name,referral_url';
 const ROW = '001234,Zoë Dvořák,https://a.example/r';
-const CLEAN_FILE = `${HEADER}\n${ROW}\n`;
+const CANONICAL_FILE = `${HEADER}\n${ROW}\n`;
 
 const EQUIVALENT_FILES = {
-  commas: CLEAN_FILE,
-  semicolons: CLEAN_FILE.replaceAll(',', ';'),
-  tabs: CLEAN_FILE.replaceAll(',', '\t'),
+  commas: CANONICAL_FILE,
+  semicolons: CANONICAL_FILE.replaceAll(',', ';'),
+  tabs: CANONICAL_FILE.replaceAll(',', '\t'),
   'tabs around an empty cell': `note,${HEADER}\n,${ROW}`.replaceAll(',', '\t'),
-  'a byte order mark': `\uFEFF${CLEAN_FILE}`,
-  'a byte order mark before a quote': `\uFEFF${CLEAN_FILE.replace(/[^,\n]+/g, '"$&"')}`,
-  'CRLF line ends': CLEAN_FILE.replaceAll('\n', '\r\n'),
-  'CR line ends': CLEAN_FILE.replaceAll('\n', '\r'),
-  'quoted cells': CLEAN_FILE.replace(/[^,\n]+/g, '"$&"'),
-  'spaces around quoted cells': CLEAN_FILE.replace(/[^,\n]+/g, ' "$&" '),
-  'spaces around cells': CLEAN_FILE.replaceAll(',', ' , '),
+  'a byte order mark': `\uFEFF${CANONICAL_FILE}`,
+  'a byte order mark before a quote': `\uFEFF${CANONICAL_FILE.replace(/[^,\n]+/g, '"$&"')}`,
+  'CRLF line ends': CANONICAL_FILE.replaceAll('\n', '\r\n'),
+  'CR line ends': CANONICAL_FILE.replaceAll('\n', '\r'),
+  'quoted cells': CANONICAL_FILE.replace(/[^,\n]+/g, '"$&"'),
+  'spaces around quoted cells': CANONICAL_FILE.replace(/[^,\n]+/g, ' "$&" '),
+  'spaces around cells': CANONICAL_FILE.replaceAll(',', ' , '),
   'another header case and spacing': `Member ID,DISPLAY-NAME,referralUrl\n${ROW}`,
   'another column order':
     'referral_url,member_id,display_name\nhttps://a.example/r,001234,Zoë Dvořák',
   'extra columns': `note,${HEADER},rank\n"one,\ntwo",${ROW},Gold`,
   'empty rows': `\n${HEADER}\n\n,,\n${ROW}\n , ,\n`,
-  'a title above the header': `Členové, June 2027\n\n${CLEAN_FILE.replaceAll(',', ';')}`,
-  'decomposed accents': CLEAN_FILE.normalize('NFD'),
+  'a title above the header': `Členové, June 2027\n\n${CANONICAL_FILE.replaceAll(',', ';')}`,
+  'decomposed accents': CANONICAL_FILE.normalize('NFD'),
 };
 
 const UNREADABLE_FILES = [
@@ -40,7 +40,7 @@ const UNREADABLE_FILES = [
   ],
   [
     'in UTF-16',
-    Buffer.from(`\uFEFF${CLEAN_FILE}`, 'utf16le'),
+    Buffer.from(`\uFEFF${CANONICAL_FILE}`, 'utf16le'),
     /not a CSV file in UTF-8/,
   ],
   [
@@ -51,7 +51,7 @@ const UNREADABLE_FILES = [
   [
     'that stops being UTF-8 late',
     Buffer.concat([
-      Buffer.from(CLEAN_FILE + `${ROW}\n`.repeat(5000)),
+      Buffer.from(CANONICAL_FILE + `${ROW}\n`.repeat(5000)),
       Buffer.of(0xeb),
     ]),
     /Row 5003 member_id .*not in UTF-8/,
@@ -71,7 +71,7 @@ const UNREADABLE_FILES = [
   ],
   [
     'with an unclosed quotation mark',
-    `${CLEAN_FILE}AB01,"Anna,https://a.example\n${ROW}`,
+    `${CANONICAL_FILE}AB01,"Anna,https://a.example\n${ROW}`,
     /Row 3 .*quotation mark/,
   ],
   [
@@ -79,7 +79,11 @@ const UNREADABLE_FILES = [
     `${HEADER}\nAB01,Berg, Anna,https://a.example`,
     /Row 2 This row has 4 cells/,
   ],
-  ['with an endless row', CLEAN_FILE + ','.repeat(200_000), /limit of 64 KB/],
+  [
+    'with a row over 64 KB',
+    CANONICAL_FILE + ','.repeat(200_000),
+    /limit of 64 KB/,
+  ],
 ];
 
 describe('a member file', () => {
@@ -145,7 +149,7 @@ describe('a member file', () => {
     });
   }
 
-  it('has its errors reported by spreadsheet row and column', async () => {
+  it('has its errors reported by spreadsheet row', async () => {
     const page = await importFile(
       [
         'Members',
@@ -157,12 +161,21 @@ describe('a member file', () => {
       ].join('\r\n'),
     );
 
-    assert.deepEqual(listTexts(page, 'td:nth-child(-n + 2)'), [
+    assert.deepEqual(listTexts(page, 'td:nth-child(1)'), [
       'Row 4',
+      'Row 6',
+      'Row 6',
+    ]);
+  });
+
+  it('has its errors reported by column', async () => {
+    const page = await importFile(
+      `${HEADER}\n123,Anna,https://a.example\nAB02,,ftp://a.example`,
+    );
+
+    assert.deepEqual(listTexts(page, 'td:nth-child(2)'), [
       'member_id',
-      'Row 6',
       'display_name',
-      'Row 6',
       'referral_url',
     ]);
   });

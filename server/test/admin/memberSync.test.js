@@ -78,7 +78,7 @@ describe('a member import', () => {
     assert.match(getText(page, 'tbody'), /^Row 2 .*Member OLD1/);
   });
 
-  it('passes on the subdomain of a member whom it removes', async () => {
+  it('reassigns the subdomain of a member whom it removes', async () => {
     await createProfile(server, {
       memberId: 'OLD1',
       verifiedSubdomain: 'garden',

@@ -34,7 +34,7 @@ describe('"Notify readers"', () => {
     assert.deepEqual(await fetchNotifications('title'), ['Harvest']);
   });
 
-  it('sends nothing when it is not ticked', async () => {
+  it('sends nothing when it is unchecked', async () => {
     await publishNewsletter({});
 
     assert.deepEqual(await fetchNotifications('title'), []);
@@ -117,7 +117,35 @@ describe('"Notify readers"', () => {
     assert.equal(getText(page, 'main h2'), 'No notifications yet');
   });
 
-  it('is listed as planned, sent or withdrawn', async () => {
+  it('is listed as planned for a scheduled item', async () => {
+    await createEvent(server, {
+      notifyReaders: true,
+      publishedAt: new Date('2027-06-20T12:00:00Z'),
+    });
+
+    const page = await browser.openPage('/admin/notifications');
+
+    assert.equal(getText(page, '.badge'), 'Planned');
+  });
+
+  it('is listed as sent for a published item', async () => {
+    await createNewsletter(server, {notifyReaders: true});
+
+    const page = await browser.openPage('/admin/notifications');
+
+    assert.equal(getText(page, '.badge'), 'Sent');
+  });
+
+  it('is listed as withdrawn for an unpublished item', async () => {
+    const {id} = await createAdvice(server, {notifyReaders: true});
+    await browser.submitForm(`/admin/advice/${id}/unpublish`);
+
+    const page = await browser.openPage('/admin/notifications');
+
+    assert.equal(getText(page, '.badge'), 'Withdrawn');
+  });
+
+  it('is listed by sending time, latest first', async () => {
     const {id} = await createAdvice(server, {
       question: 'Why?',
       notifyReaders: true,
@@ -133,13 +161,10 @@ describe('"Notify readers"', () => {
 
     const page = await browser.openPage('/admin/notifications');
 
-    assert.deepEqual(listTexts(page, '.summary-title, .badge'), [
+    assert.deepEqual(listTexts(page, '.summary-title'), [
       'Picnic',
-      'Planned',
       'Harvest',
-      'Sent',
       'Why?',
-      'Withdrawn',
     ]);
   });
 });

@@ -9,6 +9,7 @@ import {
   getText,
   setUpSignedInBrowser,
 } from '../support/backOffice.js';
+import {dumpDatabase} from '../support/database.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 const EMAIL = 'ola@example.com';
@@ -71,7 +72,7 @@ describe('an invitation', () => {
     assert.equal(results.filter(({page}) => page.status === 410).length, 1);
   });
 
-  it('survives being opened, as by a messenger’s preview', async () => {
+  it('stays valid after a GET, as by a messenger’s preview', async () => {
     const token = await createToken();
     await server.client.get(`/admin/set-password?token=${token}`).expect(200);
 
@@ -97,18 +98,20 @@ describe('an invitation', () => {
     assert.equal((await submitLink(server, firstToken)).page.status, 410);
   });
 
-  it('has a token that is in neither the database nor the log', async () => {
+  it('keeps its token out of the database', async () => {
     const token = await createToken();
-    await server.client.get(`/admin/set-password?token=${token}`);
 
-    const {rows} = await server.pool.query(
-      'SELECT * FROM editors, editor_sessions, activity',
-    );
+    await server.client.get(`/admin/set-password?token=${token}`).expect(200);
 
-    assert.doesNotMatch(
-      JSON.stringify([rows, server.logEntries]),
-      new RegExp(token),
-    );
+    assert.doesNotMatch(await dumpDatabase(server), new RegExp(token));
+  });
+
+  it('keeps its token out of the log', async () => {
+    const token = await createToken();
+
+    await server.client.get(`/admin/set-password?token=${token}`).expect(200);
+
+    assert.doesNotMatch(JSON.stringify(server.logEntries), new RegExp(token));
   });
 
   it('needs a password of 12 characters', async () => {

@@ -45,9 +45,17 @@ describe('a product', () => {
     const {id, revision} = await createProduct(server);
     await submitProduct({revision, name: 'Theirs'}, id);
 
-    const page = await submitProduct({revision, name: 'Mine'}, id);
+    await submitProduct({revision, name: 'Mine'}, id);
 
     assert.deepEqual(await fetchNames(), ['Theirs']);
+  });
+
+  it('keeps the typed name in the form after a conflict', async () => {
+    const {id, revision} = await createProduct(server);
+    await submitProduct({revision, name: 'Theirs'}, id);
+
+    const page = await submitProduct({revision, name: 'Mine'}, id);
+
     assert.equal(getFieldValue(page, 'name'), 'Mine');
   });
 

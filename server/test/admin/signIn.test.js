@@ -141,7 +141,7 @@ describe('sign-in', () => {
     assert.equal(await browser.isSignedIn(), true);
   });
 
-  it('is not throttled by failures from another address', async () => {
+  it('is not throttled by failures from another IP address', async () => {
     await failSignIn(10);
     browser.agent.set('X-Forwarded-For', '203.0.113.7');
 

@@ -42,7 +42,7 @@ describe('the report of an XLIFF import', () => {
     );
   });
 
-  it('imports the good files beside a rejected one', async () => {
+  it('imports the valid files beside a rejected one', async () => {
     const item = await createNewsletter(server);
 
     await importFiles(browser, item, {
@@ -96,7 +96,7 @@ describe('the report of an XLIFF import', () => {
       assert.match(getDetails(report), /Text, “Mist”: not translated/);
     });
 
-    it('stores the rest as In progress, with the original text in its position', async () => {
+    it('stores the original text in its position', async () => {
       const item = await createNewsletter(server, {
         bodyMarkdown: 'Dew\n\nMist',
       });
@@ -107,6 +107,18 @@ describe('the report of an XLIFF import', () => {
 
       const {versions} = await findStoredItem(server, item);
       assert.equal(versions.de.fields.bodyMarkdown, 'Tau\n\nMist');
+    });
+
+    it('stores the language as In progress', async () => {
+      const item = await createNewsletter(server, {
+        bodyMarkdown: 'Dew\n\nMist',
+      });
+
+      await submitReport(browser, await checkPartialFile(item), {
+        state: 'ready',
+      });
+
+      const {versions} = await findStoredItem(server, item);
       assert.equal(versions.de.isReady, false);
     });
 
@@ -134,7 +146,7 @@ describe('the report of an XLIFF import', () => {
       return checkFiles(browser, item, files);
     };
 
-    it('says so', async () => {
+    it('names the change', async () => {
       const report = await checkAfterChange(await createNewsletter(server));
 
       assert.match(
@@ -143,18 +155,26 @@ describe('the report of an XLIFF import', () => {
       );
     });
 
-    it('stores the translation of the exported text as Outdated', async () => {
+    it('stores the translation of the exported text', async () => {
       const item = await createNewsletter(server);
 
       await submitReport(browser, await checkAfterChange(item));
 
       const storedItem = await findStoredItem(server, item);
       assert.equal(storedItem.versions.de.fields.bodyMarkdown, 'Inhalt');
+    });
+
+    it('marks the translation as Outdated', async () => {
+      const item = await createNewsletter(server);
+
+      await submitReport(browser, await checkAfterChange(item));
+
+      const storedItem = await findStoredItem(server, item);
       assert.equal(getLanguageState(storedItem, 'de'), 'outdated');
     });
   });
 
-  it('does not preselect a language that was edited after the export', async () => {
+  it('names a language that was edited after the export', async () => {
     const item = await createNewsletter(server);
     const files = await translateToGerman(item);
     await createNewsletter(server, {
@@ -168,6 +188,18 @@ describe('the report of an XLIFF import', () => {
       getDetails(report),
       /The German text was changed here after the export/,
     );
+  });
+
+  it('does not preselect a language that was edited after the export', async () => {
+    const item = await createNewsletter(server);
+    const files = await translateToGerman(item);
+    await createNewsletter(server, {
+      id: item.id,
+      versions: [{lang: 'en'}, {lang: 'de', title: 'Lese'}],
+    });
+
+    const report = await checkFiles(browser, item, files);
+
     assert.equal(report.$('[name="lang"]:enabled').prop('checked'), false);
   });
 });

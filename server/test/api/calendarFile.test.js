@@ -35,7 +35,7 @@ describe("an event's calendar file", () => {
     assert.equal(entry.endDate.toString(), '2027-06-12T16:00:00Z');
   });
 
-  it('invents no duration for an event without an end time', async () => {
+  it('has no duration for an event without an end time', async () => {
     const entry = await publishAndFetchEntry({endsAt: null});
 
     assert.equal(entry.duration.toSeconds(), 0);

@@ -94,7 +94,7 @@ describe("a device's notifications", () => {
     assert.deepEqual(await fetchNotificationTitles(server), []);
   });
 
-  it('cut a body to 500 characters', async () => {
+  it('truncate a body to 500 characters', async () => {
     await registerDevice(server);
     await publishItem(createAdvice, {answer: '🌿'.repeat(600)});
 

@@ -112,6 +112,7 @@ describe('HTTP behavior', () => {
     it(`keeps the parameter of ${url} out of the log`, async () => {
       await server.client.get(url);
 
+      assert.equal(server.logEntries.length, 1);
       assert.doesNotMatch(JSON.stringify(server.logEntries), /private01/);
     });
   }

@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import {createNewsletter} from '../support/factories.js';
+import {readCases} from '../support/readCases.js';
 import {assertProblem, fetchFieldValues} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
-// The app's offline search is tested against the same cases.
-const {matches, mismatches} = JSON.parse(
-  readFileSync(new URL('../support/searchCases.json', import.meta.url)),
-);
+const {matches, mismatches} = readCases('searchCases.json');
 
 const buildSearchUrl = q =>
   `/newsletters?${new URLSearchParams({lang: 'en', q})}`;

@@ -72,7 +72,7 @@ describe('the review of a claim', () => {
     ]);
   });
 
-  it('sees through the formatting of an article', async () => {
+  it('finds a term that Markdown formatting splits', async () => {
     const dialog = await editItem(browser, await createNewsletter(server), {
       'en.bodyMarkdown': '## Tea\n\nIt is good for **dia**betes.',
     });

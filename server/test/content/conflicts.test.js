@@ -57,7 +57,7 @@ describe('a save after a concurrent editor’s change', () => {
     assert.equal(getFieldValue(page, 'timeZone'), 'Asia/Tokyo');
   });
 
-  it('does not bring back a language that they removed', async () => {
+  it('does not restore a language that they removed', async () => {
     await editItem(browser, item, {'de.question': '', 'de.answer': ''});
 
     await submitStalePage({'en.answer': 'Mine'});
@@ -73,7 +73,7 @@ describe('a save after a concurrent editor’s change', () => {
     assert.match(getText(page, '.conflict'), /changed the shared fields/);
   });
 
-  it('lets simultaneous saves of different languages through', async () => {
+  it('accepts simultaneous saves of different languages', async () => {
     const otherPage = await browser.openPage(getItemUrl(item));
 
     const responses = await Promise.all([
@@ -87,7 +87,7 @@ describe('a save after a concurrent editor’s change', () => {
     );
   });
 
-  it('lets one of two simultaneous saves of a language through', async () => {
+  it('accepts one of two simultaneous saves of a language', async () => {
     const otherPage = await browser.openPage(getItemUrl(item));
 
     const responses = await Promise.all([

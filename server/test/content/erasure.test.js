@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
 import {deleteExpiredRows} from '../../src/expiredRows.js';
 import {getText, setUpSignedInBrowser} from '../support/backOffice.js';
+import {dumpDatabase} from '../support/database.js';
 import {
   createMedia,
   createNewsletter,
@@ -17,12 +18,6 @@ describe('erasing a testimonial', () => {
   const browser = setUpSignedInBrowser(server);
   const eraseItem = item => browser.submitForm(`${getItemUrl(item)}/erase`);
   const fetchStatus = async path => (await browser.agent.get(path)).status;
-  const dumpDatabase = async () => {
-    const {rows} = await server.pool.query(
-      "SELECT schema_to_xml('public', true, false, '') AS dump",
-    );
-    return rows[0].dump;
-  };
 
   it('removes it from the API', async () => {
     await eraseItem(await createTestimonial(server));
@@ -39,14 +34,17 @@ describe('erasing a testimonial', () => {
       ],
     });
     await editItem(browser, item, {'en.text': 'Rhubarb'});
-    assert.match(await dumpDatabase(), /Quince/);
+    assert.match(await dumpDatabase(server), /Quince/);
 
     await eraseItem(item);
 
-    assert.doesNotMatch(await dumpDatabase(), /quince|quitte|rhubarb|novak/i);
+    assert.doesNotMatch(
+      await dumpDatabase(server),
+      /quince|quitte|rhubarb|novak/i,
+    );
   });
 
-  it('is recorded in Activity without a way back', async () => {
+  it('is recorded in Activity as irreversible', async () => {
     await eraseItem(await createTestimonial(server));
 
     const page = await browser.openPage('/admin/activity');
@@ -58,7 +56,7 @@ describe('erasing a testimonial', () => {
   });
 
   for (const rendition of ['path', 'thumbnailPath']) {
-    it(`takes its photo’s ${rendition} offline`, async () => {
+    it(`stops serving its photo’s ${rendition}`, async () => {
       const photo = await createMedia(server);
 
       await eraseItem(
@@ -69,7 +67,7 @@ describe('erasing a testimonial', () => {
     });
   }
 
-  it('takes a photo offline that only an earlier version had', async () => {
+  it('stops serving a photo that only an earlier version had', async () => {
     const {path} = await createMedia(server);
     const item = await createTestimonial(server, {photoPaths: [path]});
     await editItem(browser, item, {photoPaths: []});
@@ -93,7 +91,7 @@ describe('erasing a testimonial', () => {
     );
   });
 
-  it('happens by itself 30 days after a deletion', async () => {
+  it('happens automatically 30 days after a deletion', async () => {
     const {path} = await createMedia(server);
     await deleteItem(
       server,

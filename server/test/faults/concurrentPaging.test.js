@@ -16,7 +16,7 @@ describe('paging while editors publish', () => {
 
   const resetContent = async () => {
     await server.pool.query('DELETE FROM content_items');
-    server.clock.setTime(server.clock.now().getTime() + 60_000);
+    server.clock.advanceTime(60_000);
   };
 
   /** Reads every page, and publishes at one of `laterTimes` after each. */

@@ -17,8 +17,6 @@ describe('two instances on one database', () => {
   const server = setUpTestServer();
   const browser = setUpSignedInBrowser(server);
   const otherServer = {};
-  const advanceSeconds = seconds =>
-    server.clock.setTime(server.clock.now().getTime() + seconds * 1000);
 
   beforeEach(() => {
     otherServer.client = createApiClient(createApp(server));
@@ -39,7 +37,7 @@ describe('two instances on one database', () => {
     await otherServer.client.get(`/newsletters/${version.id}`).expect(200);
 
     await browser.submitForm(`/admin/newsletters/${id}/unpublish`);
-    advanceSeconds(5);
+    server.clock.advanceTime(5000);
 
     assert.equal(
       (await otherServer.client.get(`/newsletters/${version.id}`)).status,
@@ -51,7 +49,7 @@ describe('two instances on one database', () => {
     await fetchItems(otherServer, LIST_URL);
 
     await createNewsletter(server, {title: 'Harvest'});
-    advanceSeconds(5);
+    server.clock.advanceTime(5000);
 
     assert.deepEqual(await fetchFieldValues(otherServer, LIST_URL, 'title'), [
       'Harvest',

@@ -3,6 +3,7 @@ import {createHash} from 'node:crypto';
 import {describe, it} from 'node:test';
 import sharp from 'sharp';
 import {buildImage, createMedia} from '../support/factories.js';
+import {fetchMetadata, storeImage} from '../support/images.js';
 import {readSample} from '../support/mediaSamples.js';
 import {setUpTestServer} from '../support/testServer.js';
 
@@ -15,70 +16,76 @@ const buildDetailedImage = ({width, height}) => {
 
 describe('a stored image', () => {
   const server = setUpTestServer();
-  const storeImage = async image =>
-    createMedia(server, {content: await image.toBuffer()});
   const storeSample = fileName =>
     createMedia(server, {content: readSample(fileName)});
-  const fetchMetadata = async mediaPath =>
-    sharp((await server.client.get(mediaPath).expect(200)).body).metadata();
 
   for (const format of ['jpeg', 'png', 'webp', 'avif', 'tiff', 'gif']) {
     it(`can come from a file in the ${format} format`, async () => {
-      const media = await storeImage(buildImage({width: 64}).toFormat(format));
+      const media = await storeImage(
+        server,
+        buildImage({width: 64}).toFormat(format),
+      );
 
-      assert.equal((await fetchMetadata(media.path)).width, 64);
+      assert.equal((await fetchMetadata(server, media.path)).width, 64);
     });
   }
 
   it('can come from a HEIC file', async () => {
     const media = await storeSample('display-p3.heic');
 
-    assert.equal((await fetchMetadata(media.path)).width, 320);
+    assert.equal((await fetchMetadata(server, media.path)).width, 320);
   });
 
   it('is at most 2,048 pixels wide', async () => {
     const media = await storeImage(
+      server,
       buildImage({width: 3000, height: 300}).jpeg(),
     );
 
-    assert.equal((await fetchMetadata(media.path)).width, 2048);
+    assert.equal((await fetchMetadata(server, media.path)).width, 2048);
   });
 
   it('is limited by its area when it is tall', async () => {
     const media = await storeSample('tall.png');
 
-    const {width, height} = await fetchMetadata(media.displayPath);
+    const {width, height} = await fetchMetadata(server, media.displayPath);
     assert.deepEqual({width, height}, {width: 596, height: 6700});
   });
 
   it('is displayed 1,080 pixels wide within 220 KB', async () => {
     const media = await storeImage(
+      server,
       buildDetailedImage({width: 3000, height: 4000}).jpeg(),
     );
 
-    const {width, size} = await fetchMetadata(media.displayPath);
+    const {width, size} = await fetchMetadata(server, media.displayPath);
     assert.equal(width, 1080);
     assert.ok(size <= 220_000, `The rendition has ${size} bytes.`);
   });
 
   it('has a JPEG link preview within 300 KB when it is transparent', async () => {
     const media = await storeImage(
+      server,
       buildDetailedImage({width: 1100, height: 1100}).ensureAlpha(0.9).png(),
     );
 
-    const {format, size} = await fetchMetadata(media.previewPath);
+    const {format, size} = await fetchMetadata(server, media.previewPath);
     assert.equal(format, 'jpeg');
     assert.ok(size <= 300_000, `The rendition has ${size} bytes.`);
   });
 
   it('keeps transparency in its display rendition', async () => {
-    const media = await storeImage(buildImage({alpha: 0.5}).png());
+    const media = await storeImage(server, buildImage({alpha: 0.5}).png());
 
-    assert.equal((await fetchMetadata(media.displayPath)).hasAlpha, true);
+    assert.equal(
+      (await fetchMetadata(server, media.displayPath)).hasAlpha,
+      true,
+    );
   });
 
   it('has a content box without its transparent margins', async () => {
     const {geometry} = await storeImage(
+      server,
       buildImage({width: 60, height: 40})
         .extend({left: 5, top: 10, right: 15, bottom: 20, background: '#0000'})
         .png(),
@@ -92,8 +99,9 @@ describe('a stored image', () => {
     });
   });
 
-  it('is its own content box when it is entirely faint', async () => {
+  it('is its own content box when it is almost transparent', async () => {
     const {geometry} = await storeImage(
+      server,
       buildImage({width: 60, height: 40, alpha: 0.1}).png(),
     );
 
@@ -106,7 +114,7 @@ describe('a stored image', () => {
   });
 
   it('is opaque when its alpha channel is unused', async () => {
-    const {geometry} = await storeImage(buildImage({alpha: 1}).png());
+    const {geometry} = await storeImage(server, buildImage({alpha: 1}).png());
 
     assert.equal(geometry.isOpaque, true);
   });

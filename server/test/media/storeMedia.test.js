@@ -1,52 +1,49 @@
 import assert from 'node:assert/strict';
 import {createHash} from 'node:crypto';
 import {describe, it} from 'node:test';
-import sharp from 'sharp';
 import {buildImage, createMedia} from '../support/factories.js';
+import {fetchMetadata, storeImage} from '../support/images.js';
 import {assertProblem} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 describe('stored media', () => {
   const server = setUpTestServer();
-  const storeImage = async image =>
-    createMedia(server, {content: await image.toBuffer()});
-  const fetchMetadata = async mediaPath => {
-    const response = await server.client.get(mediaPath).expect(200);
-    return sharp(response.body).metadata();
-  };
 
   it('has its EXIF orientation applied', async () => {
     const media = await storeImage(
+      server,
       buildImage({width: 60, height: 40}).withMetadata({orientation: 6}).jpeg(),
     );
 
-    const {width, height} = await fetchMetadata(media.path);
+    const {width, height} = await fetchMetadata(server, media.path);
 
     assert.deepEqual({width, height}, {width: 40, height: 60});
   });
 
   it('has no EXIF data', async () => {
     const media = await storeImage(
+      server,
       buildImage()
         .withExif({IFD3: {GPSLatitude: '50/1 5/1 0/1'}})
         .jpeg(),
     );
 
-    assert.equal((await fetchMetadata(media.path)).exif, undefined);
+    assert.equal((await fetchMetadata(server, media.path)).exif, undefined);
   });
 
   it('has a thumbnail rendition', async () => {
     const media = await storeImage(
+      server,
       buildImage({width: 1600, height: 900}).jpeg(),
     );
 
-    assert.equal((await fetchMetadata(media.thumbnailPath)).width, 480);
+    assert.equal((await fetchMetadata(server, media.thumbnailPath)).width, 480);
   });
 
   it('keeps transparency', async () => {
-    const media = await storeImage(buildImage({alpha: 0.5}).png());
+    const media = await storeImage(server, buildImage({alpha: 0.5}).png());
 
-    assert.equal((await fetchMetadata(media.path)).hasAlpha, true);
+    assert.equal((await fetchMetadata(server, media.path)).hasAlpha, true);
   });
 
   it('is named by the hash of its content', async () => {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import {rm, writeFile} from 'node:fs/promises';
 import {describe, it} from 'node:test';
-import sharp from 'sharp';
 import {upgradeStoredMedia} from '../../src/admin/media/upgradeStoredMedia.js';
 import {resolveMediaFile} from '../../src/resources/media/mediaFiles.js';
 import {findMediaByPaths} from '../../src/resources/media/repository.js';
 import {buildImage} from '../support/factories.js';
+import {fetchMetadata} from '../support/images.js';
 import {
   listMediaEntries,
   withFileSystemError,
@@ -40,8 +40,7 @@ describe('media that version 1.0.0 stored', () => {
     await runUpgrade();
 
     const {displayPath} = await findMedia('/media/a.jpg');
-    const {body} = await server.client.get(displayPath).expect(200);
-    assert.equal((await sharp(body).metadata()).width, 1080);
+    assert.equal((await fetchMetadata(server, displayPath)).width, 1080);
   });
 
   it('keeps its URL and its bytes', async () => {

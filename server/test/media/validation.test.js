@@ -81,7 +81,7 @@ describe('media validation', () => {
     });
   }
 
-  it('goes by the content, not the file name', async () => {
+  it('detects the kind from the content, not the file name', async () => {
     const content = await buildImage().webp().toBuffer();
 
     const media = await createMedia(server, {

@@ -110,13 +110,19 @@ describe('public event page', () => {
     });
   }
 
-  it('says that the event has ended in place of its actions', async () => {
+  it('says that the event has ended', async () => {
     server.clock.setTime('2027-06-12T18:00:00+02:00');
 
     const page = await publishAndOpenPage(GATHERING);
 
-    assert.deepEqual(listTexts(page, '.event-ended, article a'), [
-      'This event has ended.',
-    ]);
+    assert.equal(getText(page, '.event-ended'), 'This event has ended.');
+  });
+
+  it('offers no action after the event has ended', async () => {
+    server.clock.setTime('2027-06-12T18:00:00+02:00');
+
+    const page = await publishAndOpenPage(GATHERING);
+
+    assert.deepEqual(listTexts(page, 'article a'), []);
   });
 });

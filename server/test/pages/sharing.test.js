@@ -57,7 +57,8 @@ for (const [pageName, publishItem] of Object.entries(PUBLISH_BY_PAGE_NAME)) {
       it(`opens without a member for "${query}"`, async () => {
         const page = await openPage(query);
 
-        assert.equal(getText(page, 'h1, .member-panel'), 'Harvest');
+        assert.equal(getText(page, 'h1'), 'Harvest');
+        assert.equal(page.$('.member-panel').length, 0);
       });
     }
 
@@ -67,7 +68,8 @@ for (const [pageName, publishItem] of Object.entries(PUBLISH_BY_PAGE_NAME)) {
 
       const page = await openPage('member=TL48201');
 
-      assert.equal(getText(page, 'h1, .member-panel'), 'Harvest');
+      assert.equal(getText(page, 'h1'), 'Harvest');
+      assert.equal(page.$('.member-panel').length, 0);
     });
 
     it('counts a lookup toward the profile rate limit', async () => {

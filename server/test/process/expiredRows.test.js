@@ -7,14 +7,11 @@ import {fetchNotificationTitles, registerDevice} from '../support/devices.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 describe('the deletion of expired rows', () => {
   const server = setUpTestServer();
   setUpSignedInBrowser(server);
-  const advanceDays = dayCount =>
-    server.clock.setTime(
-      server.clock.now().getTime() + dayCount * 24 * HOUR_MS,
-    );
 
   for (const [dayCount, expectedCount] of [
     [179, 1],
@@ -22,7 +19,7 @@ describe('the deletion of expired rows', () => {
   ]) {
     it(`leaves ${expectedCount} device after ${dayCount} days without contact`, async () => {
       await registerDevice(server);
-      advanceDays(dayCount);
+      server.clock.advanceTime(dayCount * DAY_MS);
 
       await deleteExpiredRows(server);
 
@@ -32,9 +29,9 @@ describe('the deletion of expired rows', () => {
 
   it('keeps a device that only fetches its notifications', async () => {
     await registerDevice(server);
-    advanceDays(100);
+    server.clock.advanceTime(100 * DAY_MS);
     await fetchNotificationTitles(server);
-    advanceDays(100);
+    server.clock.advanceTime(100 * DAY_MS);
 
     await deleteExpiredRows(server);
 
@@ -70,7 +67,7 @@ describe('the deletion of expired rows', () => {
 
   it('deletes the client address of a failed sign-in', async () => {
     await createBrowser(server.app).signIn({password: 'wrong'});
-    advanceDays(1);
+    server.clock.advanceTime(DAY_MS);
 
     await deleteExpiredRows(server);
 

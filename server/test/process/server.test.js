@@ -38,7 +38,7 @@ describe('the server process', {timeout: 120_000}, () => {
     assert.equal(address, '127.0.0.1');
   });
 
-  it('deletes expired rows by itself', async testContext => {
+  it('deletes expired rows at startup', async testContext => {
     await server.pool.query(
       "INSERT INTO editor_sessions VALUES ('expired', '{}', '2020-01-01')",
     );

@@ -70,7 +70,7 @@ const buildNode = (name, attributes, content = fc.constant([])) =>
     .tuple(fc.record(attributes), content)
     .map(([attrs, children]) => schema.node(name, attrs, children));
 
-const repeat = (arbitrary, maxLength) =>
+const buildArray = (arbitrary, maxLength) =>
   fc.array(arbitrary, {minLength: 1, maxLength});
 
 const markedText = fc
@@ -78,7 +78,7 @@ const markedText = fc
   .map(values => schema.text(...values));
 
 const buildInlineContent = (...arbitraries) =>
-  repeat(
+  buildArray(
     fc.oneof({arbitrary: markedText, weight: 4}, ...arbitraries),
     6,
   ).filter(nodes => nodes.some(node => node.text?.trim()));
@@ -101,10 +101,10 @@ const {blocks} = fc.letrec(tie => {
     buildNode(
       name,
       {isTight: fc.boolean()},
-      repeat(buildNode('list_item', {number}, tie('blocks')), 3),
+      buildArray(buildNode('list_item', {number}, tie('blocks')), 3),
     );
   return {
-    blocks: repeat(tie('block'), 3),
+    blocks: buildArray(tie('block'), 3),
     block: fc.oneof(
       {maxDepth: 3},
       {arbitrary: buildNode('paragraph', {}, lines), weight: 4},
@@ -116,7 +116,7 @@ const {blocks} = fc.letrec(tie => {
         {},
         trimmedText.map(value => schema.text(value)),
       ),
-      buildNode('table', {}, repeat(row, 2)),
+      buildNode('table', {}, buildArray(row, 2)),
       buildNode('blockquote', {}, tie('blocks')),
       buildList('bullet_list', fc.constant(null)),
       buildList('ordered_list', fc.constantFrom(null, '1', '05', '18')),

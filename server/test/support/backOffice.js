@@ -13,7 +13,8 @@ export const EDITOR = {
 const LOW_HASH_COST = {memoryCost: 1024, timeCost: 1, parallelism: 1};
 
 /** Adds the parsed page as `$`. */
-const parsePage = response => Object.assign(response, {$: load(response.text)});
+export const parsePage = response =>
+  Object.assign(response, {$: load(response.text)});
 
 /** A client with its own cookies, which posts with the CSRF token of its last page. */
 export const createBrowser = app => {

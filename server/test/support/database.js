@@ -76,3 +76,11 @@ export const copyDatabase = async sourceUrl => {
 
 export const countRows = async ({pool}, table) =>
   (await pool.query(`SELECT FROM ${table}`)).rowCount;
+
+/** Returns the rows of every table as one XML text. */
+export const dumpDatabase = async ({pool}) => {
+  const {rows} = await pool.query(
+    "SELECT schema_to_xml('public', true, false, '') AS dump",
+  );
+  return rows[0].dump;
+};

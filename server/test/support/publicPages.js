@@ -1,12 +1,10 @@
-import {load} from 'cheerio';
+import {parsePage} from './backOffice.js';
 import {createEvent, createNewsletter} from './factories.js';
 import {fetchItems} from './requests.js';
 
 /** Returns the response, with the parsed page as `$`. */
-export const openPublicPage = async (server, url, headers = {}) => {
-  const response = await server.client.get(url).set(headers);
-  return Object.assign(response, {$: load(response.text)});
-};
+export const openPublicPage = async (server, url, headers = {}) =>
+  parsePage(await server.client.get(url).set(headers));
 
 /** Each publishes an item, and returns it with the `path` of its English page. */
 export const PUBLISH_BY_PAGE_NAME = {

@@ -26,6 +26,9 @@ const createTestClock = () => {
     setTime: time => {
       currentTime = new Date(time);
     },
+    advanceTime: durationMs => {
+      currentTime = new Date(currentTime.getTime() + durationMs);
+    },
   };
 };
 

@@ -1,10 +1,11 @@
-import {load} from 'cheerio';
 import {getContentType} from '../../src/admin/content/contentTypes.js';
 import {findContentItem} from '../../src/resources/contentItems/repository.js';
+import {parsePage} from './backOffice.js';
+import {getItemUrl} from './forms.js';
 import {fillTargets} from './xliff.js';
 
-export const buildXliffUrl = ({type, id}, action) =>
-  `${getContentType(type).section.url}/${id}/xliff/${action}`;
+export const buildXliffUrl = (item, action) =>
+  `${getItemUrl(item)}/xliff/${action}`;
 
 export const downloadExport = (browser, item, lang) =>
   browser.agent
@@ -26,7 +27,7 @@ export const checkFiles = async (browser, item, files) => {
   for (const [fileName, content] of Object.entries(files)) {
     request.attach('file', Buffer.from(content), fileName);
   }
-  return {$: load((await request.expect(200)).text)};
+  return parsePage(await request.expect(200));
 };
 
 /** Presses Import on a report, after changing `fields`. */

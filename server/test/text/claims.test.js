@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import {findClaims} from '../../src/text/claims.js';
+import {readCases} from '../support/readCases.js';
 
-const CLAIM_CASES = JSON.parse(
-  readFileSync(new URL('../support/claimCases.json', import.meta.url)),
-);
+const CLAIM_CASES = readCases('claimCases.json');
 
 describe('findClaims', () => {
   for (const {description, terms, text, expectedMatches} of CLAIM_CASES) {

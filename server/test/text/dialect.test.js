@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import {load} from 'cheerio';
 import {renderMarkdown} from '../../src/text/markdown.js';
+import {readCases} from '../support/readCases.js';
 
-const CASES = JSON.parse(
-  readFileSync(new URL('../support/markdownCases.json', import.meta.url)),
-);
+const CASES = readCases('markdownCases.json');
 
 /** Describes what a reader sees of `html`, in the terms of the cases. */
 const describeHtml = html => {

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {describe, it} from 'node:test';
 import fc from 'fast-check';
 import {renderMarkdown} from '../../src/text/markdown.js';
@@ -10,10 +9,9 @@ import {
   arbitraryDocument,
   describeNode,
 } from '../support/arbitraryDocuments.js';
+import {readCases} from '../support/readCases.js';
 
-const CASES = JSON.parse(
-  readFileSync(new URL('../support/markdownCases.json', import.meta.url)),
-);
+const CASES = readCases('markdownCases.json');
 
 const serializeText = text =>
   serializeDocument(
