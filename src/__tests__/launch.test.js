@@ -27,7 +27,8 @@ it('does not show an accepted disclaimer again', async () => {
 
   await app.restart({isFirstLaunch: true});
 
-  expect(await findRole('heading')).not.toHaveTextContent(/Welcome/);
+  await findRole('button', 'Not now');
+  expect(screen.getByRole('heading')).not.toHaveTextContent(/Welcome/);
 });
 
 it('keeps the splash screen until the settings are read', async () => {

@@ -1,5 +1,4 @@
 // Runs the real adapter over what SceneDelegate.swift and MainActivity.kt do with a link.
-import {act} from '@testing-library/react-native';
 import {
   DeviceEventEmitter,
   Linking,
@@ -7,6 +6,7 @@ import {
   Platform,
 } from 'react-native';
 import {incomingLinks} from '../../src/services/native/incomingLinks';
+import {emitDeviceEvent} from './deviceEvents';
 
 const userDefaults = {};
 let intentUrl = null;
@@ -29,11 +29,9 @@ export const setUpNativeLinks = app =>
 
 /** iOS reports all of UserDefaults whenever any value changes. */
 export const changeUserDefaults = values =>
-  act(async () =>
-    DeviceEventEmitter.emit('settingsUpdated', {
-      ...Object.assign(userDefaults, values),
-    }),
-  );
+  emitDeviceEvent('settingsUpdated', {
+    ...Object.assign(userDefaults, values),
+  });
 
 /** The user taps `url` in another app, whether or not Tilia is running. */
 export const receiveLink = async url => {
@@ -41,6 +39,6 @@ export const receiveLink = async url => {
     await changeUserDefaults({pendingLinkUrl: url});
   } else {
     intentUrl = url;
-    await act(async () => DeviceEventEmitter.emit('url', {url}));
+    await emitDeviceEvent('url', {url});
   }
 };

@@ -63,12 +63,33 @@ export const setUpTestApp = () => {
         app.adapters.network.setConnected(!isEnabled);
       }),
 
+    reconnectNetwork: async () => {
+      await app.setAirplaneMode(true);
+      await app.setAirplaneMode(false);
+    },
+
+    restartOffline: async () => {
+      await app.setAirplaneMode(true);
+      await app.restart();
+    },
+
+    tapNotification: (topic, {id}) =>
+      act(async () =>
+        app.adapters.pushService.emitOpen({topic, contentId: id}),
+      ),
+
     changeAppState: appState =>
       act(async () =>
         appStateListeners.forEach(listener => listener(appState)),
       ),
 
     returnToForeground: () => app.changeAppState('active'),
+
+    /** The app reads the new language when it returns to the foreground. */
+    changePhoneLanguage: languageTag => {
+      app.adapters.phoneLocale.changeSettings({languageTags: [languageTag]});
+      return app.returnToForeground();
+    },
   };
 
   beforeEach(async () => {

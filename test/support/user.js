@@ -38,6 +38,9 @@ export const openMoreEntry = async label => {
   await pressButton(label);
 };
 
+export const focusSearch = () =>
+  act(async () => fireEvent(screen.getByRole('searchbox'), 'focus'));
+
 export const typeSearch = async text => {
   const searchField = await findRole('searchbox');
   await act(async () => fireEvent.changeText(searchField, text));

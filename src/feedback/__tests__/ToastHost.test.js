@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {emitDeviceEvent} from '../../../test/support/deviceEvents';
 import {setUpTestApp} from '../../../test/support/testApp';
 import {advanceTime} from '../../../test/support/time';
 import {showErrorToast} from '../toast';
@@ -7,7 +8,7 @@ import {showErrorToast} from '../toast';
 const app = setUpTestApp();
 
 const emitKeyboardEvent = (eventName, height) =>
-  act(() => DeviceEventEmitter.emit(eventName, {endCoordinates: {height}}));
+  emitDeviceEvent(eventName, {endCoordinates: {height}});
 
 /** Adds up how far `element` and its ancestors are raised from the window's bottom. */
 const measureBottomOffset = (element = screen.getByText('Failed')) => {
@@ -24,16 +25,16 @@ beforeEach(async () => {
   await advanceTime(500);
 });
 
-it('raises a toast above the keyboard', () => {
-  emitKeyboardEvent('keyboardDidShow', 300);
+it('raises a toast above the keyboard', async () => {
+  await emitKeyboardEvent('keyboardDidShow', 300);
 
   expect(measureBottomOffset()).toBeGreaterThan(300);
 });
 
-it('lowers a toast when the keyboard closes', () => {
-  emitKeyboardEvent('keyboardDidShow', 300);
+it('lowers a toast when the keyboard closes', async () => {
+  await emitKeyboardEvent('keyboardDidShow', 300);
 
-  emitKeyboardEvent('keyboardDidHide', 0);
+  await emitKeyboardEvent('keyboardDidHide', 0);
 
   expect(measureBottomOffset()).toBe(76);
 });

@@ -1,4 +1,3 @@
-import {act} from '@testing-library/react-native';
 import {
   buildAdviceEntry,
   buildEvent,
@@ -19,9 +18,6 @@ const NEWSLETTER = buildNewsletter({bodyMarkdown: 'The valley blossoms.'});
 const EVENT = buildEvent({title: 'Garden picnic'});
 const ADVICE_ENTRY = buildAdviceEntry({answer: 'Steep it for five minutes.'});
 
-const tapNotification = (topic, {id}) =>
-  act(async () => app.adapters.pushService.emitOpen({topic, contentId: id}));
-
 const findNewsSearch = () => findRole('searchbox', 'Search articles');
 
 beforeEach(() => {
@@ -40,13 +36,13 @@ describe.each([
     await openTab('Testimonials');
     await openMoreEntry('Help');
 
-    await tapNotification(topic, item);
+    await app.tapNotification(topic, item);
 
     expect(await findText(expectedText)).toBeOnTheScreen();
   });
 
   it('opens its target on a cold start', async () => {
-    await tapNotification(topic, item);
+    await app.tapNotification(topic, item);
 
     await app.launch();
 
@@ -55,7 +51,7 @@ describe.each([
 });
 
 it('returns to News from an article that opened on a cold start', async () => {
-  await tapNotification('news', NEWSLETTER);
+  await app.tapNotification('news', NEWSLETTER);
   await app.launch();
 
   await pressButton('Back');
@@ -67,8 +63,8 @@ it('returns to the article that was open before the tap', async () => {
   const laterNewsletter = buildNewsletter({bodyMarkdown: 'Honey is back.'});
   app.backend.content.newsletters.push(laterNewsletter);
   await app.launch();
-  await tapNotification('news', NEWSLETTER);
-  await tapNotification('news', laterNewsletter);
+  await app.tapNotification('news', NEWSLETTER);
+  await app.tapNotification('news', laterNewsletter);
   await findText('Honey is back.');
 
   await pressButton('Back');
@@ -77,7 +73,7 @@ it('returns to the article that was open before the tap', async () => {
 });
 
 it('opens the target only after the first-launch screens', async () => {
-  await tapNotification('news', NEWSLETTER);
+  await app.tapNotification('news', NEWSLETTER);
   await app.launch({isFirstLaunch: true});
 
   await pressButton('I understand');

@@ -1,6 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
+import {emitDeviceEvent} from '../../../../test/support/deviceEvents';
 import {buildDatedItems, scrollListToRow} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {
@@ -36,16 +36,13 @@ it('ignores the layout event of a row that arrives after the list shrank', async
 });
 
 describe('"no results" under an open keyboard', () => {
-  const emitEvent = (...args) =>
-    act(async () => DeviceEventEmitter.emit(...args));
-
   beforeEach(async () => {
-    await emitEvent('keyboardDidShow', {endCoordinates: {height: 300}});
+    await emitDeviceEvent('keyboardDidShow', {endCoordinates: {height: 300}});
     await typeSearch('rosehip');
     await findText('Nothing for “rosehip”');
   });
 
-  afterEach(() => emitEvent('keyboardDidHide'));
+  afterEach(() => emitDeviceEvent('keyboardDidHide'));
 
   it('is centered above the keyboard', () => {
     const {contentContainerStyle} = screen.getByTestId('content-list').props;
@@ -58,7 +55,7 @@ describe('"no results" under an open keyboard', () => {
   });
 
   it('gets its artwork when the keyboard closes', async () => {
-    await emitEvent('keyboardDidHide');
+    await emitDeviceEvent('keyboardDidHide');
 
     expect(screen.getByTestId('empty-state-artwork')).toBeOnTheScreen();
   });

@@ -84,8 +84,7 @@ describe.each([
   });
 
   it('shows both sections offline after a restart', async () => {
-    await app.setAirplaneMode(true);
-    await app.restart();
+    await app.restartOffline();
 
     await openList();
 

@@ -17,11 +17,6 @@ import {
 
 const app = setUpTestApp();
 
-const reconnectNetwork = async () => {
-  await app.setAirplaneMode(true);
-  await app.setAirplaneMode(false);
-};
-
 describe.each([
   {
     resource: 'newsletters',
@@ -139,7 +134,7 @@ describe.each([
   it.each([
     ['pull to refresh', pullToRefresh],
     ['a return to the foreground', () => app.returnToForeground()],
-    ['a reconnect', reconnectNetwork],
+    ['a reconnect', app.reconnectNetwork],
   ])('shows a new item after %s', async (trigger, refresh) => {
     publishItem('Linden');
     await launchOnList();

@@ -1,4 +1,3 @@
-import {act} from '@testing-library/react-native';
 import {buildAdviceEntry} from '../../../../test/support/builders';
 import {readStoredItems} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
@@ -15,11 +14,6 @@ const ENTRY = buildAdviceEntry({
   answer: 'In its tin.',
 });
 
-const tapNotification = ({id}) =>
-  act(async () =>
-    app.adapters.pushService.emitOpen({topic: 'advice', contentId: id}),
-  );
-
 beforeEach(async () => {
   app.backend.content.advice = [ENTRY];
   await app.launch();
@@ -30,13 +24,13 @@ it('opens an answer in another language than the app', async () => {
   const germanEntry = buildAdviceEntry({lang: 'de', answer: 'In der Dose.'});
   app.backend.content.advice.push(germanEntry);
 
-  await tapNotification(germanEntry);
+  await app.tapNotification('advice', germanEntry);
 
   expect(await findText('In der Dose.')).toBeOnTheScreen();
 });
 
 it('requests only that answer', async () => {
-  await tapNotification(ENTRY);
+  await app.tapNotification('advice', ENTRY);
 
   await findText('In its tin.');
   expect(
@@ -45,14 +39,14 @@ it('requests only that answer', async () => {
 });
 
 it('says that a deleted answer is no longer available', async () => {
-  await tapNotification(buildAdviceEntry());
+  await app.tapNotification('advice', buildAdviceEntry());
 
   expect(await findText('No longer available')).toBeOnTheScreen();
 });
 
 it('leads to the list on "Show all answers"', async () => {
   app.backend.content.advice.push(buildAdviceEntry({question: 'Why linden?'}));
-  await tapNotification(ENTRY);
+  await app.tapNotification('advice', ENTRY);
 
   await pressButton('Show all answers');
 
@@ -64,7 +58,7 @@ it.each([
   [{failureStatus: 500}, 'Something went wrong'],
 ])('loads on Retry after %p', async (switches, failureTitle) => {
   Object.assign(app.backend, switches);
-  await tapNotification(ENTRY);
+  await app.tapNotification('advice', ENTRY);
   await findText(failureTitle);
   Object.assign(app.backend, {isOffline: false, failureStatus: null});
 
@@ -83,7 +77,7 @@ describe('a cached answer', () => {
   it('opens offline', async () => {
     await app.setAirplaneMode(true);
 
-    await tapNotification(ENTRY);
+    await app.tapNotification('advice', ENTRY);
 
     expect(await findText('In its tin.')).toBeOnTheScreen();
   });
@@ -91,7 +85,7 @@ describe('a cached answer', () => {
   it('leaves the cache when it turns out to be withdrawn', async () => {
     app.backend.content.advice = [];
 
-    await tapNotification(ENTRY);
+    await app.tapNotification('advice', ENTRY);
 
     await findText('No longer available');
     expect(readStoredItems(app, 'advice.en')).toEqual([]);

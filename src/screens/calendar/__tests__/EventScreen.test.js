@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildEvent} from '../../../../test/support/builders';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {waitUntil} from '../../../../test/support/time';
@@ -18,10 +18,7 @@ const EVENT = buildEvent({
   registrationLinks: [{label: 'Register', url: 'https://events.example/1'}],
 });
 
-const openEvent = () =>
-  act(async () =>
-    app.adapters.pushService.emitOpen({topic: 'events', contentId: EVENT.id}),
-  );
+const openEvent = () => app.tapNotification('events', EVENT);
 
 beforeEach(async () => {
   app.backend.content.events = [EVENT];
@@ -38,8 +35,7 @@ it('shows an event that is not one of the two nearest', async () => {
 });
 
 it("requests the event in the app's language", async () => {
-  app.adapters.phoneLocale.changeSettings({languageTags: ['cs-CZ']});
-  await app.returnToForeground();
+  await app.changePhoneLanguage('cs-CZ');
 
   await openEvent();
 
@@ -71,12 +67,20 @@ describe('an event that Calendar has cached', () => {
     expect(screen.getByRole('heading', {name: 'Tasting'})).toBeOnTheScreen();
   });
 
-  it('opens offline under the Offline banner', async () => {
+  it('shows the Offline banner in airplane mode', async () => {
     await app.setAirplaneMode(true);
 
     await openEvent();
 
     expect(await findText(/Check your connection/)).toBeOnTheScreen();
+  });
+
+  it('opens in airplane mode', async () => {
+    await app.setAirplaneMode(true);
+
+    await openEvent();
+
+    await findText(/Check your connection/);
     expect(screen.getByRole('heading', {name: 'Tasting'})).toBeOnTheScreen();
   });
 
@@ -118,7 +122,7 @@ describe('an event that is not cached', () => {
     expect(await findText('Tilia can’t be reached')).toBeOnTheScreen();
   });
 
-  it("does not take a proxy's 404 for a withdrawal", async () => {
+  it("does not treat a proxy's 404 as a withdrawal", async () => {
     app.backend.interceptor = (request, response) => response.sendStatus(404);
 
     await openEvent();

@@ -23,11 +23,6 @@ const returnToFrenchNews = async () => {
   await findRole('searchbox');
 };
 
-const changePhoneLanguage = languageTag => {
-  app.adapters.phoneLocale.changeSettings({languageTags: [languageTag]});
-  return app.returnToForeground();
-};
-
 beforeEach(async () => {
   app.backend.content.newsletters = [
     buildNewsletter({lang: 'en', title: 'Harvest'}),
@@ -54,7 +49,14 @@ it('applies a choice to the text at once', async () => {
   expect(screen.getByRole('heading', {name: 'Langue'})).toBeOnTheScreen();
 });
 
-it('applies a choice to content and dates', async () => {
+it('applies a choice to content', async () => {
+  await chooseFrench();
+  await returnToFrenchNews();
+
+  expect(await findText('Récolte')).toBeOnTheScreen();
+});
+
+it('applies a choice to dates', async () => {
   await chooseFrench();
   await returnToFrenchNews();
 
@@ -79,7 +81,7 @@ it("returns to the phone's language on the automatic choice", async () => {
 });
 
 it("follows a change of the phone's language on return to the foreground", async () => {
-  await changePhoneLanguage('de-AT');
+  await app.changePhoneLanguage('de-AT');
 
   expect(await findText('Ernte')).toBeOnTheScreen();
 });
@@ -87,7 +89,7 @@ it("follows a change of the phone's language on return to the foreground", async
 it("keeps a manual choice when the phone's language changes", async () => {
   await chooseFrench();
 
-  await changePhoneLanguage('de-AT');
+  await app.changePhoneLanguage('de-AT');
 
   expect(screen.getByRole('heading', {name: 'Langue'})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
+import {listImageUrls, scrollListToRow} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {waitUntil} from '../../../../test/support/time';
 import {findText, pressButton} from '../../../../test/support/user';
 
 const app = setUpTestApp();
@@ -11,15 +11,6 @@ const launchWithNewsletters = async (...fieldSets) => {
   await app.launch();
   await findText(app.backend.content.newsletters[0].title);
 };
-
-const scrollListTo = y =>
-  fireEvent.scroll(screen.getByTestId('content-list'), {
-    nativeEvent: {
-      contentOffset: {x: 0, y},
-      contentSize: {width: 400, height: 2100},
-      layoutMeasurement: {width: 400, height: 900},
-    },
-  });
 
 it('shows the topic, date, title and excerpt of a newsletter', async () => {
   await launchWithNewsletters({
@@ -40,13 +31,18 @@ it('adds the year to a date from an earlier year', async () => {
   expect(screen.getByText('25 December 2026')).toBeOnTheScreen();
 });
 
-it('loads the full cover for the lead card and thumbnails for the rows', async () => {
+it('loads the cover for the lead card', async () => {
+  await launchWithNewsletters({
+    coverUrl: '/media/a.jpg',
+    thumbnailUrl: '/media/a-small.jpg',
+  });
+
+  expect(listImageUrls()).toEqual([`${app.backend.url}/media/a.jpg`]);
+});
+
+it('loads only the thumbnail for a row', async () => {
   await launchWithNewsletters(
-    {
-      title: 'Lead',
-      coverUrl: '/media/a.jpg',
-      thumbnailUrl: '/media/a-small.jpg',
-    },
+    {title: 'Lead', coverUrl: '/media/a.jpg'},
     {
       title: 'Row',
       coverUrl: '/media/b.jpg',
@@ -54,13 +50,9 @@ it('loads the full cover for the lead card and thumbnails for the rows', async (
     },
   );
 
-  const imageUrls = screen
-    .UNSAFE_getAllByType('Image')
-    .map(image => image.props.source.uri);
-  expect(imageUrls).toEqual([
-    `${app.backend.url}/media/a.jpg`,
-    `${app.backend.url}/media/b-small.jpg`,
-  ]);
+  const [, ...rowImageUrls] = listImageUrls();
+
+  expect(rowImageUrls).toEqual([`${app.backend.url}/media/b-small.jpg`]);
 });
 
 it('loads the next page at the end of the list', async () => {
@@ -70,10 +62,9 @@ it('loads the next page at the end of the list', async () => {
     })),
   );
 
-  await waitUntil(() => {
-    scrollListTo(1200);
-    expect(screen.getByText('Article 21')).toBeOnTheScreen();
-  });
+  await scrollListToRow(18);
+
+  expect(await findText('Article 21')).toBeOnTheScreen();
 });
 
 describe('unread dot', () => {

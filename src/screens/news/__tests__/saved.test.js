@@ -59,11 +59,19 @@ it('removes an article on a second press', async () => {
   expect(screen.getByText('Nothing saved yet')).toBeOnTheScreen();
 });
 
-it('lists a saved article offline and after a language change', async () => {
+it('lists a saved article offline after a restart', async () => {
+  await pressButton('Save for later');
+  await app.restartOffline();
+
+  await showSaved();
+
+  expect(await findText(/ article$/)).toHaveTextContent('Lead article');
+});
+
+it('needs no server to list a saved article of another language', async () => {
   await pressButton('Save for later');
   app.adapters.phoneLocale.changeSettings({languageTags: ['de-DE']});
-  await app.setAirplaneMode(true);
-  await app.restart();
+  await app.restartOffline();
 
   await pressRole('checkbox', 'Gemerkt');
 

@@ -49,6 +49,7 @@ it.each(['x-', '🌿', 'ß', '"a"'])(
     await typeSearch(text);
     await advanceTime(1000);
 
+    expect(listSearchRequests()).toEqual([]);
     expect(screen.getByText('Linden harvest')).toBeOnTheScreen();
   },
 );

@@ -1,12 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
+import {screen} from '@testing-library/react-native';
 import {buildNewsletter} from '../../../../test/support/builders';
+import {emitDeviceEvent} from '../../../../test/support/deviceEvents';
 import {buildDatedItems} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {waitUntil} from '../../../../test/support/time';
 import {
   findRole,
   findText,
+  focusSearch,
   pressButton,
   pressRole,
   typeSearch,
@@ -18,9 +19,6 @@ const listTitles = () =>
   screen
     .queryAllByText(/^(Linden|Evening) /)
     .map(title => title.props.children);
-
-const focusSearch = () =>
-  act(async () => fireEvent(screen.getByRole('searchbox'), 'focus'));
 
 const selectTopic = async topic => {
   await focusSearch();
@@ -103,8 +101,7 @@ it('removes the topic when the language changes', async () => {
   );
   await selectTopic('Rituals');
 
-  app.adapters.phoneLocale.changeSettings({languageTags: ['de-DE']});
-  await app.returnToForeground();
+  await app.changePhoneLanguage('de-DE');
 
   expect(await findText('Ernte')).toBeOnTheScreen();
 });
@@ -112,10 +109,7 @@ it('removes the topic when the language changes', async () => {
 it.each([
   ['Close', () => pressButton('Close')],
   ['typing', () => typeSearch('l')],
-  [
-    'hiding the keyboard',
-    () => act(async () => DeviceEventEmitter.emit('keyboardDidHide')),
-  ],
+  ['hiding the keyboard', () => emitDeviceEvent('keyboardDidHide')],
 ])('returns from the topics to the list on %s', async (trigger, close) => {
   await focusSearch();
   await findRole('heading', 'Browse by topic');

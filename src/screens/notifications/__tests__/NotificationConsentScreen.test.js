@@ -10,15 +10,21 @@ const app = setUpNotificationTestApp();
 
 const ALL_TOPICS = {news: true, events: true, advice: true};
 
-it('contacts neither the PushService nor the server before an answer', async () => {
+it('does not call the PushService before the user chooses', async () => {
   await app.openConsent();
   await advanceTime(1000);
 
   expect(app.adapters.pushService.calls).toEqual([]);
+});
+
+it('does not contact the server before the user chooses', async () => {
+  await app.openConsent();
+  await advanceTime(1000);
+
   expect(app.listDeviceRequests()).toEqual([]);
 });
 
-it('asks again when the app was closed without an answer', async () => {
+it('asks again when the app was closed without a choice', async () => {
   await app.openConsent();
 
   await app.relaunch();

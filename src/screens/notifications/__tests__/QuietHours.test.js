@@ -76,8 +76,11 @@ it('keeps the time when the picker is cancelled', async () => {
 describe('an end that equals the start', () => {
   beforeEach(() => pickTime('Until 07:00', '22:00'));
 
-  it('is rejected with an error', async () => {
+  it('shows an error', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(EQUAL_TIMES_ERROR);
+  });
+
+  it('keeps the previous end', async () => {
     expect(await findRole('button', 'Until 07:00')).toBeOnTheScreen();
   });
 

@@ -73,8 +73,7 @@ describe('a failed navigation', () => {
   );
 
   it('is not retried when the connection returns', async () => {
-    await app.setAirplaneMode(true);
-    await app.setAirplaneMode(false);
+    await app.reconnectNetwork();
 
     expect(getLoadedUrls()).toEqual([HOME_URL]);
   });
@@ -89,8 +88,11 @@ describe('a failed navigation', () => {
     );
   });
 
-  it('reaches neither the log nor crash reports', () => {
+  it('stays out of the log', () => {
     expect(console.warn).not.toHaveBeenCalled();
+  });
+
+  it('stays out of crash reports', () => {
     expect(app.adapters.crashReporter.errors).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter, KeyboardAvoidingView, Platform} from 'react-native';
+import {KeyboardAvoidingView, Platform} from 'react-native';
+import {emitDeviceEvent} from '../../../../test/support/deviceEvents';
 import {nativeCalls} from '../../../../test/support/FakeNativeWebView';
 import {
   finishLoad,
@@ -12,9 +13,6 @@ import {openLoadedShop} from './openShop';
 const app = setUpTestApp();
 setUpNativeWebView(app);
 beforeEach(() => openLoadedShop(app));
-
-const emitDeviceEvent = (name, event) =>
-  act(async () => DeviceEventEmitter.emit(name, event));
 
 it('ends the page at the keyboard on Android, and leaves that to the web view on iOS', async () => {
   const container = screen
@@ -54,7 +52,7 @@ if (Platform.OS === 'android') {
     it.each([
       ['another tab', () => openTab('Testimonials')],
       ['a stack screen', () => pressButton('More')],
-    ])('leaves the page alone from %s', async (description, leaveTab) => {
+    ])('does not navigate the page from %s', async (description, leaveTab) => {
       await finishLoad('https://shop.example/cart', {canGoBack: true});
       await leaveTab();
 

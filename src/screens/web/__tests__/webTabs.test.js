@@ -36,11 +36,6 @@ const selectGerman = async () => {
   await pressRole('radio', /^Deutsch/);
 };
 
-const reconnectNetwork = async () => {
-  await app.setAirplaneMode(true);
-  await app.setAirplaneMode(false);
-};
-
 it('loads no page before a web tab is visited', async () => {
   await app.launch();
   await findRole('tab', 'Shop');
@@ -71,7 +66,7 @@ describe('a loaded page', () => {
     ['a theme change', () => pressButton('Switch to light theme')],
     ['a language change', selectGerman],
     ['a return to the foreground', () => app.returnToForeground()],
-    ['a reconnection', reconnectNetwork],
+    ['a reconnection', app.reconnectNetwork],
   ])('is not loaded again after %s', async (description, performChange) => {
     await performChange();
 

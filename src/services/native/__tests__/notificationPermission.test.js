@@ -19,7 +19,7 @@ it.each([
   expect(await notificationPermission.getStatus()).toBe(expectedStatus);
 });
 
-it('resolves a request to the answer to the system prompt', async () => {
+it('resolves a request to the result of the system prompt', async () => {
   notifee.requestPermission.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.DENIED,
   });

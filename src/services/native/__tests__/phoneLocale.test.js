@@ -6,10 +6,17 @@ jest.mock('react-native-localize', () => ({
   uses24HourClock: () => false,
 }));
 
-it("reads the phone's languages in order, its time zone and its clock format", () => {
-  expect(phoneLocale.readSettings()).toEqual({
-    languageTags: ['zh-Hant-TW', 'pt-BR'],
-    timeZone: 'Europe/Lisbon',
-    uses24HourClock: false,
-  });
+it("lists the tags of the phone's languages in order", () => {
+  expect(phoneLocale.readSettings().languageTags).toEqual([
+    'zh-Hant-TW',
+    'pt-BR',
+  ]);
+});
+
+it("reads the phone's time zone", () => {
+  expect(phoneLocale.readSettings().timeZone).toBe('Europe/Lisbon');
+});
+
+it("reads the phone's clock format", () => {
+  expect(phoneLocale.readSettings().uses24HourClock).toBe(false);
 });

@@ -87,10 +87,10 @@ describe('on Android', () => {
   });
 
   it.each(['denied', 'never_ask_again'])(
-    'saves nothing when the answer is "%s"',
-    async answer => {
+    'saves nothing when the permission result is "%s"',
+    async result => {
       setPlatform('android', 28);
-      requestPermission.mockResolvedValue(answer);
+      requestPermission.mockResolvedValue(result);
 
       await expect(photoLibrary.saveImage(URI)).resolves.toBe('denied');
 

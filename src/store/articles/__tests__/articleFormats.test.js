@@ -1,5 +1,6 @@
 // Phones hold data in this format, so later releases must open it. Never edit the fixture.
 import {ScrollView} from 'react-native';
+import {storeJsonFiles, storeSlice} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {advanceTime} from '../../../../test/support/time';
 import {
@@ -9,7 +10,6 @@ import {
   pressRole,
 } from '../../../../test/support/user';
 import {BAR_HEIGHT} from '../../../constants/tokens';
-import {storeSlice} from '../../persistence/__tests__/storeSlice';
 import {files, slices} from './articleFormatVersion2.json';
 
 const app = setUpTestApp();
@@ -18,9 +18,7 @@ beforeEach(async () => {
   for (const [key, {fields, version}] of Object.entries(slices)) {
     storeSlice(app, key, fields, version);
   }
-  for (const [path, content] of Object.entries(files)) {
-    app.adapters.fileStorage.files.set(path, JSON.stringify(content));
-  }
+  storeJsonFiles(app, files);
   await app.setAirplaneMode(true);
   await app.launch();
 });

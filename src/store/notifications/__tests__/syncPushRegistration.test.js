@@ -118,9 +118,7 @@ describe('a registered device', () => {
   });
 
   it('sends a new language', async () => {
-    app.adapters.phoneLocale.changeSettings({languageTags: ['de-AT']});
-
-    await app.returnToForeground();
+    await app.changePhoneLanguage('de-AT');
 
     await waitUntil(() => expect(app.getServerPrefs().lang).toBe('de'));
   });
@@ -197,10 +195,15 @@ describe('after a failed read of the stored preferences', () => {
     await findText('No newsletters yet');
   });
 
-  it('leaves the PushService and the server unchanged', async () => {
+  it('does not call the PushService', async () => {
     await app.returnToForeground();
 
     expect(app.adapters.pushService.calls).toEqual([]);
+  });
+
+  it('sends no device request', async () => {
+    await app.returnToForeground();
+
     expect(app.listDeviceRequests()).toEqual([]);
   });
 

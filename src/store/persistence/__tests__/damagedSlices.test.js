@@ -1,7 +1,7 @@
 import {buildNewsletter} from '../../../../test/support/builders';
+import {storeSlice} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {findRole, findText, pressRole} from '../../../../test/support/user';
-import {storeSlice} from './storeSlice';
 
 const app = setUpTestApp();
 
@@ -45,22 +45,27 @@ it('keeps the saved items beside those of the wrong shape', async () => {
   expect(await findText('Harvest')).toBeOnTheScreen();
 });
 
-it.each(['settings', 'saved', 'downloads', 'opened', 'notifications'])(
-  'starts normally when every field of the %s slice is null',
-  async key => {
-    await app.launch();
-    const fieldNames = Object.keys(app.store.getState()[key]);
-    await app.quit();
-    storeSlice(
-      app,
-      key,
-      Object.fromEntries(fieldNames.map(name => [name, null])),
-      1,
-    );
-    app.backend.content.newsletters = [buildNewsletter({title: 'Harvest'})];
+it.each([
+  'settings',
+  'saved',
+  'downloads',
+  'opened',
+  'reading',
+  'notifications',
+  'studioDraft',
+])('starts normally when every field of the %s slice is null', async key => {
+  await app.launch();
+  const fieldNames = Object.keys(app.store.getState()[key]);
+  await app.quit();
+  storeSlice(
+    app,
+    key,
+    Object.fromEntries(fieldNames.map(name => [name, null])),
+    1,
+  );
+  app.backend.content.newsletters = [buildNewsletter({title: 'Harvest'})];
 
-    await app.launch();
+  await app.launch();
 
-    expect(await findText('Harvest')).toBeOnTheScreen();
-  },
-);
+  expect(await findText('Harvest')).toBeOnTheScreen();
+});

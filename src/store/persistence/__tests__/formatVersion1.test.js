@@ -1,5 +1,6 @@
 // Phones hold data in this format, so later releases must open it. Never edit the fixture.
 import {screen} from '@testing-library/react-native';
+import {storeJsonFiles, storeSlice} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {waitUntil} from '../../../../test/support/time';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../../../../test/support/user';
 import {selectNotificationPrefs} from '../../notifications/notificationsSlice';
 import {files, slices} from './formatVersion1.json';
-import {storeSlice} from './storeSlice';
 
 const app = setUpTestApp();
 
@@ -18,9 +18,7 @@ beforeEach(async () => {
   for (const [key, fields] of Object.entries(slices)) {
     storeSlice(app, key, fields, 1);
   }
-  for (const [path, content] of Object.entries(files)) {
-    app.adapters.fileStorage.files.set(path, JSON.stringify(content));
-  }
+  storeJsonFiles(app, files);
   await app.setAirplaneMode(true);
   await app.launch({isFirstLaunch: true});
 });

@@ -1,10 +1,15 @@
 // Phones hold files in these formats, so later releases must open them. Never edit a fixture.
-import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildEvent} from '../../../../test/support/builders';
 import {listImageUrls} from '../../../../test/support/lists';
+import {storeJsonFiles} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {waitUntil} from '../../../../test/support/time';
-import {findText, openMoreEntry, openTab} from '../../../../test/support/user';
+import {
+  findText,
+  focusSearch,
+  openMoreEntry,
+  openTab,
+} from '../../../../test/support/user';
 import {readListFile} from '../../api/listFiles';
 import version1Files from './listFormatVersion1.json';
 import version2Files from './listFormatVersion2.json';
@@ -12,9 +17,7 @@ import version2Files from './listFormatVersion2.json';
 const app = setUpTestApp();
 
 const launchOfflineWithFiles = async files => {
-  for (const [path, content] of Object.entries(files)) {
-    app.adapters.fileStorage.files.set(path, JSON.stringify(content));
-  }
+  storeJsonFiles(app, files);
   await app.setAirplaneMode(true);
   await app.launch();
   await findText('Cached article');
@@ -62,7 +65,7 @@ it('removes the version 1 events file once a language has its own', async () => 
 it('opens version 2 topics', async () => {
   await launchOfflineWithFiles(version2Files);
 
-  await act(async () => fireEvent(screen.getByRole('searchbox'), 'focus'));
+  await focusSearch();
 
   expect(await findText('Cached topic')).toBeOnTheScreen();
 });

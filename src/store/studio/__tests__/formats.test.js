@@ -1,9 +1,9 @@
 // Phones hold data in these formats, so later releases must open them. Never edit the fixtures.
 import {queryCardTiles} from '../../../../test/support/keptCards';
+import {storeSlice} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
 import {openTab} from '../../../../test/support/user';
 import version1 from '../../persistence/__tests__/formatVersion1.json';
-import {storeSlice} from '../../persistence/__tests__/storeSlice';
 import {selectDraft} from '../studioDraftSlice';
 import version2 from './formatVersion2.json';
 

@@ -9,3 +9,9 @@ export const storeSlice = (app, key, fields, version) => {
     JSON.stringify(Object.fromEntries(entries)),
   );
 };
+
+export const storeJsonFiles = (app, contentsByPath) => {
+  for (const [path, content] of Object.entries(contentsByPath)) {
+    app.adapters.fileStorage.files.set(path, JSON.stringify(content));
+  }
+};
