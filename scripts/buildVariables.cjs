@@ -2,7 +2,7 @@ const {existsSync, readFileSync} = require('node:fs');
 const path = require('node:path');
 const dotenv = require('dotenv');
 
-const RULES_BY_SUFFIX = {
+const FORMATS_BY_SUFFIX = {
   URL: {pattern: /^https:\/\/[^\s/?#]+\S*$/, expected: 'an https:// URL'},
   DOMAIN: {
     pattern: /^[a-z0-9-]+(\.[a-z0-9-]+)+$/,
@@ -47,7 +47,7 @@ const assertReleaseVariables = variables => {
     if (PLACEHOLDER_PATTERN.test(value)) {
       return `${name} still has the placeholder "${value}".`;
     }
-    const {pattern, expected} = RULES_BY_SUFFIX[name.split('_').at(-1)];
+    const {pattern, expected} = FORMATS_BY_SUFFIX[name.split('_').at(-1)];
     return pattern.test(value)
       ? []
       : `${name} must be ${expected}, but is "${value}".`;

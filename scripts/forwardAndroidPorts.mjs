@@ -1,4 +1,4 @@
-// Makes the localhost addresses of a debug build reach this computer from every
+// Makes the localhost URLs of a debug build reach this computer from every
 // connected Android device. `react-native run-android` forwards only Metro's port.
 import {execFileSync} from 'node:child_process';
 import path from 'node:path';

@@ -13,7 +13,7 @@ import {
   TILIA_SUPPORT_URL,
 } from '@env';
 
-/** The company's addresses, inlined at build time. See docs/configuration.md. */
+/** The company's URLs, inlined at build time. See docs/configuration.md. */
 export const buildConfig = {
   apiUrl: TILIA_API_URL,
   shopUrl: TILIA_SHOP_URL,

@@ -111,7 +111,7 @@ const convertToPageError = error => {
       'The team needs an administrator. Give that role to someone else first.',
     );
   }
-  // Routes check references first, so this is a colleague's concurrent change.
+  // Routes check references first, so this is a concurrent editor's change.
   if (error.code === FOREIGN_KEY_VIOLATION) {
     return new PageError(
       409,

@@ -23,7 +23,7 @@ export const useSharedSession = (page, {restartsWhenStale}) => {
   const restartIfStale = useEffectEvent(() => {
     const isStale = isLoaded && lastLoadedViewId !== viewId;
     if (restartsWhenStale && isStale && page.isAtStart) {
-      page.restart();
+      page.loadStartPage();
     }
   });
 

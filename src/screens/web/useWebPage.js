@@ -41,7 +41,7 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
     isPreviousPageKept || hasHistory || !isSameUrl(firstUrl, homeUrl);
 
   const loadUrl = url => dispatch(urlRequested(url));
-  const restart = () => dispatch(restartRequested(homeUrl));
+  const loadStartPage = () => dispatch(restartRequested(homeUrl));
   const handleRequest = useNavigationPolicy(loadUrl);
 
   useEffect(() => {
@@ -69,7 +69,7 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
       dispatch(failureDismissed());
       webViewRef.current.goBack();
     } else {
-      restart();
+      loadStartPage();
     }
   };
 
@@ -93,7 +93,7 @@ export const useWebPage = ({homeUrl, linkUrl}) => {
     canGoBack,
     goBack,
     reload,
-    restart,
+    loadStartPage,
     webViewKey,
     webViewProps: {
       ref: webViewRef,

@@ -2,7 +2,7 @@ export const MAX_STORED_ID_COUNT = 200;
 
 /**
  * Stores the latest notification IDs under `key`. It bypasses redux-persist,
- * which writes on a timer: timers pause in the background.
+ * which writes on a timer: timers are suspended in the background.
  */
 export const createIdStorage = (keyValueStorage, key) => ({
   readIds: async () => {

@@ -43,7 +43,7 @@ export const parsePhone = text => {
   return isValid || phone === '' ? phone : null;
 };
 
-/** Returns the address as a card prints it: '' when `text` is blank, and null when it is invalid. */
+/** Returns the email address as a card prints it: '' when `text` is blank, and null when it is invalid. */
 export const parseEmail = text => {
   const email = normalizeContact(text);
   return EMAIL_PATTERN.test(email) || email === '' ? email : null;

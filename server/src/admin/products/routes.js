@@ -21,14 +21,18 @@ const filterFields = {state: createFilterSchema(['active', 'archived'])};
 
 // The app loads the whole catalog at once, so it is small enough to filter here.
 const searchProducts = async (pool, {state, searchTerms, limit, offset}) => {
-  const all = (await listProducts(pool)).filter(({name}) =>
+  const matches = (await listProducts(pool)).filter(({name}) =>
     searchTerms.every(term => buildSearchText(name).includes(term)),
   );
-  const [archived, active] = partition(all, 'isArchived');
-  const products = {active, archived}[state] ?? all;
+  const [archived, active] = partition(matches, 'isArchived');
+  const products = {active, archived}[state] ?? matches;
   return {
     items: products.slice(offset, offset + limit),
-    counts: {all: all.length, active: active.length, archived: archived.length},
+    counts: {
+      all: matches.length,
+      active: active.length,
+      archived: archived.length,
+    },
     totalCount: products.length,
   };
 };

@@ -22,7 +22,7 @@ const recordChange = (client, {actor, now}, {person, action, detail}) =>
   });
 
 /**
- * Returns the invitation's link, or undefined when the address is already on the team.
+ * Returns the invitation's link, or undefined when `email` is already on the team.
  *
  * @param {ChangeContext} context
  */

@@ -7,7 +7,7 @@ import {InvalidXliffError} from './parseXliff.js';
 
 const unzipFiles = bytes => {
   let totalSize = 0;
-  const filter = ({name, originalSize}) => {
+  const filterEntry = ({name, originalSize}) => {
     // macOS adds a hidden companion for each file.
     const isXliff = /^[^.].*\.(xlf|\w*xliff)$/i.test(path.basename(name));
     totalSize += isXliff ? originalSize : 0;
@@ -19,7 +19,7 @@ const unzipFiles = bytes => {
     return isXliff;
   };
   try {
-    return Object.entries(unzipSync(bytes, {filter}));
+    return Object.entries(unzipSync(bytes, {filter: filterEntry}));
   } catch (cause) {
     throw cause instanceof InvalidXliffError
       ? cause

@@ -3,7 +3,7 @@
 import {buildCodeDelimiter, escapeLine, serializeMedia} from './escaping.js';
 import {serializeInline} from './serializeInline.js';
 
-const ALIGNMENT_RULES = {left: ':--', center: ':-:', right: '--:'};
+const DELIMITERS_BY_ALIGNMENT = {left: ':--', center: ':-:', right: '--:'};
 
 // An edit keeps the nodes that it does not touch, so a keystroke writes one block.
 const linesByBlock = new WeakMap();
@@ -42,10 +42,10 @@ const serializeTable = table => {
       listLines(cell.firstChild).join(' ').replaceAll('|', '\\|'),
     ),
   );
-  const rules = table.firstChild.children.map(
-    cell => ALIGNMENT_RULES[cell.attrs.align] ?? '---',
+  const delimiterRow = table.firstChild.children.map(
+    cell => DELIMITERS_BY_ALIGNMENT[cell.attrs.align] ?? '---',
   );
-  return [header, rules, ...rows]
+  return [header, delimiterRow, ...rows]
     .map(cells => `| ${cells.join(' | ')} |`)
     .join('\n');
 };

@@ -13,7 +13,7 @@ const SampleText = props => (
   <AppText allowFontScaling={false} numberOfLines={1} {...props} />
 );
 
-/** A picture of a notification. It takes most of the screen's free height. */
+/** An illustration of a notification. It takes most of the screen's free height. */
 const ConsentArtwork = () => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);

@@ -71,7 +71,7 @@ const EmbeddedWeb = ({homeUrl, linkUrl, restartsWhenStale, style}) => {
           )}
         </View>
       </KeyboardAvoidingView>
-      <StartPageOffer onAccept={page.restart} />
+      <StartPageOffer onAccept={page.loadStartPage} />
     </View>
   );
 };

@@ -7,7 +7,7 @@ import {canUploadMedia, createUpload, startUploads} from './mediaUploads.js';
 import {showNotice} from './notice.js';
 import {normalizePastedHtml} from './paste/normalizePastedHtml.js';
 
-const showMissingPictures = (view, count) => {
+const showMissingImages = (view, count) => {
   const [subject, files] =
     count === 1
       ? ['A picture', 'it as a file']
@@ -20,7 +20,7 @@ const showMissingPictures = (view, count) => {
 
 const insertFiles = (view, files) => {
   if (!canUploadMedia(view)) {
-    showMissingPictures(view, files.length);
+    showMissingImages(view, files.length);
     return;
   }
   const uploads = [...files].map(createUpload);
@@ -59,10 +59,10 @@ export const createClipboardPlugin = () => {
   let normalized;
 
   /** Returns true when it has inserted `files` in place of `slice`. */
-  const handlePictures = (view, files, slice) => {
-    const {uploads = [], missingPictureCount = 0} = normalized ?? {};
+  const handleImages = (view, files, slice) => {
+    const {uploads = [], missingImageCount = 0} = normalized ?? {};
     normalized = undefined;
-    // Beside copied text, Word and Excel offer a picture of that text.
+    // Beside copied text, Word and Excel offer an image of that text.
     if (files?.length > 0 && !hasText(slice)) {
       insertFiles(view, files);
       return true;
@@ -70,8 +70,8 @@ export const createClipboardPlugin = () => {
     // ProseMirror inserts the slice when this handler has returned.
     queueMicrotask(() => {
       startUploads(view, uploads);
-      if (missingPictureCount > 0) {
-        showMissingPictures(view, missingPictureCount);
+      if (missingImageCount > 0) {
+        showMissingImages(view, missingImageCount);
       }
     });
     return false;
@@ -88,7 +88,7 @@ export const createClipboardPlugin = () => {
 
       handlePaste: (view, {clipboardData}, slice) => {
         const hasCells = /<t[dh]\b/.test(normalized?.html);
-        if (handlePictures(view, clipboardData?.files, slice)) {
+        if (handleImages(view, clipboardData?.files, slice)) {
           return true;
         }
         const isTextInCell = isInTable(view.state) && !hasCells;
@@ -105,7 +105,7 @@ export const createClipboardPlugin = () => {
         const {tr, doc} = view.state;
         const {pos} = view.posAtCoords({left: clientX, top: clientY});
         view.dispatch(tr.setSelection(Selection.near(doc.resolve(pos))));
-        return handlePictures(view, dataTransfer.files, slice);
+        return handleImages(view, dataTransfer.files, slice);
       },
     },
   });

@@ -6,8 +6,8 @@ import {
   wrapNode,
 } from './elements.js';
 import {normalizeEmphasis} from './emphasis.js';
+import {normalizeImages} from './images.js';
 import {normalizeLists} from './lists.js';
-import {normalizePictures} from './pictures.js';
 import {normalizeTables} from './tables.js';
 
 // Page controls, and Word's comments, tracked deletions and paragraph marks.
@@ -107,7 +107,7 @@ const removeEmptyLines = body => {
  * Rewrites the HTML of Word, Google Docs, LibreOffice or a web page with the
  * elements that the schema reads. ProseMirror then drops everything else.
  *
- * @returns {{html: string, uploads?: object[], missingPictureCount?: number}}
+ * @returns {{html: string, uploads?: object[], missingImageCount?: number}}
  */
 export const normalizePastedHtml = (html, {canUpload}) => {
   const body = parseHtml(html);
@@ -121,8 +121,8 @@ export const normalizePastedHtml = (html, {canUpload}) => {
   normalizeLists(body);
   normalizeEmphasis(body);
   resolveRedirects(body);
-  const pictures = normalizePictures(body, {canUpload});
+  const {uploads, missingImageCount} = normalizeImages(body, {canUpload});
   normalizeTables(body);
   removeEmptyLines(body);
-  return {html: body.innerHTML, ...pictures};
+  return {html: body.innerHTML, uploads, missingImageCount};
 };

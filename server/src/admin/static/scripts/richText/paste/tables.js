@@ -36,7 +36,7 @@ const splitMergedCells = ({rows}) => {
   }
 };
 
-/** Reduces each cell to one line of text. Pictures follow the table. */
+/** Reduces each cell to one line of text. Images follow the table. */
 const flattenCells = table => {
   table.after(...table.querySelectorAll('figure'));
   for (const block of table.querySelectorAll(BLOCKS_IN_CELL)) {

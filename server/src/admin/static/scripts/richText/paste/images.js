@@ -41,12 +41,12 @@ const replaceWithFigure = (element, data) => {
 };
 
 /**
- * Keeps the pictures of our own library, and those whose bytes are in the HTML.
+ * Keeps the images of our own library, and those whose bytes are in the HTML.
  * The browser cannot read the others: they are on a disk or another site.
  */
-export const normalizePictures = (body, {canUpload}) => {
+export const normalizeImages = (body, {canUpload}) => {
   const uploads = [];
-  let missingPictureCount = 0;
+  let missingImageCount = 0;
   for (const element of body.querySelectorAll('img, video')) {
     const url = element.getAttribute('src')?.replace(location.origin, '') ?? '';
     const file = canUpload && readEmbeddedImage(url);
@@ -62,9 +62,9 @@ export const normalizePictures = (body, {canUpload}) => {
       uploads.push(createUpload(file));
       replaceWithFigure(element, {uploadId: uploads.at(-1).uploadId});
     } else {
-      missingPictureCount++;
+      missingImageCount++;
       element.remove();
     }
   }
-  return {uploads, missingPictureCount};
+  return {uploads, missingImageCount};
 };
