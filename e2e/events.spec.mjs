@@ -1,7 +1,5 @@
+import {fetchItems} from './support/fetchItems.mjs';
 import {expect, test} from './support/fixtures.mjs';
-
-const listItems = async (page, path) =>
-  (await (await page.request.get(path)).json()).items;
 
 test('Add to calendar downloads the event from the server', async ({
   app,
@@ -24,8 +22,9 @@ test('Add to calendar downloads the event from the server', async ({
 test('a link opens an event that Calendar does not show', async ({
   app,
   page,
+  server,
 }) => {
-  const [, , thirdEvent] = await listItems(page, '/events?lang=en');
+  const [, , thirdEvent] = await fetchItems(server, '/events?lang=en');
   await app.launch();
 
   await app.receiveLink(`/invitations/${thirdEvent.id}?member=TL48201`);
@@ -38,8 +37,9 @@ test('a link opens an event that Calendar does not show', async ({
 test('a link that arrives during the first launch opens its article afterwards', async ({
   app,
   page,
+  server,
 }) => {
-  const [article] = await listItems(page, '/newsletters?lang=de');
+  const [article] = await fetchItems(server, '/newsletters?lang=de');
   await page.goto('/');
   await app.receiveLink(`/articles/${article.id}`);
 

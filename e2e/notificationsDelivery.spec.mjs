@@ -1,6 +1,7 @@
 // The preview runs the production PushService; only the operating system is faked.
 import {createNewsletter} from '../server/test/support/factories.js';
 import {acceptConsent} from './screens/notificationScenarios.mjs';
+import {fetchItems} from './support/fetchItems.mjs';
 import {expect, test} from './support/fixtures.mjs';
 
 test.use({locale: 'de-DE'});
@@ -129,9 +130,12 @@ test.describe('in the panel beside the phone', () => {
     await expect(app.getText('Die Bienen waren fleißig.')).toBeVisible();
   });
 
-  test('a tap on the sample event opens that event', async ({app, page}) => {
-    const response = await page.request.get('/events?lang=de');
-    const [event] = (await response.json()).items;
+  test('a tap on the sample event opens that event', async ({
+    app,
+    page,
+    server,
+  }) => {
+    const [event] = await fetchItems(server, '/events?lang=de');
     await app.pressButton('Add a sample: events');
 
     await app.pressButton(event.title);

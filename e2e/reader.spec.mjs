@@ -1,21 +1,13 @@
 import {scrollArticle} from './support/articles.mjs';
 import {expect, test} from './support/fixtures.mjs';
+import {performGesture} from './support/performGesture.mjs';
 
 const ARTICLE_TITLE = 'Ten days in June';
 const ARTICLE_TEXT = 'You notice the scent first';
 const DAY_MS = 86_400_000;
 
-/** Sends real touch events; `getTouchPoints` takes the gesture's progress from 0 to 1. */
-const performGesture = async (page, getTouchPoints) => {
-  const session = await page.context().newCDPSession(page);
-  const sendTouchEvent = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', {type, touchPoints});
-  await sendTouchEvent('touchStart', getTouchPoints(0));
-  for (let step = 1; step <= 10; step++) {
-    await sendTouchEvent('touchMove', getTouchPoints(step / 10));
-  }
-  await sendTouchEvent('touchEnd', []);
-};
+// The progress of a gesture in each of its frames, from 0 to 1.
+const PROGRESS_STEPS = Array.from({length: 11}, (_, index) => index / 10);
 
 test.beforeEach(async ({app}) => {
   await app.launch();
@@ -112,10 +104,13 @@ test.describe('the photo viewer', () => {
       (await page.getByTestId('zoomable-photo').first().boundingBox()).width;
     await expect.poll(getPhotoWidth).toBe(390);
 
-    await performGesture(page, progress => [
-      {id: 0, x: 175 - 120 * progress, y: 420},
-      {id: 1, x: 215 + 120 * progress, y: 420},
-    ]);
+    await performGesture(
+      page,
+      PROGRESS_STEPS.map(progress => [
+        {id: 0, x: 175 - 120 * progress, y: 420},
+        {id: 1, x: 215 + 120 * progress, y: 420},
+      ]),
+    );
 
     await expect.poll(getPhotoWidth).toBeGreaterThan(390 * 1.5);
   });
@@ -123,7 +118,10 @@ test.describe('the photo viewer', () => {
   test('closes on a swipe down', async ({app, page}) => {
     await page.getByTestId('zoomable-photo').first().waitFor();
 
-    await performGesture(page, progress => [{x: 195, y: 300 + 400 * progress}]);
+    await performGesture(
+      page,
+      PROGRESS_STEPS.map(progress => [{x: 195, y: 300 + 400 * progress}]),
+    );
 
     await expect(app.getText('Pinch to zoom')).toBeHidden();
   });

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import {readPixel} from './support/cardImages.mjs';
+import {performGesture} from './support/performGesture.mjs';
 import {expect, test} from './support/studioFixtures.mjs';
 
 const [RED, GREEN, BLUE] = ['#FE0000', '#00FF01', '#0000FE'];
@@ -45,7 +46,8 @@ test('a dragged photo is exported as it was placed, also after a restart', async
 }) => {
   const {x, y} = await getStageCenter(page);
 
-  await studio.touchAlong(
+  await performGesture(
+    page,
     [0, 30, 90, 150].map(distance => [{x: x + distance, y}]),
   );
   await app.pressButton('Done');
@@ -61,7 +63,8 @@ test('a dragged photo is exported as it was placed, also after a restart', async
 test('a pinched photo is exported enlarged', async ({app, page, studio}) => {
   const {x, y} = await getStageCenter(page);
 
-  await studio.touchAlong(
+  await performGesture(
+    page,
     [15, 25, 35, 70, 110, 150].map(distance => [
       {x: x - distance, y},
       {x: x + distance, y},

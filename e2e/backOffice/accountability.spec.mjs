@@ -14,7 +14,9 @@ test.describe('publishing a health claim', () => {
     await backOffice.pressButton('Publish');
   });
 
-  test('leads to the review while that is unticked', async ({backOffice}) => {
+  test('focuses the review checkbox while it is unchecked', async ({
+    backOffice,
+  }) => {
     await getConfirmButton(backOffice).click();
 
     await expect(

@@ -1,4 +1,5 @@
 // The states of writing, translating, reviewing and restoring content.
+import {abortRequest} from '../support/routeHandlers.mjs';
 import {expect} from './fixtures.mjs';
 
 const waitForSource = ({page}) =>
@@ -89,7 +90,7 @@ export const EDITING_SCENARIOS = {
   'failed save': async ({backOffice}) => {
     await backOffice.openItem('advice', 'How should I store loose tea');
     await expect(backOffice.preview).not.toBeEmpty();
-    await backOffice.page.route(backOffice.page.url(), route => route.abort());
+    await backOffice.page.route(backOffice.page.url(), abortRequest);
     await backOffice.pressButton('Save changes');
     await backOffice.alert.waitFor();
   },

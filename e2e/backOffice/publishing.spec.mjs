@@ -3,7 +3,7 @@ import {expect, PHOTO_FILE, test} from './fixtures.mjs';
 
 test.use({locale: 'de-DE'});
 
-const tickNotifyReaders = backOffice =>
+const checkNotifyReaders = backOffice =>
   backOffice.getField('Notify readers when published').check();
 
 const NEWSLETTER = {
@@ -22,7 +22,7 @@ const NEWSLETTER = {
       Text: 'Tau.',
     });
     await backOffice.chooseInPicker('Insert image', PHOTO_FILE.name);
-    await tickNotifyReaders(backOffice);
+    await checkNotifyReaders(backOffice);
   },
   openScreen: () => {},
 };
@@ -64,7 +64,7 @@ const EVENT = {
       'Button text': 'Anmelden',
       Link: 'https://example.com/picnic',
     });
-    await tickNotifyReaders(backOffice);
+    await checkNotifyReaders(backOffice);
   },
   openScreen: app => app.openTab(app.strings.tabs.calendar),
 };
@@ -79,7 +79,7 @@ const ADVICE = {
       Question: 'Darf der Tee kalt ziehen?',
       Answer: 'Ja.',
     });
-    await tickNotifyReaders(backOffice);
+    await checkNotifyReaders(backOffice);
   },
   openScreen: app => app.openMoreEntry(app.strings.advice.title),
 };

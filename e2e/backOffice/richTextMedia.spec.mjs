@@ -52,7 +52,7 @@ for (const [description, addPhoto] of [
   ['a pasted image file', editor => editor.pastePng(PNG)],
   ['a dropped image file', editor => editor.dropFile(PHOTO_FILE)],
   [
-    'a picture that is embedded in pasted HTML',
+    'an image that is embedded in pasted HTML',
     editor =>
       editor.pasteHtml(
         `<p><img src="data:image/png;base64,${PNG.toString('base64')}"></p>`,

@@ -1,8 +1,6 @@
-import {readFileSync} from 'node:fs';
+import {readSample} from '../../server/test/support/mediaSamples.js';
 import {PASTE_CASES} from './pasteCases.mjs';
 import {expect, test} from './richTextFixtures.mjs';
-
-const readSample = name => readFileSync(`server/test/samples/${name}`, 'utf8');
 
 for (const name of ['paste-google-docs.html', 'paste-word.html']) {
   test(`${name} is published with its structure`, async ({
@@ -10,7 +8,7 @@ for (const name of ['paste-google-docs.html', 'paste-word.html']) {
     backOffice,
     request,
   }) => {
-    await editor.pasteHtml(readSample(name));
+    await editor.pasteHtml(readSample(name).toString());
     await backOffice.publishItem();
 
     const {items} = await (await request.get('/newsletters?lang=en')).json();
@@ -23,10 +21,10 @@ for (const name of ['paste-google-docs.html', 'paste-word.html']) {
   });
 }
 
-test('the editor is told that a picture from Word needs uploading', async ({
+test('the editor is told that an image from Word needs uploading', async ({
   editor,
 }) => {
-  await editor.pasteHtml(readSample('paste-word.html'));
+  await editor.pasteHtml(readSample('paste-word.html').toString());
 
   await expect(editor.notice).toContainText(
     'A picture could not be pasted. Save it as a file, then upload',

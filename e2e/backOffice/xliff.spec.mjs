@@ -40,7 +40,7 @@ test('a newsletter goes from English to 24 more languages with one export and on
   await expect(app.getText('fi: Pressed linden')).toBeVisible();
 });
 
-test('an import with a claim goes through after its review', async ({
+test('an import with a claim succeeds after its review', async ({
   server,
   backOffice,
 }) => {

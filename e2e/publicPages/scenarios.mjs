@@ -3,12 +3,13 @@ import {
   createEvent,
   createProfile,
 } from '../../server/test/support/factories.js';
+import {fetchItems} from '../support/fetchItems.mjs';
 
 const DAY_MS = 86_400_000;
 
 const fetchFirstId = async (server, path) => {
-  const {items} = await (await fetch(server.url + path)).json();
-  return items[0].id;
+  const [{id}] = await fetchItems(server, path);
+  return id;
 };
 
 const addStoreLinks = ({config}) =>

@@ -1,3 +1,4 @@
+import {fetchItems} from '../support/fetchItems.mjs';
 import {
   respondNever,
   respondWithEmptyList,
@@ -11,10 +12,10 @@ const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 const openCalendar = openTab('calendar');
 
-const openFirstEvent = async ({app, page}) => {
-  const {items} = await (await page.request.get('/events')).json();
+const openFirstEvent = async ({app, page, server}) => {
+  const [{id}] = await fetchItems(server, '/events');
   await app.launch();
-  await app.receiveLink(`/invitations/${items[0].id}`);
+  await app.receiveLink(`/invitations/${id}`);
   await page.getByRole('link').first().waitFor();
 };
 

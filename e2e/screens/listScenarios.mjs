@@ -1,4 +1,6 @@
 import {
+  abortRequest,
+  createNotFoundHandler,
   respondWithEmptyList,
   respondWithServerError,
 } from '../support/routeHandlers.mjs';
@@ -80,13 +82,11 @@ export const LIST_SCENARIOS = {
   }),
   'advice-answer': openAdviceNotification,
   'advice-answer-offline': chainSteps(
-    addRoute('**/advice/*', route => route.abort()),
+    addRoute('**/advice/*', abortRequest),
     openAdviceNotification,
   ),
   'advice-answer-withdrawn': chainSteps(
-    addRoute('**/advice/*', route =>
-      route.fulfill({status: 404, json: {code: 'advice_not_found'}}),
-    ),
+    addRoute('**/advice/*', createNotFoundHandler('advice_not_found')),
     openAdviceNotification,
   ),
   'advice-empty': chainSteps(

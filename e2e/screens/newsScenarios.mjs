@@ -1,4 +1,5 @@
 import {
+  abortRequest,
   respondNever,
   respondWithEmptyList,
   respondWithServerError,
@@ -21,7 +22,7 @@ export const NEWS_SCENARIOS = {
   'news-loading': launchWithRoute(LIST_URL, respondNever),
   'news-empty': launchWithRoute(LIST_URL, respondWithEmptyList),
   'news-failed': launchWithRoute(LIST_URL, respondWithServerError),
-  'news-unreachable': launchWithRoute(LIST_URL, route => route.abort()),
+  'news-unreachable': launchWithRoute(LIST_URL, abortRequest),
   'news-topics': async ({app, page}) => {
     await app.launch();
     await page.getByRole('searchbox').focus();

@@ -2,6 +2,8 @@ import {createMedia} from '../../server/test/support/factories.js';
 import {readSample} from '../../server/test/support/mediaSamples.js';
 import {publishArticle, scrollArticle} from '../support/articles.mjs';
 import {
+  abortRequest,
+  createNotFoundHandler,
   respondNever,
   respondWithEmptyList,
   serveArticleBody,
@@ -83,10 +85,10 @@ export const READER_SCENARIOS = {
   },
   'article-tall-photo': openArticleWithSample('tall.png'),
   'article-portrait-video': openArticleWithSample('rotated-with-location.mov'),
-  'article-unreachable': openArticleWithRoute(route => route.abort()),
+  'article-unreachable': openArticleWithRoute(abortRequest),
   'article-loading': openArticleWithRoute(respondNever),
-  'article-withdrawn': openArticleWithRoute(route =>
-    route.fulfill({status: 404, json: {code: 'newsletter_not_found'}}),
+  'article-withdrawn': openArticleWithRoute(
+    createNotFoundHandler('newsletter_not_found'),
   ),
   'article-size-bar': async ({app, page}) => {
     await openArticle({app});

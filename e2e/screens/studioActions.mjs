@@ -1,4 +1,5 @@
 // The drafts and actions that Studio's scenarios are built from.
+import {createNotFoundHandler} from '../support/routeHandlers.mjs';
 import {StudioDriver} from '../support/StudioDriver.mjs';
 
 export const INVITATION = {
@@ -19,8 +20,6 @@ export const PRODUCT_CARD = {
   message: 'Always on my shelf, and the first things I give to friends.',
   products: ['Linden Drops', 'Evening Tea', 'Hand Balm'],
 };
-
-export const abortRequest = route => route.abort();
 
 /** Installs `routes`, fills in `steps`, and runs each of `actions` on a StudioDriver. */
 export const buildScenario =
@@ -52,8 +51,6 @@ export const restartInStudio = async ({app, page}) => {
 };
 
 export const withdrawEvents = async ({app, page}) => {
-  await page.route('**/events/*', route =>
-    route.fulfill({status: 404, json: {code: 'event_not_found'}}),
-  );
+  await page.route('**/events/*', createNotFoundHandler('event_not_found'));
   await app.returnToForeground();
 };

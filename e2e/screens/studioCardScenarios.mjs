@@ -1,6 +1,5 @@
-import {respondNever} from '../support/routeHandlers.mjs';
+import {abortRequest, respondNever} from '../support/routeHandlers.mjs';
 import {
-  abortRequest,
   buildScenario,
   BUSINESS_CARD,
   INVITATION,

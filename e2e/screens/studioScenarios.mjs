@@ -1,10 +1,10 @@
 import {
+  abortRequest,
   respondNever,
   respondWithEmptyList,
   respondWithServerError,
 } from '../support/routeHandlers.mjs';
 import {
-  abortRequest,
   buildScenario,
   BUSINESS_CARD,
   INVITATION,

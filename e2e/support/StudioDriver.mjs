@@ -144,19 +144,4 @@ export class StudioDriver {
     await this.openMyCards();
     await this.app.pressRow(`${this.strings.type[type]}, `);
   }
-
-  /** Each of `positions` lists the points of the fingers at one moment. */
-  async touchAlong(positions) {
-    const session = await this.page.context().newCDPSession(this.page);
-    for (const [index, touchPoints] of positions.entries()) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: index === 0 ? 'touchStart' : 'touchMove',
-        touchPoints,
-      });
-    }
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchEnd',
-      touchPoints: [],
-    });
-  }
 }

@@ -16,14 +16,10 @@ export const pressSiteButton = (page, name) =>
   getSite(page).getByRole('button', {name, exact: true}).click();
 
 /** Submits the sign-in form, which the current screen must show. */
-export const submitSignIn = async (page, password = TEST_ACCOUNT.password) => {
-  await getSite(page).getByLabel('Email').fill(TEST_ACCOUNT.email);
-  await getSite(page).getByLabel('Password').fill(password);
-  await pressSiteButton(page, 'Sign in');
-};
-
 export const signIn = async page => {
-  await submitSignIn(page);
+  await getSite(page).getByLabel('Email').fill(TEST_ACCOUNT.email);
+  await getSite(page).getByLabel('Password').fill(TEST_ACCOUNT.password);
+  await pressSiteButton(page, 'Sign in');
   await getSite(page).getByText(SIGNED_IN_TEXT).waitFor();
 };
 

@@ -1,4 +1,6 @@
-// Handlers for page.route() that stand in for the server's answer.
+// Handlers for page.route() that stand in for the server's response.
+
+export const abortRequest = route => route.abort();
 
 export const respondNever = () => {};
 
@@ -7,6 +9,9 @@ export const respondWithEmptyList = route =>
 
 export const respondWithServerError = route =>
   route.fulfill({status: 500, json: {code: 'internal_error'}});
+
+export const createNotFoundHandler = code => route =>
+  route.fulfill({status: 404, json: {code}});
 
 /** Replaces the body of every article that the page requests. */
 export const serveArticleBody = (page, bodyMarkdown) =>
