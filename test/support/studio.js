@@ -7,7 +7,7 @@ import {waitUntil} from './time';
 import {findText, openTab, pressButton, pressRole} from './user';
 
 // A card is one image to screen readers, so its parts are hidden from them.
-export const HIDDEN = {includeHiddenElements: true};
+const HIDDEN = {includeHiddenElements: true};
 
 export const typeInField = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
@@ -33,6 +33,11 @@ export const openStudioAsMember = async (
   const [{memberId, displayName}] = app.backend.content.profiles;
   await typeInField('Member ID', memberId);
   await findText(displayName);
+};
+
+export const restartInStudio = async app => {
+  await app.restart();
+  await openTab('Studio');
 };
 
 export const verifySubdomain = async text => {

@@ -15,11 +15,6 @@ const app = setUpTestApp();
 
 const getDownloads = () => selectDownloads(app.store.getState());
 
-const restartOffline = async () => {
-  await app.setAirplaneMode(true);
-  await app.restart();
-};
-
 describe('offline', () => {
   beforeEach(async () => {
     jest.setSystemTime(new Date('2027-06-08T10:00:00Z'));
@@ -27,7 +22,7 @@ describe('offline', () => {
       title: 'Harvest',
       bodyMarkdown: 'Body text\n\n![](/media/a.jpg)\n\n![](/media/a.mp4)',
     });
-    await restartOffline();
+    await app.restartOffline();
   });
 
   it.each([
@@ -107,7 +102,7 @@ describe('at launch', () => {
     await launchAndDownload(app);
     jest.setSystemTime(new Date('2027-07-09T10:00:00Z'));
 
-    await restartOffline();
+    await app.restartOffline();
 
     expect(listDownloadFiles(app)).toEqual([]);
   });
@@ -116,7 +111,7 @@ describe('at launch', () => {
     await launchAndDownload(app);
     jest.setSystemTime(new Date('2027-07-09T10:00:00Z'));
 
-    await restartOffline();
+    await app.restartOffline();
 
     expect(getDownloads()).toEqual([]);
   });
@@ -133,7 +128,7 @@ describe('at launch', () => {
 describe('saving', () => {
   it('downloads the open article', async () => {
     await launchAndSave(app, {title: 'Harvest', bodyMarkdown: 'Body text'});
-    await restartOffline();
+    await app.restartOffline();
 
     await pressButton('Harvest');
 

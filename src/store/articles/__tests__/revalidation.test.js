@@ -31,10 +31,7 @@ const readDownloadFiles = () =>
 const TRIGGERS = {
   'at launch': () => app.restart(),
   'on foreground': () => app.returnToForeground(),
-  'on reconnect': async () => {
-    await app.setAirplaneMode(true);
-    await app.setAirplaneMode(false);
-  },
+  'on reconnect': () => app.reconnectNetwork(),
 };
 
 describe.each(Object.keys(TRIGGERS))('%s', triggerName => {
@@ -137,7 +134,7 @@ describe('a download that News does not list', () => {
     await act(() => app.store.dispatch(downloadArticle(newsletter)));
   });
 
-  const revalidate = async () => {
+  const runRevalidation = async () => {
     await app.returnToForeground();
     await waitUntil(() =>
       expect(listRequests('/newsletter-summaries')).toHaveLength(1),
@@ -146,7 +143,7 @@ describe('a download that News does not list', () => {
   };
 
   it('is not requested again while it is unchanged', async () => {
-    await revalidate();
+    await runRevalidation();
 
     expect(listRequests('/newsletters/')).toEqual([]);
   });
@@ -157,7 +154,7 @@ describe('a download that News does not list', () => {
   ])('is kept after %s', async (description, sendResponse) => {
     app.backend.interceptor = (request, response) => sendResponse(response);
 
-    await revalidate();
+    await runRevalidation();
 
     expect(listDownloadFiles(app)).toHaveLength(1);
   });
@@ -170,7 +167,7 @@ describe('a download that News does not list', () => {
       request.path.startsWith('/newsletters/')
         ? response.sendStatus(502)
         : next();
-    await revalidate();
+    await runRevalidation();
     app.backend.interceptor = (request, response, next) => next();
 
     await app.returnToForeground();

@@ -8,14 +8,11 @@ import {
 } from '../../../../../test/support/keptCards';
 import {
   openStudioAsMember,
+  restartInStudio,
   typeInField,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
-import {
-  openTab,
-  pressButton,
-  pressRole,
-} from '../../../../../test/support/user';
+import {pressButton, pressRole} from '../../../../../test/support/user';
 
 const app = setUpTestApp();
 
@@ -46,8 +43,7 @@ it('shows the link of a kept card offline after a restart', async () => {
   });
   await shareCard();
   await app.setAirplaneMode(true);
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
   await openKeptCard();
 
   await pressButton('Show code');

@@ -9,13 +9,13 @@ import {
   openStudioAsMember,
   pickPhoto,
   queryCardText,
+  restartInStudio,
   typeInField,
   verifySubdomain,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
 import {
   findText,
-  openTab,
   pressButton,
   pressRole,
 } from '../../../../../test/support/user';
@@ -36,8 +36,7 @@ it('restores the whole draft after a restart', async () => {
   }
   await typeInField('Personal message', 'Hello');
 
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
 
   await findText('Verified');
   await findText('Tea');
@@ -55,8 +54,7 @@ it('loads the preview’s images again after an outage and Retry', async () => {
   await openStudioAsMember(app, {products: [{name: 'Tea'}]});
   await addProducts('Tea');
   app.backend.isOffline = true;
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
   await findText(/We can’t reach your profile/);
   await act(async () => fireEvent(getCardImages()[0], 'error'));
   app.backend.isOffline = false;
@@ -78,12 +76,19 @@ it.each(['Invitation', 'Product card', 'Business card'])(
   },
 );
 
-it('prints the card in its own language, while the app keeps its one', async () => {
+it('prints the card in the card’s language', async () => {
   await openStudio(app);
 
   await chooseCardLanguage('German');
 
   expect(queryCardText(german.card.catalog)).not.toBeNull();
+});
+
+it('keeps the app’s language when the card’s language changes', async () => {
+  await openStudio(app);
+
+  await chooseCardLanguage('German');
+
   expect(screen.getByText('Card type')).toBeOnTheScreen();
 });
 

@@ -7,13 +7,13 @@ import {
   openStudio,
   openStudioAsMember,
   queryCardText,
+  restartInStudio,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
 import {waitUntil} from '../../../../../test/support/time';
 import {
   findRole,
   findText,
-  openTab,
   pressButton,
   pressRole,
   typeSearch,
@@ -127,8 +127,7 @@ describe('on a product card', () => {
 
   it('offers the cached products offline', async () => {
     await app.setAirplaneMode(true);
-    await app.restart();
-    await openTab('Studio');
+    await restartInStudio(app);
 
     await addProducts('Honey');
 
@@ -156,8 +155,7 @@ it('keeps the 201st product on the card offline', async () => {
   await pressButton('Add 1 product');
 
   await app.setAirplaneMode(true);
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
 
   await waitUntil(() => expect(queryCardText('Zinc')).not.toBeNull());
 });
@@ -168,8 +166,7 @@ it('does not call a product unavailable when the list did not load', async () =>
   app.adapters.fileStorage.files.clear();
 
   await app.setAirplaneMode(true);
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
 
   expect(await findText(/^Your products didn’t load/)).toBeOnTheScreen();
 });

@@ -143,7 +143,11 @@ describe('when the lookup is rate limited', () => {
     await findText(UNREACHABLE_WARNING);
   });
 
-  it('leaves the name and even a picked photo off the card', async () => {
+  it('prints "Browse the catalog" instead of the name', () => {
+    expect(queryCardText('Browse the catalog')).not.toBeNull();
+  });
+
+  it('omits a picked photo from the card', async () => {
     await pickPhoto(app, 'me.jpg');
 
     expect(queryCardText('Browse the catalog')).not.toBeNull();

@@ -8,13 +8,13 @@ import {
   openStudio,
   openStudioAsMember,
   queryCardText,
+  restartInStudio,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
 import {advanceTime, waitUntil} from '../../../../../test/support/time';
 import {
   findRole,
   findText,
-  openTab,
   pressButton,
   pressRole,
 } from '../../../../../test/support/user';
@@ -38,17 +38,25 @@ it('offers every upcoming event, not only the two of Calendar', async () => {
   expect(queryCardText('Third')).not.toBeNull();
 });
 
-it('says that there are no events only when the server said so', async () => {
-  app.backend.isOffline = true;
-  await openStudio(app);
-  await pressButton('Event');
-  await findText(/Tilia can’t be reached/);
-  expect(screen.queryByText('No upcoming events')).not.toBeOnTheScreen();
-  app.backend.isOffline = false;
+describe('the event picker while the server is unreachable', () => {
+  beforeEach(async () => {
+    app.backend.isOffline = true;
+    await openStudio(app);
+    await pressButton('Event');
+    await findText(/Tilia can’t be reached/);
+  });
 
-  await pressButton('Retry');
+  it('does not say that there are no events', () => {
+    expect(screen.queryByText('No upcoming events')).not.toBeOnTheScreen();
+  });
 
-  expect(await findText('No upcoming events')).toBeOnTheScreen();
+  it('shows the server’s empty list after Retry', async () => {
+    app.backend.isOffline = false;
+
+    await pressButton('Retry');
+
+    expect(await findText('No upcoming events')).toBeOnTheScreen();
+  });
 });
 
 describe('an invitation with an event', () => {
@@ -62,8 +70,7 @@ describe('an invitation with an event', () => {
 
   const restartOffline = async () => {
     await app.setAirplaneMode(true);
-    await app.restart();
-    await openTab('Studio');
+    await restartInStudio(app);
   };
 
   it.each(['Saturday 12 June', '13:00 WEST', 'Casa Verde'])(

@@ -3,10 +3,11 @@ import {shareCard} from '../../../../../test/support/keptCards';
 import {
   openExport,
   openStudioAsMember,
+  restartInStudio,
   verifySubdomain,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
-import {findText, openTab, pressButton} from '../../../../../test/support/user';
+import {findText, pressButton} from '../../../../../test/support/user';
 
 const app = setUpTestApp();
 
@@ -19,7 +20,7 @@ beforeEach(async () => {
   await verifySubdomain('garden');
 });
 
-it('does not replace the fields after a mere preview', async () => {
+it('does not replace the fields when the card is only previewed', async () => {
   await openExport();
 
   await pressButton('Close');
@@ -47,8 +48,7 @@ describe('after a card was shared', () => {
   it('reopens the fields when the lookup fails', async () => {
     app.backend.failureStatus = 500;
 
-    await app.restart();
-    await openTab('Studio');
+    await restartInStudio(app);
 
     await findText(/We can’t reach your profile/);
     expect(queryMemberIdField()).toBeOnTheScreen();

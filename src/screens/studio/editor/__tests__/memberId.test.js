@@ -84,12 +84,19 @@ describe('the member ID', () => {
     expect(getProfileRequests()).toEqual(['GET /profiles/AB1234']);
   });
 
-  it('takes the previous member off the card as soon as it is edited', async () => {
+  it('removes the previous member from the card as soon as it is edited', async () => {
     await openStudioAsMember(app, {profile: {displayName: 'Anna Berg'}});
 
     await typeInField('Member ID', 'CD5678');
 
     expect(queryCardText('Anna Berg')).toBeNull();
+  });
+
+  it('blocks the export as soon as it is edited', async () => {
+    await openStudioAsMember(app, {profile: {displayName: 'Anna Berg'}});
+
+    await typeInField('Member ID', 'CD5678');
+
     expect(getExportButton()).toBeDisabled();
   });
 
@@ -135,7 +142,7 @@ describe('the member ID', () => {
   });
 });
 
-it('does not bring a removed member back when a later lookup fails', async () => {
+it('does not restore a removed member when a later lookup fails', async () => {
   await openStudioAsMember(app, {profile: {displayName: 'Anna Berg'}});
   app.backend.content.profiles = [];
   await app.returnToForeground();

@@ -4,16 +4,12 @@ import {
   getExportButton,
   openStudioAsMember,
   queryCardText,
+  restartInStudio,
   typeInField,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
 import {advanceTime} from '../../../../../test/support/time';
-import {
-  findRole,
-  findText,
-  openTab,
-  pressRole,
-} from '../../../../../test/support/user';
+import {findRole, findText, pressRole} from '../../../../../test/support/user';
 
 const app = setUpTestApp();
 
@@ -114,8 +110,7 @@ describe('a claim', () => {
 
   it('is found offline after a restart', async () => {
     await app.setAirplaneMode(true);
-    await app.restart();
-    await openTab('Studio');
+    await restartInStudio(app);
 
     await typeMessage('Tea cured me');
 

@@ -50,12 +50,19 @@ describe('the subdomain', () => {
     expect(getExportButton()).toBeDisabled();
   });
 
-  it('of another member is not verified, and the card keeps the referral link', async () => {
-    await verifySubdomain('clara');
+  describe('of another member', () => {
+    beforeEach(async () => {
+      await verifySubdomain('clara');
+      await findText('Not verified. Your card won’t use this link.');
+    });
 
-    await findText('Not verified. Your card won’t use this link.');
-    expect(getQrLink()).toBe(REFERRAL_URL);
-    expect(getExportButton()).toBeEnabled();
+    it('leaves the referral link on the card', () => {
+      expect(getQrLink()).toBe(REFERRAL_URL);
+    });
+
+    it('does not block the export', () => {
+      expect(getExportButton()).toBeEnabled();
+    });
   });
 
   it('is not called unverified when it could not be checked', async () => {

@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {rejectOnce} from '../../../../../test/support/rejectOnce';
 import {
   addProducts,
   emitImageEvents,
@@ -23,9 +24,6 @@ const MISSING_IMAGES_WARNING = /Some pictures didn’t load/;
 const getCaptureSizes = () => [...app.adapters.viewCapture.sizesByUri.values()];
 
 const querySaveButton = () => screen.queryByRole('button', {name: 'Save'});
-
-const rejectOnce = (adapter, functionName) =>
-  jest.spyOn(adapter, functionName).mockRejectedValueOnce(new Error('ENOSPC'));
 
 describe('a card without images', () => {
   beforeEach(() =>

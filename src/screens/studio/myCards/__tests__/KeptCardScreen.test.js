@@ -12,6 +12,7 @@ import {
   openStudioAsMember,
   pickPhoto,
   queryCardText,
+  restartInStudio,
   typeInField,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
@@ -47,8 +48,7 @@ describe('offline after a restart', () => {
     await shareCard();
     app.adapters.shareSheet.sharedImageUris.length = 0;
     await app.setAirplaneMode(true);
-    await app.restart();
-    await openTab('Studio');
+    await restartInStudio(app);
     await openTab('My cards');
     await pressButton('Invitation, 8 June');
   });
@@ -90,7 +90,7 @@ describe('"Edit a copy"', () => {
     await pressMenuItem('Edit a copy');
   };
 
-  it('restores the card, with a photo that was replaced since', async () => {
+  it('restores the card’s message', async () => {
     await pressRole('radio', 'Business card');
     await pickPhoto(app, 'second.jpg');
 
@@ -98,6 +98,15 @@ describe('"Edit a copy"', () => {
 
     await findText('Card type');
     expect(queryCardText('Come along')).not.toBeNull();
+  });
+
+  it('restores a photo that was replaced since', async () => {
+    await pressRole('radio', 'Business card');
+    await pickPhoto(app, 'second.jpg');
+
+    await editCopy();
+
+    await findText('Card type');
     expect(getCardImageUris()).toEqual(['file:///documents/first.jpg']);
   });
 
@@ -147,7 +156,7 @@ describe('Delete', () => {
     expect([...app.adapters.photoPicker.fileNames]).toEqual(['first.jpg']);
   });
 
-  it('keeps the card and says so when its file cannot be removed', async () => {
+  it('keeps the card when its file cannot be removed', async () => {
     jest
       .spyOn(app.adapters.fileStorage, 'removeFile')
       .mockRejectedValueOnce(new Error('EIO'));
@@ -160,11 +169,6 @@ describe('Delete', () => {
 });
 
 describe('an invitation to an event', () => {
-  const restartInStudio = async () => {
-    await app.restart();
-    await openTab('Studio');
-  };
-
   beforeEach(async () => {
     await chooseEvent('Tasting');
     await shareCard();
@@ -172,7 +176,7 @@ describe('an invitation to an event', () => {
 
   it('is tagged once the event has ended', async () => {
     jest.setSystemTime(new Date('2027-06-13T00:00:00Z'));
-    await restartInStudio();
+    await restartInStudio(app);
 
     await openTab('My cards');
 
@@ -181,7 +185,7 @@ describe('an invitation to an event', () => {
 
   it('warns when the event was withdrawn', async () => {
     app.backend.content.events = [];
-    await restartInStudio();
+    await restartInStudio(app);
 
     await openKeptCard();
 
@@ -192,7 +196,7 @@ describe('an invitation to an event', () => {
 
   it('warns when the event has moved', async () => {
     app.backend.content.events[0].location = 'The barn';
-    await restartInStudio();
+    await restartInStudio(app);
 
     await openKeptCard();
 

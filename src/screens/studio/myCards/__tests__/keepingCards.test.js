@@ -5,9 +5,11 @@ import {
   queryCardTiles,
   shareCard,
 } from '../../../../../test/support/keptCards';
+import {rejectOnce} from '../../../../../test/support/rejectOnce';
 import {
   chooseCardLanguage,
   openStudioAsMember,
+  restartInStudio,
   typeInField,
 } from '../../../../../test/support/studio';
 import {setUpTestApp} from '../../../../../test/support/testApp';
@@ -23,14 +25,8 @@ const app = setUpTestApp();
 
 const KEEP_FAILURE = /^This card couldn’t be kept/;
 
-const rejectOnce = functionName =>
-  jest
-    .spyOn(app.adapters.fileStorage, functionName)
-    .mockRejectedValueOnce(new Error('ENOSPC'));
-
 const restartInMyCards = async () => {
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
   await openTab('My cards');
 };
 
@@ -45,7 +41,7 @@ it.each(['Save', 'Share', 'Share link'])('"%s" keeps the card', async label => {
   expect(queryCardTiles()).toHaveLength(1);
 });
 
-it('keeps nothing after a mere preview', async () => {
+it('keeps nothing when the card is only previewed', async () => {
   await captureCard();
 
   await pressButton('Close');
@@ -64,8 +60,7 @@ it('leads from the empty state to the editor', async () => {
 
 it('keeps the same card once, also across a restart', async () => {
   await shareCard();
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
 
   await shareCard();
 
@@ -95,10 +90,10 @@ it('tags a card whose language is not the app’s', async () => {
 });
 
 it.each(['importFile', 'writeText'])(
-  'says so and leaves no file when %s fails',
+  'leaves no file when %s fails',
   async functionName => {
     await captureCard();
-    rejectOnce(functionName);
+    rejectOnce(app.adapters.fileStorage, functionName);
 
     await pressButton('Share');
 
@@ -109,7 +104,7 @@ it.each(['importFile', 'writeText'])(
 
 it('shares a card that could not be kept', async () => {
   await captureCard();
-  rejectOnce('importFile');
+  rejectOnce(app.adapters.fileStorage, 'importFile');
 
   await pressButton('Share');
 
@@ -139,9 +134,8 @@ it('lists the other cards beside a file of the wrong shape', async () => {
 
 it('lists the cards after a failed read and Retry', async () => {
   await shareCard();
-  await app.restart();
-  await openTab('Studio');
-  rejectOnce('listFileNames');
+  await restartInStudio(app);
+  rejectOnce(app.adapters.fileStorage, 'listFileNames');
   await openTab('My cards');
   await findText('Your cards couldn’t be opened.');
 
@@ -159,8 +153,7 @@ it('names the limit instead of evicting one of 100 cards', async () => {
     }
   }
   const keptFiles = listCardFiles(app);
-  await app.restart();
-  await openTab('Studio');
+  await restartInStudio(app);
   await typeInField('Personal message', 'Hello');
   await captureCard();
 

@@ -83,7 +83,7 @@ describe('the photo', () => {
     expect(getCardImageUris()).toEqual([PROFILE_PHOTO_URL]);
   });
 
-  it('gives way to the cover when it is removed', async () => {
+  it('is replaced by the cover when it is removed', async () => {
     await openAdjustPhoto();
 
     await pressButton('Remove photo');
