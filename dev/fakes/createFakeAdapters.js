@@ -48,7 +48,17 @@ const FakeVideoPlayer = props => <View testID="video-player" {...props} />;
 
 /** In-memory adapters. Each has its native twin's interface, and records its effects. */
 export const createFakeAdapters = () => {
-  const openedUrls = [];
+  const browser = {
+    isOpen: false,
+    openedUrls: [],
+    openUrl: async url => {
+      browser.isOpen = true;
+      browser.openedUrls.push(url);
+    },
+    close: () => {
+      browser.isOpen = false;
+    },
+  };
   const errors = [];
   const notificationPermission = createFakeNotificationPermission();
   const pushService = createFakePushService(notificationPermission);
@@ -67,7 +77,7 @@ export const createFakeAdapters = () => {
   return {
     ...createFakeStudioAdapters(),
     backgroundFetch: createFakeBackgroundFetch(),
-    browser: {openedUrls, openUrl: async url => openedUrls.push(url)},
+    browser,
     crashReporter: {errors, recordError: error => errors.push(error)},
     deviceInfo: {
       getAppVersion: () => '1.2.3',

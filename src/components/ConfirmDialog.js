@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {FIXED_COLORS, SPACE} from '../constants/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
+import ScreenModal from './ScreenModal';
 
 /** Asks before a destructive action. */
 const ConfirmDialog = ({
@@ -16,12 +17,7 @@ const ConfirmDialog = ({
 }) => {
   const {t} = useTranslation();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      onRequestClose={onCancel}>
+    <ScreenModal isVisible={isVisible} onClose={onCancel}>
       <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
         <Card corner="xl" style={styles.dialog}>
           <AppText role="heading" variant="headlineSmall">
@@ -46,7 +42,7 @@ const ConfirmDialog = ({
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </ScreenModal>
   );
 };
 

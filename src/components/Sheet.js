@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   PanResponder,
   Pressable,
   StyleSheet,
@@ -18,6 +17,7 @@ import {useThemedStyles} from '../hooks/useThemedStyles';
 import {selectIsReduceMotionEnabled} from '../store/deviceSlice';
 import AppText from './AppText';
 import RoundButton from './RoundButton';
+import ScreenModal from './ScreenModal';
 
 const DRAG_CLOSE_DISTANCE = 100;
 const BACKDROP_HEIGHT_RATIO = 0.05;
@@ -126,15 +126,9 @@ const SheetContent = ({
 
 /** A modal bottom sheet: as high as its children, or nearly full height when `isTall`. */
 const Sheet = props => (
-  <Modal
-    visible={props.isVisible}
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    animationType="fade"
-    onRequestClose={props.onClose}>
+  <ScreenModal isVisible={props.isVisible} onClose={props.onClose}>
     <SheetContent {...props} />
-  </Modal>
+  </ScreenModal>
 );
 
 const createStyles = colors =>

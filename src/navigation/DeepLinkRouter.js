@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {ROUTES} from '../constants/routes';
 import {useAdapters, useConfig} from '../context/RuntimeContext';
 import {parseSharedLink} from '../utils/sharedLinks';
@@ -10,7 +10,7 @@ const ROUTES_BY_TOPIC = {
   advice: ROUTES.advice,
 };
 
-const openTarget = (navigation, target) => {
+const navigateToTarget = (navigation, target) => {
   if (target) {
     const {topic, contentId} = target;
     navigation.navigate(ROUTES_BY_TOPIC[topic], {id: contentId}, {pop: true});
@@ -28,21 +28,25 @@ const openTarget = (navigation, target) => {
  * React Navigation's `linking` cannot wait that long.
  */
 const DeepLinkRouter = ({children}) => {
-  const {incomingLinks, pushService} = useAdapters();
+  const {browser, incomingLinks, pushService} = useAdapters();
   const {apiUrl} = useConfig();
   const navigation = useNavigation();
 
+  const openTarget = useEffectEvent(target => {
+    // On iOS, the browser sheet would stay above the target.
+    browser.close();
+    navigateToTarget(navigation, target);
+  });
+
   useEffect(
-    () => pushService.onOpen(target => openTarget(navigation, target)),
-    [pushService, navigation],
+    () => pushService.onOpen(target => openTarget(target)),
+    [pushService],
   );
 
   useEffect(
     () =>
-      incomingLinks.subscribe(url =>
-        openTarget(navigation, parseSharedLink(apiUrl, url)),
-      ),
-    [incomingLinks, apiUrl, navigation],
+      incomingLinks.subscribe(url => openTarget(parseSharedLink(apiUrl, url))),
+    [incomingLinks, apiUrl],
   );
 
   return children;

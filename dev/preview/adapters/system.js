@@ -37,6 +37,8 @@ export const deviceInfo = {
 
 export const browser = {
   openUrl: async url => window.open(url, '_blank', 'noopener'),
+  // A browser tab does not cover the preview.
+  close: () => {},
 };
 
 export const crashReporter = {
