@@ -1,6 +1,6 @@
 import {contentApi} from './contentApi';
 import {createItemQueryFn} from './createItemQueryFn';
-import {itemsWithdrawn} from './listCacheSlice';
+import {removeIfWithdrawn} from './removeIfWithdrawn';
 
 export const {useGetAdviceEntryQuery} = contentApi.injectEndpoints({
   endpoints: builder => ({
@@ -10,12 +10,8 @@ export const {useGetAdviceEntryQuery} = contentApi.injectEndpoints({
         route: '/advice/{id}',
         pathParams: {id},
       })),
-      onQueryStarted: async (id, {dispatch, queryFulfilled}) => {
-        const {data} = await queryFulfilled.catch(() => ({}));
-        if (data === null) {
-          dispatch(itemsWithdrawn({resource: 'advice', ids: [id]}));
-        }
-      },
+      onQueryStarted: (id, api) =>
+        removeIfWithdrawn({resource: 'advice', id}, api),
     }),
   }),
 });

@@ -1,5 +1,6 @@
 import {contentApi} from './contentApi';
 import {createItemQueryFn} from './createItemQueryFn';
+import {removeIfWithdrawn} from './removeIfWithdrawn';
 
 const eventApi = contentApi.injectEndpoints({
   endpoints: builder => ({
@@ -11,6 +12,8 @@ const eventApi = contentApi.injectEndpoints({
         queryParams: {lang},
         isSilent: true,
       })),
+      onQueryStarted: ({id}, api) =>
+        removeIfWithdrawn({resource: 'events', id}, api),
     }),
   }),
 });

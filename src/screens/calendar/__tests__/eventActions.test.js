@@ -41,6 +41,18 @@ it('opens Studio with the event on Invite', async () => {
   expect(screen.getByRole('button', {name: /Tasting/})).toBeOnTheScreen();
 });
 
+it('removes an event from Calendar when Invite finds it withdrawn', async () => {
+  await openCalendar({title: 'Tasting'});
+  await findText('Tasting');
+  app.backend.content.events = [];
+
+  await pressButton('Invite');
+  await findText('This event is no longer available.');
+  await openTab('News');
+
+  expect(await findText('No upcoming events')).toBeOnTheScreen();
+});
+
 describe('Share', () => {
   it("sends the title and the event's public page", async () => {
     await openCalendar({title: 'Tasting'});
