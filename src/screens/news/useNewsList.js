@@ -1,7 +1,8 @@
 import {useCallback, useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useContentList} from '../../hooks/useContentList';
 import {useUnexpiredDownloads} from '../../hooks/useUnexpiredDownloads';
+import {revalidationRequested} from '../../store/articles/articleActions';
 import {selectLanguage} from '../../store/settingsSlice';
 import {compareListItems, isInEnglish} from '../../utils/listOrder';
 import {filterByTopic, searchSummaries} from './articleFilters';
@@ -17,6 +18,7 @@ const mergeSummaries = (listedSummaries, otherSummaries) => {
 
 /** The list of useContentList. Offline, it adds the downloads that it lacks. */
 export const useNewsList = ({searchQuery = '', topic}) => {
+  const dispatch = useDispatch();
   const lang = useSelector(selectLanguage);
   const downloads = useUnexpiredDownloads();
 
@@ -57,5 +59,13 @@ export const useNewsList = ({searchQuery = '', topic}) => {
     bodyTextsById,
   ]);
 
-  return {...list, items, isLoading: list.isLoading || isReading};
+  return {
+    ...list,
+    items,
+    isLoading: list.isLoading || isReading,
+    refresh: () => {
+      dispatch(revalidationRequested());
+      return list.refresh();
+    },
+  };
 };

@@ -1,9 +1,8 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useMemo} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {isOfflineCause, useFailureCause} from '../../hooks/useFailureCause';
 import {useSearchSummariesQuery} from '../../store/api/summarySearchApi';
-import {revalidationRequested} from '../../store/articles/articleActions';
 import {selectSavedItems} from '../../store/articles/savedSlice';
 import {filterByTopic, searchSummaries} from './articleFilters';
 import {useBodySearchTexts} from './useBodySearchTexts';
@@ -13,7 +12,6 @@ import {useBodySearchTexts} from './useBodySearchTexts';
  * bodies, which the phone holds only while they are downloaded.
  */
 export const useSavedList = (newsList, {searchQuery = '', topic}) => {
-  const dispatch = useDispatch();
   const savedItems = useSelector(selectSavedItems);
   const summaries = useMemo(
     () =>
@@ -58,9 +56,6 @@ export const useSavedList = (newsList, {searchQuery = '', topic}) => {
     isOffline,
     hasFailed: searchFailureCause === 'rejected',
     isRefreshing: newsList.isRefreshing,
-    refresh: () => {
-      dispatch(revalidationRequested());
-      return Promise.all([newsList.refresh(), isSearching && refetch()]);
-    },
+    refresh: () => Promise.all([newsList.refresh(), isSearching && refetch()]),
   };
 };

@@ -6,7 +6,7 @@ export const summariesReceived = createAction('articles/summariesReceived');
 /** The payload is the IDs of newsletters that our server reported as unpublished. */
 export const articlesWithdrawn = createAction('articles/articlesWithdrawn');
 
-/** The user refreshed the saved articles. */
+/** The user refreshed News or Saved. */
 export const revalidationRequested = createAction(
   'articles/revalidationRequested',
 );

@@ -1,9 +1,17 @@
 import {screen} from '@testing-library/react-native';
-import {launchAndDownload} from '../../../../test/support/articles';
+import {
+  launchAndDownload,
+  listDownloadFiles,
+} from '../../../../test/support/articles';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {buildDatedItems, scrollListToRow} from '../../../../test/support/lists';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {findText, pressButton} from '../../../../test/support/user';
+import {advanceTime, waitUntil} from '../../../../test/support/time';
+import {
+  findText,
+  pressButton,
+  pullToRefresh,
+} from '../../../../test/support/user';
 
 const app = setUpTestApp();
 
@@ -35,4 +43,15 @@ it('lists a download beyond the loaded pages after going offline', async () => {
   await scrollListToRow(20);
 
   expect(screen.getByText('Old article')).toBeOnTheScreen();
+});
+
+it('removes the download of a withdrawn article on pull to refresh', async () => {
+  await launchAndDownload(app);
+  await pressButton('Back');
+  await advanceTime(1000);
+  app.backend.content.newsletters = [];
+
+  await pullToRefresh();
+
+  await waitUntil(() => expect(listDownloadFiles(app)).toEqual([]));
 });
