@@ -10,6 +10,8 @@ export const deviceSlice = createSlice({
     isConnected: true,
     /** Counts reconnects and successful requests. Failed media load again when it changes. */
     networkSuccessCount: 0,
+    /** A request found the server unreachable, and nothing has repeated it yet. */
+    isRecoveryPending: false,
     isReduceMotionEnabled: false,
   },
   reducers: {
@@ -18,10 +20,18 @@ export const deviceSlice = createSlice({
       state.isConnected = payload;
       if (payload) {
         state.networkSuccessCount += 1;
+        state.isRecoveryPending = false;
       }
     },
     requestSucceeded: state => {
       state.networkSuccessCount += 1;
+    },
+    requestFailed: (state, {payload: failure}) => {
+      state.isRecoveryPending ||= failure.kind === 'unreachable';
+    },
+    /** The server responds after an outage. Its listeners repeat what failed. */
+    serverRecovered: state => {
+      state.isRecoveryPending = false;
     },
     reduceMotionChanged: (state, {payload}) => {
       state.isReduceMotionEnabled = payload;
@@ -33,6 +43,7 @@ export const deviceSlice = createSlice({
     selectUses24HourClock: state => state.uses24HourClock,
     selectIsConnected: state => state.isConnected,
     selectNetworkSuccessCount: state => state.networkSuccessCount,
+    selectIsRecoveryPending: state => state.isRecoveryPending,
     selectIsReduceMotionEnabled: state => state.isReduceMotionEnabled,
   },
 });
@@ -41,6 +52,8 @@ export const {
   localeSettingsRead,
   connectivityChanged,
   requestSucceeded,
+  requestFailed,
+  serverRecovered,
   reduceMotionChanged,
 } = deviceSlice.actions;
 
@@ -50,6 +63,7 @@ export const {
   selectUses24HourClock,
   selectIsConnected,
   selectNetworkSuccessCount,
+  selectIsRecoveryPending,
   selectIsReduceMotionEnabled,
 } = deviceSlice.selectors;
 

@@ -1,4 +1,8 @@
-import {requestSucceeded} from '../deviceSlice';
+import {
+  requestSucceeded,
+  selectIsRecoveryPending,
+  serverRecovered,
+} from '../deviceSlice';
 import {contentApi} from './contentApi';
 
 // A refetch can succeed on one page and fail on the next, which would repeat
@@ -10,18 +14,22 @@ const selectUnreachableQueries = state =>
     ({status, error}) => status === 'rejected' && error?.kind === 'unreachable',
   );
 
-/** When a request succeeds, refetches the queries that found the server unreachable. */
+/**
+ * When a request succeeds after an outage, dispatches `serverRecovered` and
+ * refetches the queries that found the server unreachable.
+ */
 export const recoveryListener = {
   actionCreator: requestSucceeded,
   effect: async (
     action,
     {dispatch, getState, delay, subscribe, unsubscribe},
   ) => {
-    const queries = selectUnreachableQueries(getState());
-    if (queries.length === 0) {
+    if (!selectIsRecoveryPending(getState())) {
       return;
     }
     unsubscribe();
+    const queries = selectUnreachableQueries(getState());
+    dispatch(serverRecovered());
     for (const {endpointName, originalArgs} of queries) {
       dispatch(
         contentApi.endpoints[endpointName].initiate(originalArgs, {

@@ -1,6 +1,5 @@
 import {showErrorToast} from '../../feedback/toast';
-import {selectIsConnected} from '../deviceSlice';
-import {requestFailed} from './sendRequest';
+import {requestFailed, selectIsConnected} from '../deviceSlice';
 
 // These are responses that the caller handles, not faults.
 const EXPECTED_CODES = [

@@ -1,11 +1,9 @@
-import {createAction} from '@reduxjs/toolkit';
 import {
+  requestFailed,
   requestSucceeded,
   selectIsConnected,
   updateConnectivity,
 } from '../deviceSlice';
-
-export const requestFailed = createAction('requests/requestFailed');
 
 /**
  * Sends a request and reports its failure to `requestFailureListener`.

@@ -1,5 +1,9 @@
 import {isAnyOf} from '@reduxjs/toolkit';
-import {connectivityChanged, selectIsConnected} from '../deviceSlice';
+import {
+  connectivityChanged,
+  selectIsConnected,
+  serverRecovered,
+} from '../deviceSlice';
 import {appForegrounded, appLaunched} from '../lifecycle';
 import {
   articlesWithdrawn,
@@ -25,6 +29,7 @@ export const articleListeners = [
       appLaunched,
       appForegrounded,
       connectivityChanged,
+      serverRecovered,
       revalidationRequested,
     ),
     effect: async (

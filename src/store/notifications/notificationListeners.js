@@ -1,5 +1,5 @@
 import {REHYDRATE} from 'redux-persist';
-import {connectivityChanged} from '../deviceSlice';
+import {connectivityChanged, serverRecovered} from '../deviceSlice';
 import {appForegrounded, appLaunched} from '../lifecycle';
 import {
   confirmedPrefsInvalidated,
@@ -46,6 +46,7 @@ export const notificationListeners = [
   {
     predicate: (action, state, previousState) =>
       havePrefsChanged(action, state, previousState) ||
+      serverRecovered.match(action) ||
       (connectivityChanged.match(action) && action.payload),
     effect: (action, {dispatch}) => dispatch(syncPushRegistration()),
   },

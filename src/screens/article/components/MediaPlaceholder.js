@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {CORNER, SPACE} from '../../../constants/tokens';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
+import {selectIsConnected} from '../../../store/deviceSlice';
 
 const CONTENT_BY_KIND = {
   photo: {
@@ -19,11 +21,14 @@ const CONTENT_BY_KIND = {
   },
 };
 
-/** Stands in for media that needs a connection or, with `onRetry`, failed to load. */
+/** Stands in for media that needs the server or, with `onRetry`, failed to load. */
 const MediaPlaceholder = ({kind, onRetry}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
   const {icon, offlineKey, failedKey} = CONTENT_BY_KIND[kind];
+  const offlineText = useSelector(selectIsConnected)
+    ? t('errors.unreachable')
+    : t(offlineKey);
   const Container = onRetry ? Touchable : View;
 
   return (
@@ -33,7 +38,7 @@ const MediaPlaceholder = ({kind, onRetry}) => {
         variant="bodyMedium"
         color="onSurfaceVariant"
         style={styles.text}>
-        {t(onRetry ? failedKey : offlineKey)}
+        {onRetry ? t(failedKey) : offlineText}
       </AppText>
     </Container>
   );

@@ -35,7 +35,11 @@ const ProductPickerEmptyState = ({list, search}) => {
       <FailureState
         icon="cloud-off-outline"
         title={t('studio.picker.offlineTitle')}
-        text={t('studio.picker.offlineText')}
+        text={
+          list.failureCause === 'unreachable'
+            ? t('lists.unreachableText')
+            : t('studio.picker.offlineText')
+        }
         {...retryProps}
       />
     );
