@@ -1,4 +1,5 @@
 // Runs the real adapter over what SceneDelegate.swift and MainActivity.kt do with a link.
+import omitBy from 'lodash-es/omitBy';
 import {
   DeviceEventEmitter,
   Linking,
@@ -13,7 +14,12 @@ let intentUrl = null;
 
 NativeModules.SettingsManager = {
   getConstants: () => ({settings: {...userDefaults}}),
-  setValues: values => Object.assign(userDefaults, values),
+  // RCTTurboModule.mm omits the null properties of an argument.
+  setValues: values =>
+    Object.assign(
+      userDefaults,
+      omitBy(values, value => value === null),
+    ),
 };
 
 /** Call it after `setUpTestApp`. */

@@ -7,7 +7,8 @@ const watchUserDefaults = listener => {
   const takePendingLink = () => {
     const url = Settings.get(PENDING_LINK_KEY);
     if (url) {
-      Settings.set({[PENDING_LINK_KEY]: null});
+      // A null property never reaches the native module, and would leave the link stored.
+      Settings.set({[PENDING_LINK_KEY]: ''});
       listener(url);
     }
   };
