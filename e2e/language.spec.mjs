@@ -14,6 +14,21 @@ test.describe('a German phone', () => {
       app.getText('Zehn Tage im Juni: mitten in der Lindenernte'),
     ).toBeVisible();
   });
+
+  test('shows a long topic on one line at a width of 320', async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({width: 320, height: 568});
+    await app.launch();
+
+    await page.getByRole('searchbox').click();
+
+    await expect(page.getByTestId('topic').getByText('Gemeinschaft')).toHaveCSS(
+      'height',
+      '20px',
+    );
+  });
 });
 
 test.describe('a Finnish phone', () => {

@@ -65,9 +65,11 @@ const styles = StyleSheet.create({
   savedChip: {height: 44},
   topicRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
   },
   topicChip: {flexShrink: 1},
 });

@@ -1,23 +1,32 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {SPACE} from '../../../constants/tokens';
 import {useKeyboardHeight} from '../../../feedback/useKeyboardHeight';
+import {useIsNarrow} from '../../../hooks/useIsNarrow';
 import {useThemedStyles} from '../../../hooks/useThemedStyles';
 import TopicCover from './TopicCover';
 
-// Above this font scale, a label needs the whole width.
-const TWO_COLUMN_MAX_FONT_SCALE = 1.3;
+// Of a column: its cover, paddings and margins.
+const WIDTH_AROUND_LABEL = 85;
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+/** The window width at which two columns break no word of a label. */
+const estimateTwoColumnWidth = topics => {
+  const words = topics.flatMap(({topic}) => topic.split(/[\s-]/));
+  const maxWordLength = Math.max(...words.map(word => word.length));
+  return 2 * (WIDTH_AROUND_LABEL + maxWordLength * AVERAGE_CHARACTER_WIDTH);
+};
 
 /** Covers its parent, so that the list below keeps its scroll position. */
 const TopicBrowser = ({topics, onSelect, onClose}) => {
   const {t} = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow(estimateTwoColumnWidth(topics));
   const keyboardHeight = useKeyboardHeight();
 
   const renderItem = ({item}) => (
@@ -41,7 +50,7 @@ const TopicBrowser = ({topics, onSelect, onClose}) => {
         data={topics}
         keyExtractor={item => item.topic}
         renderItem={renderItem}
-        numColumns={fontScale > TWO_COLUMN_MAX_FONT_SCALE ? 1 : 2}
+        numColumns={isNarrow ? 1 : 2}
         ListHeaderComponent={
           <View style={styles.header}>
             <AppText role="heading" variant="headlineSmall" style={styles.text}>
