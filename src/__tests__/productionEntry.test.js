@@ -1,5 +1,6 @@
 // Runs index.js with its real adapters. Only the native libraries are mocked.
 import {render} from '@testing-library/react-native';
+import once from 'lodash-es/once';
 import {AppRegistry} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
@@ -39,16 +40,19 @@ jest.mock('react-native-webview', () => ({}));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
-// The module is evaluated once, under the first test's fake timers.
-beforeEach(() => {
+// index.js is evaluated once, and mocks are cleared after each test.
+const loadEntry = once(() => {
   require('../../index');
-});
-
-it('registers a root component that shows the disclaimer', async () => {
   const [, getRoot] = registerComponent.mock.calls.find(
     ([name]) => name === 'Tilia',
   );
-  const Root = getRoot();
+  const [{adapters}] = createRuntime.mock.lastCall;
+  const headlessTasks = BackgroundFetch.registerHeadlessTask.mock.calls.flat();
+  return {getRoot, adapters, headlessTasks};
+});
+
+it('registers a root component that shows the disclaimer', async () => {
+  const Root = loadEntry().getRoot();
 
   render(<Root />);
 
@@ -56,11 +60,11 @@ it('registers a root component that shows the disclaimer', async () => {
 });
 
 it('registers the headless task', () => {
-  expect(BackgroundFetch.registerHeadlessTask).toHaveBeenCalledTimes(1);
+  expect(loadEntry().headlessTasks).toEqual([expect.any(Function)]);
 });
 
 it('passes a native adapter for each fake one', () => {
-  const [{adapters}] = createRuntime.mock.lastCall;
+  const {adapters} = loadEntry();
   const expectedNames = Object.keys(createFakeAdapters());
 
   expect(Object.keys(adapters).sort()).toEqual(expectedNames.sort());

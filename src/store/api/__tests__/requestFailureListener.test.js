@@ -88,7 +88,9 @@ it('reports an unreachable server', async () => {
 it('reports a request that has no response after 15 seconds', async () => {
   app.backend.interceptor = () => {};
   await openTab('Calendar');
-  await waitUntil(() => expect(app.backend.requests).toContain('GET /events'));
+  await waitUntil(() =>
+    expect(app.backend.requests).toContain('GET /events?lang=en'),
+  );
 
   await advanceTime(15_000);
 
