@@ -12,6 +12,9 @@ test.use({deviceScaleFactor: 3, reducedMotion: 'reduce'});
 /** Card texts that are truncated or wider than their box, which is half of the element. */
 const findUnfittedTexts = page =>
   page.getByTestId('card-text').evaluateAll(async elements => {
+    if (elements.length === 0) {
+      throw new Error('No element has the testID "card-text".');
+    }
     await document.fonts.ready;
     return elements
       .filter(element => {

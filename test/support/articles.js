@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildNewsletter} from './builders';
+import {listStoredPaths} from './storage';
 import {advanceTime, waitUntil} from './time';
 import {findRole, findText, pressButton} from './user';
 
@@ -32,10 +33,7 @@ export const launchAndSave = async (app, fields) => {
 export const correctNewsletter = (newsletter, changes) =>
   Object.assign(newsletter, changes, {updatedAt: new Date().toISOString()});
 
-export const listDownloadFiles = app =>
-  [...app.adapters.fileStorage.files.keys()].filter(path =>
-    path.startsWith('downloads/'),
-  );
+export const listDownloadFiles = app => listStoredPaths(app, 'downloads');
 
 // FlashList's Jest setup measures every item and every list with these heights.
 const BLOCK_HEIGHT = 100;

@@ -1,5 +1,6 @@
 // What a member does and sees in My cards.
 import {screen} from '@testing-library/react-native';
+import {listStoredPaths} from './storage';
 import {emitImageEvents, getCardImages, openExport} from './studio';
 import {findRole, openTab, pressButton, pressRole} from './user';
 
@@ -35,7 +36,4 @@ export const pressMenuItem = async label => {
   await pressRole('menuitem', label);
 };
 
-export const listCardFiles = app =>
-  [...app.adapters.fileStorage.files.keys()].filter(path =>
-    path.startsWith('cards/'),
-  );
+export const listCardFiles = app => listStoredPaths(app, 'cards');

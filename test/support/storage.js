@@ -15,3 +15,8 @@ export const storeJsonFiles = (app, contentsByPath) => {
     app.adapters.fileStorage.files.set(path, JSON.stringify(content));
   }
 };
+
+export const listStoredPaths = (app, directory) =>
+  [...app.adapters.fileStorage.files.keys()].filter(path =>
+    path.startsWith(`${directory}/`),
+  );

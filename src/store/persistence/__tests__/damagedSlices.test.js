@@ -1,7 +1,13 @@
+import mapValues from 'lodash-es/mapValues';
 import {buildNewsletter} from '../../../../test/support/builders';
 import {storeSlice} from '../../../../test/support/storage';
 import {setUpTestApp} from '../../../../test/support/testApp';
-import {findRole, findText, pressRole} from '../../../../test/support/user';
+import {
+  findRole,
+  findText,
+  openTab,
+  pressRole,
+} from '../../../../test/support/user';
 
 const app = setUpTestApp();
 
@@ -55,17 +61,24 @@ it.each([
   'studioDraft',
 ])('starts normally when every field of the %s slice is null', async key => {
   await app.launch();
-  const fieldNames = Object.keys(app.store.getState()[key]);
+  const fields = mapValues(app.store.getState()[key], () => null);
   await app.quit();
-  storeSlice(
-    app,
-    key,
-    Object.fromEntries(fieldNames.map(name => [name, null])),
-    1,
-  );
+  storeSlice(app, key, fields, 1);
   app.backend.content.newsletters = [buildNewsletter({title: 'Harvest'})];
 
   await app.launch();
 
   expect(await findText('Harvest')).toBeOnTheScreen();
+});
+
+it('opens Studio when every field of its draft is null', async () => {
+  await app.launch();
+  const fields = mapValues(app.store.getState().studioDraft, () => null);
+  await app.quit();
+  storeSlice(app, 'studioDraft', fields, 2);
+  await app.launch();
+
+  await openTab('Studio');
+
+  expect(await findText('Card type')).toBeOnTheScreen();
 });

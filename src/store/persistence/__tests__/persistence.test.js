@@ -9,16 +9,12 @@ import {
 
 const app = setUpTestApp();
 
-describe('saved items, downloads and settings', () => {
-  const readUserData = () => {
-    const {saved, downloads, settings} = app.store.getState();
-    return {
-      saved,
-      downloads,
-      settings,
-      files: new Map(app.adapters.fileStorage.files),
-    };
-  };
+describe.each([
+  ['saved items', () => app.store.getState().saved],
+  ['downloads', () => app.store.getState().downloads],
+  ['settings', () => app.store.getState().settings],
+  ['files', () => new Map(app.adapters.fileStorage.files)],
+])('%s', (description, readUserData) => {
   let expectedData;
 
   beforeEach(async () => {
