@@ -7,6 +7,8 @@ const ScrollContent = ({children}) => {
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
+      // Android would scroll to selectable text when it takes the focus.
+      scrollsChildToFocus={false}
       contentContainerStyle={[
         styles.content,
         {paddingBottom: insets.bottom + SPACE.lg},

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {
   buildProduct,
   buildTestimonial,
@@ -54,6 +54,16 @@ it('adds no quotation marks to a text that has its own', async () => {
   await openTestimonial({text: '“Lovely”'});
 
   expect(screen.getByText('“Lovely”')).toBeOnTheScreen();
+});
+
+it('does not scroll to its selectable text when that takes the focus', async () => {
+  await openTestimonial({text: 'Lovely'});
+
+  const scrollView = screen
+    .UNSAFE_getAllByProps({scrollsChildToFocus: false})
+    .at(-1);
+
+  expect(within(scrollView).getByText('“Lovely”')).toHaveProp('selectable');
 });
 
 it('opens a gallery photo in the viewer', async () => {
