@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {Linking, Platform} from 'react-native';
+import {Linking, Platform, ScrollView} from 'react-native';
 import {buildEvent} from '../../../../test/support/builders';
 import {openStudioAsMember} from '../../../../test/support/studio';
 import {setUpTestApp} from '../../../../test/support/testApp';
@@ -39,6 +39,38 @@ it('opens Studio with the event on Invite', async () => {
 
   expect(screen.getByRole('tab', {name: 'Studio'})).toBeSelected();
   expect(screen.getByRole('button', {name: /Tasting/})).toBeOnTheScreen();
+});
+
+describe('after an earlier Invite', () => {
+  const {scrollTo} = ScrollView.prototype;
+
+  beforeEach(async () => {
+    await openCalendar();
+    await pressButton('Invite');
+    await openTab('News');
+    scrollTo.mockClear();
+  });
+
+  it("scrolls Studio to the card's preview on Invite", async () => {
+    await pressButton('Invite');
+
+    expect(scrollTo).toHaveBeenCalledWith({y: 0, animated: false});
+  });
+
+  it("keeps Studio's scroll position on a tab press", async () => {
+    await openTab('Studio');
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+
+  it("keeps Studio's scroll position after a visit to My cards", async () => {
+    await openTab('Studio');
+    await openTab('My cards');
+
+    await openTab('Create');
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
 });
 
 it('removes an event from Calendar when Invite finds it withdrawn', async () => {

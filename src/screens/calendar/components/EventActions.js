@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -6,9 +5,9 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Separator from '../../../components/Separator';
 import Touchable from '../../../components/Touchable';
-import {ROUTES} from '../../../constants/routes';
 import {BAR_MAX_FONT_SCALE, SPACE} from '../../../constants/tokens';
 import {useConfig} from '../../../context/RuntimeContext';
+import {useOpenCardEditor} from '../../../hooks/useOpenCardEditor';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {useShareContent} from '../../../hooks/useShareContent';
 import {selectLanguage} from '../../../store/settingsSlice';
@@ -36,8 +35,8 @@ const EventActions = ({event}) => {
   const {t} = useTranslation();
   const {apiUrl} = useConfig();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const lang = useSelector(selectLanguage);
+  const openCardEditor = useOpenCardEditor();
   const openLink = useOpenLink();
   const {shareEvent} = useShareContent();
 
@@ -47,10 +46,7 @@ const EventActions = ({event}) => {
 
   const startInvitation = () => {
     dispatch(invitationStarted(event));
-    navigation.popTo(ROUTES.tabs, {
-      screen: ROUTES.studio,
-      params: {screen: ROUTES.cardEditor},
-    });
+    openCardEditor();
   };
 
   return (

@@ -1,5 +1,5 @@
-import {useScrollToTop} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useRoute, useScrollToTop} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 import {SPACE} from '../../../constants/tokens';
@@ -15,6 +15,7 @@ const FIELD_STEP_HEIGHT = 130;
  * step between the strip and the keyboard.
  */
 export const useEditorScroll = () => {
+  const {params} = useRoute();
   const {fontScale} = useWindowDimensions();
   const isReduceMotionEnabled = useSelector(selectIsReduceMotionEnabled);
   const scrollViewRef = useRef(null);
@@ -24,6 +25,13 @@ export const useEditorScroll = () => {
   const [isPanelScrolledAway, setIsPanelScrolledAway] = useState(false);
   const [hasRoomForStrip, setHasRoomForStrip] = useState(true);
   useScrollToTop(scrollViewRef);
+
+  // Each navigation with `scrollsToTop` creates a new `params` object.
+  useEffect(() => {
+    if (params?.scrollsToTop) {
+      scrollViewRef.current.scrollTo({y: 0, animated: false});
+    }
+  }, [params]);
 
   const canFitStrip = () =>
     viewport.height >= STRIP_HEIGHT + FIELD_STEP_HEIGHT * fontScale;

@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import ConfirmDialog from '../../../components/ConfirmDialog';
 import RoundButton from '../../../components/RoundButton';
 import StackScreen from '../../../components/StackScreen';
-import {ROUTES} from '../../../constants/routes';
+import {useOpenCardEditor} from '../../../hooks/useOpenCardEditor';
 import {copyKeptCard} from '../../../store/studio/draftThunks';
 import {selectKeptCards} from '../../../store/studio/keptCardsSlice';
 import {deleteKeptCard} from '../../../store/studio/keptCardThunks';
@@ -31,6 +31,7 @@ const KeptCardScreen = ({navigation, route}) => {
   const {card, imageUri} = keptCard;
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const openCardEditor = useOpenCardEditor();
   const {getLabel} = useCardOptions();
   const {shareLinkAction, showCodeAction} = useLinkActions(card);
   const eventWarning = useEventWarning(card);
@@ -43,10 +44,7 @@ const KeptCardScreen = ({navigation, route}) => {
   const editCopy = () => {
     closeOverlay();
     dispatch(copyKeptCard(keptCard));
-    navigation.popTo(ROUTES.tabs, {
-      screen: ROUTES.studio,
-      params: {screen: ROUTES.cardEditor},
-    });
+    openCardEditor();
   };
 
   const deleteCard = () => {
