@@ -40,6 +40,9 @@ const parsePublishAt = ({publishAt, timeZone}, storedItem) =>
         error: checkLocalTime(publishAt, timeZone),
       };
 
+/** A translator's form has none, also when the role has changed since it was opened. */
+export const hasSharedFields = body => 'timeZone' in body;
+
 /** Returns the form's `values` and `errors`, and the `shared` fields that they mean. */
 export const parseSharedFields = (contentType, body, storedItem) => {
   const publication = parseForm(publicationSchema, {

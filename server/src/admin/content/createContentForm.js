@@ -2,11 +2,11 @@ import {
   findLastEdits,
   findContentItem,
 } from '../../resources/contentItems/repository.js';
-import {hasRole} from '../access/roles.js';
 import {listTimeZoneOptions} from '../forms/localTime.js';
 import {
   buildSharedValues,
   buildVersionValues,
+  hasSharedFields,
   parseControls,
   parseSharedFields,
   parseVersions,
@@ -40,9 +40,8 @@ export const createContentForm = (dependencies, contentType) => {
       controls: parseControls({activeLang: query.lang}),
     }),
 
-    // A translator's form has no shared fields, so none are read from it.
-    parseBody: (body, {stored, editor}) => ({
-      ...(hasRole(editor, 'editor')
+    parseBody: (body, {stored}) => ({
+      ...(hasSharedFields(body)
         ? parseSharedFields(contentType, body, stored)
         : buildSharedForm(stored)),
       versions: parseVersions(contentType, body),

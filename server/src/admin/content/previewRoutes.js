@@ -8,7 +8,6 @@ import {
 import {findLastEdits} from '../../resources/contentItems/repository.js';
 import {renderHighlights} from '../../text/diff.js';
 import {analyzeMarkdown} from '../../text/markdown.js';
-import {hasRole} from '../access/roles.js';
 import {revisionSchema} from '../forms/formIdentity.js';
 import {readFormValues} from '../forms/formValues.js';
 import {parseLocalTime} from '../forms/localTime.js';
@@ -16,6 +15,7 @@ import {PRIMARY_LANGUAGE} from '../languages.js';
 import {sendView} from '../rendering.js';
 import {
   buildSharedValues,
+  hasSharedFields,
   parseSharedFields,
   parseVersion,
 } from './contentValues.js';
@@ -47,11 +47,10 @@ const renderSourceField = ({name, format}, {fields, translatedFields}) => {
 export const addPreviewRoutes = (router, {pool, clock}, contentType) => {
   const {path} = contentType.section;
 
-  // A translator's form has no shared fields.
-  const loadSharedValues = async (body, editor) => {
+  const loadSharedValues = async body => {
     const {itemId, revision} = parsePaneRequest(body);
     const shared =
-      !hasRole(editor, 'editor') &&
+      !hasSharedFields(body) &&
       (await findSnapshot(pool, {itemId, unit: SHARED_UNIT, revision}));
     return shared
       ? buildSharedValues(contentType, shared)
@@ -61,7 +60,7 @@ export const addPreviewRoutes = (router, {pool, clock}, contentType) => {
   router.post(`${path}/preview`, async ({body = {}}, response) => {
     const {activeLang: lang} = parsePaneRequest(body);
     const values = {
-      ...(await loadSharedValues(body, response.locals.editor)),
+      ...(await loadSharedValues(body)),
       ...parseVersion(contentType, body, lang).fields,
       lang,
     };

@@ -107,6 +107,7 @@ export const mergeRequest = (request, {storedItem, concurrentChanges}) => {
 
   return {
     shared,
+    isSharedChanged: shared !== storedItem.shared,
     versions: pickBy({...storedItem.versions, ...changedVersions}),
     changedLangs: Object.keys(changedVersions),
     conflicts: conflict,

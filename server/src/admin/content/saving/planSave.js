@@ -88,7 +88,6 @@ const inspectVersions = async (pool, contentType, plan) => {
  * @param {SaveRequest} request
  */
 export const planSave = async ({pool, clock}, request) => {
-  authorizeRequest(request);
   const {contentType, id, intent, formId} = request;
   const now = clock.now();
   const storedItem = await loadStoredItem(pool, request, now);
@@ -97,10 +96,9 @@ export const planSave = async ({pool, clock}, request) => {
     baseRevision: request.baseRevision ?? storedItem.revision,
     formId,
   });
-  const {shared, versions, changedLangs, conflicts} = mergeRequest(request, {
-    storedItem,
-    concurrentChanges,
-  });
+  const merge = mergeRequest(request, {storedItem, concurrentChanges});
+  authorizeRequest(request, merge);
+  const {shared, versions, changedLangs, conflicts} = merge;
   const publication = resolvePublication(intent, {
     shared,
     storedItem,
