@@ -9,7 +9,7 @@ import {
   createTestimonial,
   deleteItem,
 } from '../support/factories.js';
-import {editItem, getItemUrl} from '../support/forms.js';
+import {editItem, getItemUrl, submitPage} from '../support/forms.js';
 import {fetchItems} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
@@ -102,5 +102,44 @@ describe('erasing a testimonial', () => {
     await deleteExpiredRows(server);
 
     assert.equal(await fetchStatus(path), 404);
+  });
+
+  it('names a photo that remains in Activity', async () => {
+    const {path} = await createMedia(server, {originalName: 'teapot.jpg'});
+    await createNewsletter(server, {coverPath: path});
+
+    await eraseItem(await createTestimonial(server, {photoPaths: [path]}));
+
+    assert.match(
+      getText(await browser.openPage('/admin/activity'), 'tbody'),
+      /Kept teapot.jpg, of an erased testimonial/,
+    );
+  });
+
+  it('is offered in Activity once it is deleted', async () => {
+    const {path} = await createMedia(server);
+    await deleteItem(
+      server,
+      await createTestimonial(server, {photoPaths: [path]}),
+    );
+    const {$} = await browser.openPage('/admin/activity');
+
+    await submitPage(
+      browser,
+      await browser.openPage($('a:contains(Erase)').attr('href')),
+    );
+
+    assert.equal(await fetchStatus(path), 404);
+  });
+
+  it('is not undone by a form that was still open', async () => {
+    const item = await createTestimonial(server, {authorName: 'Clara Novak'});
+    const stalePage = await browser.openPage(getItemUrl(item));
+    await eraseItem(item);
+
+    const page = await submitPage(browser, stalePage);
+
+    assert.equal(getText(page, 'h1'), 'This testimonial was erased');
+    assert.doesNotMatch(page.text, /Novak/);
   });
 });

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
-import {setUpSignedInBrowser} from '../support/backOffice.js';
+import {getText, setUpSignedInBrowser} from '../support/backOffice.js';
 import {fetchNotificationTitles, registerDevice} from '../support/devices.js';
 import {
   createAdvice,
   createMedia,
   createProduct,
+  createTestimonial,
 } from '../support/factories.js';
 import {getItemUrl, submitPage} from '../support/forms.js';
 import {fetchFieldValues} from '../support/requests.js';
@@ -103,4 +104,19 @@ describe('a form that is submitted again after a lost response', () => {
 
     assert.equal(response.status, 303);
   });
+
+  for (const [slug, action, createRecord, expectedToast] of [
+    ['advice', 'delete', createAdvice, /was already removed/],
+    ['products', 'delete', createProduct, /was already removed/],
+    ['testimonials', 'erase', createTestimonial, /Already erased/],
+  ]) {
+    it(`reports /${slug}/:id/${action} as already done`, async () => {
+      const {id} = await createRecord(server);
+
+      await submitTwice(`/admin/${slug}/${id}/${action}`);
+
+      const page = await browser.openPage(`/admin/${slug}`);
+      assert.match(getText(page, '.toast'), expectedToast);
+    });
+  }
 });

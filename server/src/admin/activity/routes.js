@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import {listActivity, listActors} from '../../resources/activity/repository.js';
+import {getContentType} from '../content/contentTypes.js';
 import {getRetentionStart} from '../content/deletedItems.js';
 import {createFilterSchema, loadListPage} from '../listPage.js';
 import {sendPage} from '../rendering.js';
@@ -10,7 +11,7 @@ const section = SECTIONS.activity;
 const ACTIONS_BY_FILTER = {
   published: ['published', 'scheduled', 'unpublished'],
   edited: ['created', 'edited', 'restored'],
-  deleted: ['deleted', 'erased'],
+  deleted: ['deleted', 'erased', 'kept'],
   imported: ['imported'],
   invited: ['invited'],
 };
@@ -32,6 +33,7 @@ export const createActivityRouter = ({pool, clock}) =>
       section,
       list,
       actors,
+      getContentType,
       retentionStart: getRetentionStart(clock.now()),
     });
   });

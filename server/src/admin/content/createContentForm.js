@@ -1,6 +1,7 @@
 import {
-  findLastEdits,
+  findAnyContentItem,
   findContentItem,
+  findLastEdits,
 } from '../../resources/contentItems/repository.js';
 import {listTimeZoneOptions} from '../forms/localTime.js';
 import {
@@ -34,6 +35,10 @@ export const createContentForm = (dependencies, contentType) => {
 
     findRecord: id =>
       findContentItem(pool, {contentType, id, now: clock.now()}),
+
+    isErased: async id =>
+      contentType.isErasable &&
+      !(await findAnyContentItem(pool, {contentType, id, now: clock.now()})),
 
     buildForm: ({query, session}, {stored}) => ({
       ...buildSharedForm(stored, session.timeZone),

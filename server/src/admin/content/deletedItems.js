@@ -51,7 +51,18 @@ export const eraseItem = async (
     });
     return snapshots.flatMap(contentType.listMediaPaths);
   });
-  return removeUnusedMedia({config, pool}, mediaPaths);
+  const remainingMedia = await removeUnusedMedia({config, pool}, mediaPaths);
+  for (const {media} of remainingMedia) {
+    await recordActivity(pool, {
+      actor,
+      action: 'kept',
+      subject: 'Media',
+      title: `${media.originalName}, of an erased ${contentType.section.noun}`,
+      detail: media.path,
+      now,
+    });
+  }
+  return remainingMedia;
 };
 
 /** Removes the deleted items that can no longer be restored. */

@@ -9,6 +9,7 @@ import {
   listRevisions,
   SHARED_UNIT,
 } from '../../resources/contentItems/historyRepository.js';
+import {findContentItem} from '../../resources/contentItems/repository.js';
 import {hasRole} from '../access/roles.js';
 import {PageError, requireRecord} from '../errorPages.js';
 import {revisionSchema} from '../forms/formIdentity.js';
@@ -17,7 +18,6 @@ import {LANGUAGE_OPTIONS} from '../languages.js';
 import {loadListPage} from '../listPage.js';
 import {redirectWithToast, sendPage, sendView} from '../rendering.js';
 import {compareUnits} from './compareUnits.js';
-import {loadItem} from './loadItem.js';
 import {buildConfirmation} from './saving/buildConfirmation.js';
 import {saveContent} from './saving/saveContent.js';
 import {getUnit} from './versions.js';
@@ -86,12 +86,15 @@ const loadComparison = async (pool, {contentType, item, editor, selection}) => {
 
 /** Adds the page that compares an item's saves, and the restoration of one. */
 export const addHistoryRoutes = (router, dependencies, contentType) => {
-  const {pool} = dependencies;
+  const {pool, clock} = dependencies;
   const {section} = contentType;
   const route = router.route(`${section.path}/:id/history`);
 
   route.get(async (request, response) => {
-    const item = await loadItem(dependencies, contentType, request.params.id);
+    const {id} = request.params;
+    const item = requireRecord(
+      await findContentItem(pool, {contentType, id, now: clock.now()}),
+    );
     const list = await loadListPage(request, {pageSize: PAGE_SIZE}, filter =>
       listRevisions(pool, {...filter, itemId: item.id}),
     );

@@ -3,13 +3,22 @@ import {requireRecord} from '../errorPages.js';
 import {resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendView} from '../rendering.js';
 import {eraseItem, getRetentionStart, RETENTION_DAYS} from './deletedItems.js';
-import {loadItem} from './loadItem.js';
 import {saveContent} from './saving/saveContent.js';
 
 /** Adds the routes that unpublish, delete, undelete and erase an item. */
 export const addWithdrawalRoutes = (router, dependencies, contentType) => {
   const {pool, clock} = dependencies;
   const {section} = contentType;
+
+  /** Also finds a deleted item. */
+  const findItem = async ({params: {id}}) => {
+    const item = await findAnyContentItem(pool, {
+      contentType,
+      id,
+      now: clock.now(),
+    });
+    return item?.type === contentType.name ? item : undefined;
+  };
 
   const applyIntent = (intent, {params}, {locals}) =>
     saveContent(dependencies, {
@@ -31,7 +40,7 @@ export const addWithdrawalRoutes = (router, dependencies, contentType) => {
           section,
           contentType,
           RETENTION_DAYS,
-          record: await loadItem(dependencies, contentType, request.params.id),
+          record: requireRecord(await findItem(request)),
           actionUrl: request.baseUrl + request.path,
         }),
       )
@@ -43,31 +52,37 @@ export const addWithdrawalRoutes = (router, dependencies, contentType) => {
   });
 
   addConfirmedRoute('delete', async (request, response) => {
+    const item = await findItem(request);
+    if (!item || item.deletedAt) {
+      const toast = `The ${section.noun} was already removed`;
+      return returnToList(request, response, toast);
+    }
     await applyIntent('delete', request, response);
-    await returnToList(request, response, `The ${section.noun} was removed`);
+    return returnToList(request, response, `The ${section.noun} was removed`);
   });
 
   router.post(`${section.path}/:id/undelete`, async (request, response) => {
-    const {id} = request.params;
     const now = clock.now();
-    const item = requireRecord(
-      await findAnyContentItem(pool, {contentType, id, now}),
-    );
+    const item = requireRecord(await findItem(request));
     requireRecord((item.deletedAt ?? now) > getRetentionStart(now));
     await applyIntent('undelete', request, response);
     await redirectWithToast(
       response,
-      `${section.url}/${id}`,
+      `${section.url}/${item.id}`,
       `The ${section.noun} was restored`,
     );
   });
 
   if (contentType.isErasable) {
     addConfirmedRoute('erase', async (request, response) => {
-      const {id} = await loadItem(dependencies, contentType, request.params.id);
+      const item = await findItem(request);
+      if (!item) {
+        const toast = 'Already erased. Activity names any photo that was kept';
+        return returnToList(request, response, toast);
+      }
       const remainingMedia = await eraseItem(dependencies, {
         contentType,
-        id,
+        id: item.id,
         actor: response.locals.editor.email,
         reason: 'Consent withdrawn',
         now: clock.now(),

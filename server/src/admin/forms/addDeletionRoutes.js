@@ -18,8 +18,7 @@ export const addDeletionRoutes = (
   router,
   {section, view, findRecord, findUsage, deleteRecord},
 ) => {
-  const loadContext = async request => {
-    const record = requireRecord(await findRecord(request.params.id));
+  const loadContext = async (request, record) => {
     const usage = await findUsage?.(record);
     return {
       section,
@@ -32,20 +31,22 @@ export const addDeletionRoutes = (
 
   router
     .route(`${section.path}/:id/delete`)
-    .get(async (request, response) =>
-      sendView(response, view, await loadContext(request)),
-    )
+    .get(async (request, response) => {
+      const record = requireRecord(await findRecord(request.params.id));
+      sendView(response, view, await loadContext(request, record));
+    })
     .post(async (request, response) => {
-      const context = await loadContext(request);
+      const returnToList = toast =>
+        redirectWithToast(response, resolveListUrl(request, section), toast);
+      const record = await findRecord(request.params.id);
+      if (!record) {
+        return returnToList(`The ${section.noun} was already removed`);
+      }
+      const context = await loadContext(request, record);
       if (context.isInUse) {
         return sendView(response.status(409), view, context);
       }
-      await deleteRecord(context.record, response.locals.editor);
-      const toast = `The ${section.noun} was removed`;
-      return redirectWithToast(
-        response,
-        resolveListUrl(request, section),
-        toast,
-      );
+      await deleteRecord(record, response.locals.editor);
+      return returnToList(`The ${section.noun} was removed`);
     });
 };

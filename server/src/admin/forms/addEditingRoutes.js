@@ -30,6 +30,8 @@ import {hasErrors} from './formValues.js';
  * @property {object} section
  * @property {string} view
  * @property {(id: string) => Promise<object | undefined>} findRecord
+ * @property {(id: string) => Promise<boolean>} [isErased] Such a record's form is
+ *   not offered for saving as new.
  * @property {(request: object, context: FormContext) => object} buildForm
  * @property {(body: object, context: FormContext) => object | Promise<object>} parseBody
  * @property {(form: object, context: FormContext) => Promise<object>} loadViewContext
@@ -73,6 +75,9 @@ export const addEditingRoutes = (router, recordForm) => {
     const context = {id, stored, identity, editor, isSubmitted: true};
     const form = await recordForm.parseBody(body, context);
     if (params.id && !stored) {
+      if (await recordForm.isErased?.(id)) {
+        return sendView(response.status(410), 'erasedRecord', {section});
+      }
       return sendForm(response.status(409), form, {
         ...context,
         identity: createFormIdentity(),

@@ -84,8 +84,14 @@
   width: 12.5rem;
 }
 
+.restore-actions {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+}
+
 .table .restore-column {
-  width: 9rem;
+  width: 12.5rem;
   padding-right: 16px;
   text-align: right;
 }
