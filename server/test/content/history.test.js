@@ -52,7 +52,7 @@ describe('History', () => {
     [{'de.title': '', 'de.bodyMarkdown': ''}, 'Removed German'],
     [{'de.isReady': 'false'}, 'Marked German as in progress'],
     [
-      {'en.topic': 'Tea', notifyReaders: 'on'},
+      {'en.topic': 'Tea', notifyReaders: 'on', isConfirmed: 'true'},
       'Edited English; changed the notification',
     ],
   ]) {

@@ -109,4 +109,25 @@ describe('the confirmation of Publish', () => {
       /This event has ended.*Nobody will be notified/,
     );
   });
+
+  it('names the original that an untranslated audience reads', async () => {
+    const event = await createEvent(server, {
+      publishedAt: null,
+      audience: ['cs'],
+    });
+
+    assert.match(await pressPublish(event), /1 language goes live English\./);
+  });
+
+  it('also precedes a notification about a published item', async () => {
+    await registerDevice(server);
+    const item = await createAdvice(server);
+
+    const page = await editItem(browser, item, {notifyReaders: 'on'});
+
+    assert.match(
+      getText(page, '.save-confirmation'),
+      /Notify readers of this advice\?.*1 device will be notified/,
+    );
+  });
 });

@@ -10,9 +10,19 @@ import {saveContent} from './saving/saveContent.js';
 
 const isPublishing = ({item, storedItem}) => item.state !== storedItem.state;
 
-// A concurrent editor has published the item, so Save draft would reach readers.
+// "Notify readers" was ticked on an item that is already published.
+const isNotifying = ({item, storedItem}) =>
+  storedItem.state === 'published' &&
+  storedItem.notificationState !== 'sent' &&
+  item.shared.notifyReaders &&
+  !storedItem.shared.notifyReaders;
+
+// The item was published after the form was opened, so Save draft would reach readers.
 const isNoLongerDraft = (intent, {storedItem}) =>
   intent === 'saveDraft' && storedItem.state !== 'draft';
+
+const needsConfirmation = (intent, plan) =>
+  isPublishing(plan) || isNotifying(plan) || isNoLongerDraft(intent, plan);
 
 const describeConflicts = (pool, contentType, conflicts) =>
   Promise.all(
@@ -53,7 +63,7 @@ export const submitContentForm = async (dependencies, form, context) => {
     request,
     plan =>
       !hasErrors(form.errors) &&
-      (isConfirmed || !(isPublishing(plan) || isNoLongerDraft(intent, plan))),
+      (isConfirmed || !needsConfirmation(intent, plan)),
   );
 
   if (result.isSaved) {
@@ -74,8 +84,9 @@ export const submitContentForm = async (dependencies, form, context) => {
       ...buildConfirmation(contentType, result),
       hasEditButtons: true,
       isNoLongerDraft: isNoLongerDraft(intent, result),
+      isPublishing: isPublishing(result),
       publication:
-        isPublishing(result) &&
+        (isPublishing(result) || isNotifying(result)) &&
         (await describePublication(pool, contentType, result)),
     },
   };

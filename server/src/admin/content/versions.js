@@ -67,10 +67,13 @@ export const getLanguageState = (item, lang) => {
   return isOutdated(item, lang) ? 'outdated' : 'ready';
 };
 
-/** Groups the languages of the item's audience by their state. */
-export const groupLanguagesByState = item => {
+/** Groups `langs`, by default the item's audience, by their state. */
+export const groupLanguagesByState = (
+  item,
+  langs = item.shared.audience ?? LANGUAGE_CODES,
+) => {
   const langsByState = {ready: [], outdated: [], inProgress: [], missing: []};
-  for (const lang of item.shared.audience ?? LANGUAGE_CODES) {
+  for (const lang of langs) {
     langsByState[getLanguageState(item, lang)].push(lang);
   }
   return langsByState;

@@ -1,3 +1,4 @@
+import union from 'lodash-es/union.js';
 import {LANGUAGE_CODES} from '../../../apiSpec.js';
 import {countNotifiedDevices} from '../../../resources/devices/repository.js';
 import {PRIMARY_LANGUAGE} from '../../languages.js';
@@ -16,15 +17,15 @@ export const describePublication = async (pool, contentType, {item, now}) => {
     (readyLangs.includes(PRIMARY_LANGUAGE)
       ? PRIMARY_LANGUAGE
       : shared.originalLang);
-  const readerLangs = fallbackLang
-    ? (shared.audience ?? LANGUAGE_CODES)
-    : readyLangs;
+  const audience = shared.audience ?? LANGUAGE_CODES;
+  const readerLangs = fallbackLang ? audience : readyLangs;
   const hasEnded = contentType.hasEnded(
     shared,
     publishedAt > now ? publishedAt : now,
   );
   return {
-    langsByState: groupLanguagesByState(item),
+    // A language outside the audience is a fallback, and is on the public page.
+    langsByState: groupLanguagesByState(item, union(audience, readyLangs)),
     fallbackLang,
     hasEnded,
     canNotify: contentType.canNotify,
