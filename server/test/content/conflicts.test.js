@@ -73,6 +73,29 @@ describe('a save after a concurrent editor’s change', () => {
     assert.match(getText(page, '.conflict'), /changed the shared fields/);
   });
 
+  it('shows their schedule as a conflict, not as an invalid time', async () => {
+    await unpublishItem(server, item);
+    stalePage = await browser.openPage(getItemUrl(item));
+    await saveConcurrently({publishedAt: new Date('2027-07-01T07:00:00Z')});
+
+    const page = await submitStalePage({notifyReaders: 'on'});
+
+    assert.match(getText(page, '.conflict del'), /July/);
+  });
+
+  it('does not take their notification for a change of its own', async () => {
+    const publishedAt = new Date('2027-06-01T07:00:00Z');
+    await saveConcurrently({
+      answer: 'Theirs',
+      notifyReaders: true,
+      publishedAt,
+    });
+
+    await resolveConflict(await submitStalePage({'en.answer': 'Mine'}), 'mine');
+
+    assert.deepEqual(await fetchAnswers('en'), ['Mine']);
+  });
+
   it('accepts simultaneous saves of different languages', async () => {
     const otherPage = await browser.openPage(getItemUrl(item));
 

@@ -128,7 +128,8 @@ export const planSave = async ({pool, clock}, request) => {
     claims,
     claimDigest: digestClaims(claims),
     errors: pickBy({
-      publishAt: publication.error,
+      // A conflict comes first, because a concurrent schedule can cause this error.
+      publishAt: conflicts.length === 0 && publication.error,
       ...(isEdit && (await contentType.checkItem(pool, plan))),
       ...checkOriginal(contentType, item),
       ...pickBy(errors),
