@@ -159,4 +159,23 @@ describe('History', () => {
       /Not restored: ben@example.com has changed/,
     );
   });
+
+  it('says so when the restored version is hidden from readers', async () => {
+    await editItem(browser, item, {'de.isReady': 'false'});
+    await editItem(browser, item, {'de.isReady': 'true'});
+
+    await restoreVersion('revision=2&unit=de');
+
+    assert.equal(
+      getText(await browser.openPage(getItemUrl(item)), '.toast'),
+      'Restored. In progress and hidden from readers: German',
+    );
+  });
+
+  it('calls nothing in the first version unchanged', async () => {
+    assert.doesNotMatch(
+      getText(await openHistory(), '.comparison'),
+      /unchanged/,
+    );
+  });
 });

@@ -19,6 +19,7 @@ import {loadListPage} from '../listPage.js';
 import {redirectWithToast, sendPage, sendView} from '../rendering.js';
 import {compareUnits} from './compareUnits.js';
 import {buildConfirmation} from './saving/buildConfirmation.js';
+import {describeHiddenLanguages} from './saving/buildSaveToast.js';
 import {saveContent} from './saving/saveContent.js';
 import {getUnit} from './versions.js';
 
@@ -125,10 +126,11 @@ export const addHistoryRoutes = (router, dependencies, contentType) => {
     if (result.isSaved) {
       const query = unit === SHARED_UNIT ? '' : `?lang=${unit}`;
       const url = `${section.url}/${id}${query}`;
+      const notice = describeHiddenLanguages(result);
       return redirectWithToast(
         response,
         url,
-        'The earlier version was restored',
+        notice ? `Restored. ${notice}` : 'The earlier version was restored',
       );
     }
     const [error] = Object.values(result.errors);

@@ -13,13 +13,18 @@ const describeState = ({item, storedItem, now}) => {
     : 'Published in the app';
 };
 
-/** `result` is that of a successful saveContent. */
-export const buildSaveToast = result => {
-  const {item, storedItem, changedLangs} = result;
+/** Names the changed languages of a published item that readers do not see, if any. */
+export const describeHiddenLanguages = ({item, storedItem, changedLangs}) => {
   const hiddenLangs = changedLangs.filter(
     lang => item.versions[lang]?.isReady === false,
   );
   return storedItem.state === 'published' && hiddenLangs.length > 0
-    ? `Saved. In progress and hidden from readers: ${formatLanguages(hiddenLangs)}`
-    : describeState(result);
+    ? `In progress and hidden from readers: ${formatLanguages(hiddenLangs)}`
+    : undefined;
+};
+
+/** `result` is that of a successful saveContent. */
+export const buildSaveToast = result => {
+  const notice = describeHiddenLanguages(result);
+  return notice ? `Saved. ${notice}` : describeState(result);
 };
