@@ -1,4 +1,6 @@
+import {createEvent} from '../../server/test/support/factories.js';
 import {expect, test} from './fixtures.mjs';
+import {switchAccount} from './teamSteps.mjs';
 
 const TITLE = 'Ten days in June: inside the linden harvest';
 
@@ -80,4 +82,16 @@ test('a translator copies the original that they cannot edit', async ({
   await backOffice.saveWith('Save changes');
 
   await expect(backOffice.toast).toContainText('hidden from readers: Polish');
+});
+
+test('a translator’s count of ready languages follows the audience', async ({
+  backOffice,
+  server,
+}) => {
+  await createEvent(server, {title: 'Brno', audience: ['cs', 'sk']});
+  await switchAccount(backOffice, 'translator');
+
+  await backOffice.openItem('events', 'Brno');
+
+  await expect(backOffice.page.getByText('0 of 2 ready')).toBeVisible();
 });
