@@ -125,3 +125,18 @@ test('a concurrent editor’s product is replaced only on request', async ({
     backOffice.page.getByRole('link', {name: 'My Mist'}),
   ).toBeVisible();
 });
+
+test('an error at the bottom edge of the window is scrolled into view', async ({
+  backOffice,
+}) => {
+  await backOffice.openPage('events/new');
+  await backOffice.fillFields({Starts: '2099-03-05T18:00', Title: 'Tasting'});
+  await backOffice.pressButton('Add registration link');
+  await backOffice.fillFields({'Button text': 'Register', Link: 'soon'});
+
+  await backOffice.saveWith('Save draft');
+
+  await expect(backOffice.page.getByText('Enter a full link')).toBeInViewport({
+    ratio: 1,
+  });
+});

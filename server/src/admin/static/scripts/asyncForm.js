@@ -115,7 +115,9 @@ export const setUpAsyncForm = form =>
       form.inert = false;
     }
     restoreEditingPosition();
-    [...document.querySelectorAll('[aria-invalid]')]
-      .find(element => element.offsetParent)
-      ?.focus();
+    const invalidControl = [
+      ...document.querySelectorAll('[aria-invalid]'),
+    ].find(element => element.offsetParent);
+    invalidControl?.focus();
+    invalidControl?.scrollIntoView({block: 'nearest'});
   });

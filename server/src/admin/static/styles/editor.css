@@ -74,6 +74,7 @@ form[inert] .actions {
 }
 
 .checkbox input {
+  flex: none;
   width: 18px;
   height: 18px;
   margin: 2px;

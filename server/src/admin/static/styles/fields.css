@@ -59,6 +59,11 @@ textarea.input {
   cursor: pointer;
 }
 
+/* Scrolling to it also reveals the error below it. */
+[aria-invalid] {
+  scroll-margin-bottom: 4rem;
+}
+
 .input:is([aria-invalid], :has([aria-invalid])) {
   outline: 2px solid var(--error);
 }

@@ -139,6 +139,11 @@
     padding-inline: 8px;
   }
 
+  .sidebar nav > a {
+    flex-basis: 20%;
+    min-width: max-content;
+  }
+
   .sidebar nav a .icon {
     display: none;
   }
