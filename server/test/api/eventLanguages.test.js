@@ -94,4 +94,17 @@ describe('the languages of an event', () => {
       {label: 'Guest ticket', url: 'https://events.example/2'},
     ]);
   });
+
+  it("fall back to the original's description", async () => {
+    await createEvent(server, {
+      versions: [
+        {lang: 'en', description: 'Doors open at five.'},
+        {lang: 'de', description: ''},
+      ],
+    });
+
+    const [event] = await fetchItems(server, '/events?lang=de');
+
+    assert.equal(event.description, 'Doors open at five.');
+  });
 });

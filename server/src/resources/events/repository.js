@@ -19,7 +19,7 @@ const selectVersion = langSql => `
 const buildAudienceCondition = langSql =>
   `(${langSql} = ANY (item.audience)) IS NOT FALSE`;
 
-/** A translation can leave a location or a link label empty. */
+/** A translation can leave every field but the title empty. */
 const selectFieldOrOriginal = nameSql =>
   `coalesce(nullif(version.fields ->> (${nameSql}), ''), original.fields ->> (${nameSql}))`;
 
@@ -28,7 +28,7 @@ const EVENT_COLUMNS = `
   starts_at AS "startsAt", ends_at AS "endsAt",
   CASE WHEN original.fields ->> 'location' <> ''
     THEN ${selectFieldOrOriginal("'location'")} END AS location,
-  version.fields ->> 'description' AS description,
+  ${selectFieldOrOriginal("'description'")} AS description,
   to_json(ARRAY(
     SELECT json_build_object(
       'label', ${selectFieldOrOriginal("'linkLabel' || number")}, 'url', url)
