@@ -237,9 +237,9 @@ paths:
           content:
             text/calendar: {}
         4XX:
-          $ref: '#/components/responses/Problem'
+          $ref: '#/components/responses/ProblemOrPage'
         5XX:
-          $ref: '#/components/responses/Problem'
+          $ref: '#/components/responses/ProblemOrPage'
   /claim-terms:
     get:
       operationId: listClaimTerms
@@ -511,6 +511,13 @@ components:
         application/problem+json:
           schema:
             $ref: '#/components/schemas/Problem'
+    ProblemOrPage:
+      description: An error, as a page for a client that prefers HTML
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+        text/html: {}
   schemas:
     LanguageCode:
       type: string

@@ -12,7 +12,10 @@ import {createResponseCache} from './middleware/responseCache.js';
 import {createMediaRouter} from './resources/media/routes.js';
 import {createArticlePageRouter} from './resources/publicPages/articleRoutes.js';
 import {createAssociationRouter} from './resources/publicPages/associationRoutes.js';
-import {createPublicErrorHandler} from './resources/publicPages/errorPages.js';
+import {
+  createBrowserErrorHandler,
+  createPublicErrorHandler,
+} from './resources/publicPages/errorPages.js';
 import {createEventPageRouter} from './resources/publicPages/eventRoutes.js';
 import {PUBLIC_STATIC_DIRECTORY} from './resources/publicPages/rendering.js';
 import {PUBLIC_PAGE_PATHS} from './resources/publicPages/sharedPage.js';
@@ -75,6 +78,7 @@ export const createApp = dependencies => {
     createErrorPageHandler(logger),
   );
   app.use(createApiRouter(routerDependencies));
+  app.use('/events/:id/calendar.ics', createBrowserErrorHandler(dependencies));
   app.use(createErrorHandler(logger, sendProblem));
   return app;
 };

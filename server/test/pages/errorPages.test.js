@@ -4,7 +4,7 @@ import {createApp} from '../../src/createApp.js';
 import {STRINGS_BY_LANGUAGE} from '../../src/resources/publicPages/languages.js';
 import {createApiClient} from '../support/apiClient.js';
 import {getText} from '../support/backOffice.js';
-import {unpublishItem} from '../support/factories.js';
+import {createEvent, unpublishItem} from '../support/factories.js';
 import {openPublicPage, PUBLISH_BY_PAGE_NAME} from '../support/publicPages.js';
 import {setUpTestServer} from '../support/testServer.js';
 
@@ -47,6 +47,16 @@ describe('a public error page', () => {
       assert.equal(getText(page, 'h1'), 'No longer available');
     });
   }
+
+  it('replaces a withdrawn event’s calendar file in a browser', async () => {
+    const {id} = await createEvent(server, {publishedAt: null});
+
+    const page = await openPublicPage(server, `/events/${id}/calendar.ics`, {
+      Accept: 'text/html,*/*;q=0.8',
+    });
+
+    assertErrorPage(page, 404, 'No longer available');
+  });
 
   it('appears past the rate limit', async () => {
     const config = {...server.config, rateLimitPerMinute: 1};

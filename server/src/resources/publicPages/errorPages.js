@@ -13,3 +13,12 @@ export const createPublicErrorHandler = ({config, logger}) => {
     });
   });
 };
+
+/** For an API route that opens in a browser. Other clients get the problem document. */
+export const createBrowserErrorHandler = dependencies => {
+  const sendErrorPage = createPublicErrorHandler(dependencies);
+  return (error, request, response, next) =>
+    request.accepts('application/problem+json', 'html') === 'html'
+      ? sendErrorPage(error, request, response, next)
+      : next(error);
+};
