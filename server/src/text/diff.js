@@ -23,13 +23,14 @@ const renderRemoved = (segments = []) => {
   return html.replaceAll('<br>', '').trim() && `<del>${html}</del>`;
 };
 
-const DIFF_STYLE = {addedTag: 'ins', renderRemoved};
-const HIGHLIGHT_STYLE = {addedTag: 'mark', renderRemoved: () => ''};
+const DIFF_STYLE = {addedTag: 'ins', hidesReplacedText: false};
+const HIGHLIGHT_STYLE = {addedTag: 'mark', hidesReplacedText: true};
 
 const renderSegments = (segments, style) =>
   segments
     .map(({html, isAdded, removedBefore}) => {
-      const removed = style.renderRemoved(removedBefore);
+      const removed =
+        isAdded && style.hidesReplacedText ? '' : renderRemoved(removedBefore);
       const current =
         isAdded && html
           ? `<${style.addedTag}>${html}</${style.addedTag}>`
@@ -134,7 +135,7 @@ const renderMarkdownChanges = (before, after, style) => {
 
   const markedTokens = tokens.map(token => applySegments(token, style));
   for (const {index, removedBefore} of blocks.reverse()) {
-    const html = style.renderRemoved(removedBefore);
+    const html = renderRemoved(removedBefore);
     if (html) {
       insertRemovedBlocks(markedTokens, index, html);
     }
@@ -152,5 +153,5 @@ const createRenderer =
 /** Renders `after` as HTML, with added words in <ins> and removed ones in <del>. */
 export const renderDiff = createRenderer(DIFF_STYLE);
 
-/** Renders `after` as HTML, with the words that `before` lacks in <mark>. */
+/** Renders `after` as HTML, with added words in <mark>. Removed ones are in <del> unless replaced. */
 export const renderHighlights = createRenderer(HIGHLIGHT_STYLE);

@@ -202,4 +202,24 @@ describe('the report of an XLIFF import', () => {
 
     assert.equal(report.$('[name="lang"]:enabled').prop('checked'), false);
   });
+
+  for (const [description, earlierExcerpt, expectedExcerpt] of [
+    ['removes the translation of a removed excerpt', 'Free samples', ''],
+    ['keeps an excerpt that only the translation had', '', 'Gratisproben'],
+  ]) {
+    it(description, async () => {
+      const item = await createNewsletter(server, {
+        versions: [
+          {lang: 'en', excerpt: earlierExcerpt},
+          {lang: 'de', excerpt: 'Gratisproben'},
+        ],
+      });
+      await createNewsletter(server, {...item, excerpt: ''});
+
+      await importFiles(browser, item, await translateToGerman(item));
+
+      const {versions} = await findStoredItem(server, item);
+      assert.equal(versions.de.fields.excerpt, expectedExcerpt);
+    });
+  }
 });

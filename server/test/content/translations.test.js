@@ -128,6 +128,30 @@ describe('a translation', () => {
 
     assert.deepEqual(listTexts(pane, 'mark'), ['Store', 'cool']);
   });
+
+  for (const [answer, expectedRemoval] of [
+    ['Do boil it', 'not'],
+    ['', 'Do not boil it'],
+  ]) {
+    it(`has "${expectedRemoval}" struck through once the original lacks it`, async () => {
+      const {id} = await createAdvice(server, {
+        versions: [
+          {lang: 'en', question: 'How?', answer: 'Do not boil it'},
+          {lang: 'de'},
+        ],
+      });
+
+      const pane = await browser.submitForm('/admin/advice/source', {
+        itemId: id,
+        activeLang: 'de',
+        sourceLang: 'en',
+        'en.question': 'How?',
+        'en.answer': answer,
+      });
+
+      assert.deepEqual(listTexts(pane, 'del'), [expectedRemoval]);
+    });
+  }
 });
 
 describe('the filter "Needs translation"', () => {

@@ -93,7 +93,7 @@ export const addPreviewRoutes = (router, {pool, clock}, contentType) => {
       lastEdit: lastEdits[sourceLang],
       isOutdated: !isEqual(translatedFields, fields),
       sourceFields: contentType.versionFields
-        .filter(({name}) => fields[name])
+        .filter(({name}) => fields[name] || translatedFields[name])
         .map(field => ({
           ...field,
           html: renderSourceField(field, {fields, translatedFields}),

@@ -1,4 +1,5 @@
 import isEqual from 'lodash-es/isEqual.js';
+import omitBy from 'lodash-es/omitBy.js';
 import sortBy from 'lodash-es/sortBy.js';
 import {findSnapshot} from '../../resources/contentItems/historyRepository.js';
 import {findAnyContentItem} from '../../resources/contentItems/repository.js';
@@ -59,6 +60,17 @@ const compareWithStored = async (pool, result, {item}) => {
   };
 };
 
+/** Returns the stored fields of `lang` that translate nothing, such as a topic of its own. */
+const findOwnFields = async (pool, item, lang) => {
+  const {fields, sourceRevision} = item.versions[lang] ?? {};
+  const source = await findSnapshot(pool, {
+    itemId: item.id,
+    unit: item.shared.originalLang,
+    revision: sourceRevision,
+  });
+  return omitBy(fields, (text, name) => source?.fields[name]);
+};
+
 const buildRow = async (dependencies, result, context) => {
   const {fileName, lang, otherItemId} = result;
   const {contentType, item} = context;
@@ -71,9 +83,9 @@ const buildRow = async (dependencies, result, context) => {
     return {fileName, lang, error};
   }
 
-  // A field that the original leaves empty was not exported, and keeps its text.
+  // A field that the original leaves empty was not exported.
   const fields = normalizeFields(contentType, {
-    ...item.versions[lang]?.fields,
+    ...(await findOwnFields(dependencies.pool, item, lang)),
     ...result.fields,
   });
   const {errors} = await analyzeVersion(dependencies.pool, contentType, fields);
