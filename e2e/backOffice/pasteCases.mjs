@@ -50,6 +50,14 @@ export const PASTE_CASES = {
     '<nav><a href="https://example.com">Home</a></nav><h3 style="font-weight: 700;">Teas</h3><div style="font-weight: 400;">Call <a href="tel:+420123">us</a> or <a href="javascript:chat()">chat</a> <img alt="🌿" src="https://example.com/herb.png"><br>today<span style="display: none">hidden</span></div><button>Buy</button><hr><blockquote><p>Lovely</p></blockquote>',
     '### Teas\n\nCall [us](tel:+420123) or chat 🌿\ntoday\n\n---\n\n> Lovely',
   ],
+  'exponents from Word and Google Docs': [
+    '<p>10<sup>9</sup> cultures, B<sub>12</sub>, 20 m<span style="font-size:0.6em;vertical-align:super;">2</span></p>',
+    '10⁹ cultures, B₁₂, 20 m²',
+  ],
+  'a collapsible question from a web page': [
+    '<details open><summary>Is it vegan?</summary>Yes.</details>',
+    'Is it vegan?\n\nYes.',
+  ],
   'an email that is laid out with tables': [
     '<table><tr><td></td><td><table><tr><td><h1>Teas</h1></td></tr><tr><td>Three blends<img width="1" src="https://example.com/t.gif"></td></tr></table></td></tr></table>',
     '## Teas\n\nThree blends',

@@ -6,6 +6,7 @@ import {
   wrapNode,
 } from './elements.js';
 import {normalizeEmphasis} from './emphasis.js';
+import {normalizeExponents} from './exponents.js';
 import {normalizeImages} from './images.js';
 import {normalizeLists} from './lists.js';
 import {normalizeTables} from './tables.js';
@@ -47,6 +48,10 @@ const convertStyledParagraphs = body => {
     'p.MsoQuote, p.MsoIntenseQuote',
   )) {
     wrapNode(element, 'blockquote');
+  }
+  // ProseMirror would join these to the text beside them.
+  for (const element of body.querySelectorAll('details, summary')) {
+    renameElement(element, 'div');
   }
 };
 
@@ -119,6 +124,7 @@ export const normalizePastedHtml = (html, {canUpload}) => {
   convertStyledParagraphs(body);
   convertCodeToText(body);
   normalizeLists(body);
+  normalizeExponents(body);
   normalizeEmphasis(body);
   resolveRedirects(body);
   const {uploads, missingImageCount} = normalizeImages(body, {canUpload});
