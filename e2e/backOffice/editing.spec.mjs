@@ -140,3 +140,17 @@ test('an error at the bottom edge of the window is scrolled into view', async ({
     ratio: 1,
   });
 });
+
+test('cancelling a confirmation returns the focus to its button', async ({
+  backOffice,
+}) => {
+  await backOffice.openItem('newsletters', 'A tasting for six');
+  const button = backOffice.page
+    .getByRole('main')
+    .getByRole('button', {name: 'Publish'});
+  await button.press('Enter');
+
+  await backOffice.dialog.press('Escape');
+
+  await expect(button).toBeFocused();
+});

@@ -9,7 +9,7 @@ const CONFIRMATION_REQUIRED = 428;
 
 /** Returns a function that restores the focus, the caret and the scroll positions by ID. */
 const captureEditingPosition = () => {
-  const focusedId = document.activeElement.id;
+  const {activeElement} = document;
   const positions = [...document.querySelectorAll('textarea')].map(
     ({id, selectionStart, selectionEnd, scrollTop}) => ({
       id,
@@ -19,7 +19,10 @@ const captureEditingPosition = () => {
     }),
   );
   return () => {
-    document.getElementById(focusedId)?.focus({preventScroll: true});
+    const focusTarget = activeElement.isConnected
+      ? activeElement
+      : document.getElementById(activeElement.id);
+    focusTarget?.focus({preventScroll: true});
     for (const position of positions) {
       Object.assign(document.getElementById(position.id) ?? {}, position);
     }
