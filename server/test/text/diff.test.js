@@ -125,7 +125,7 @@ describe('the diff of a body', () => {
 });
 
 describe('the highlights of an original', () => {
-  it('mark added words and omit removed ones', () => {
+  it('mark added words and omit replaced ones', () => {
     const html = renderHighlights(
       'By six in the trees',
       'By five in the **oldest** trees',

@@ -7,6 +7,11 @@ export const readStyle = (element, property) =>
     .trim()
     .toLowerCase();
 
+export const listTextNodes = element =>
+  [element, ...element.querySelectorAll('*')]
+    .flatMap(parent => [...parent.childNodes])
+    .filter(node => node.nodeType === Node.TEXT_NODE);
+
 export const unwrapElement = element =>
   element.replaceWith(...element.childNodes);
 

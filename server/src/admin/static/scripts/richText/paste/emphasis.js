@@ -1,4 +1,10 @@
-import {HEADINGS, readStyle, unwrapElement, wrapNode} from './elements.js';
+import {
+  HEADINGS,
+  listTextNodes,
+  readStyle,
+  unwrapElement,
+  wrapNode,
+} from './elements.js';
 
 // `impliedBy` selects the blocks that the reader shows in that style anyway.
 const EMPHASES = [
@@ -44,11 +50,7 @@ export const normalizeEmphasis = body => {
   const emphasisElements = body.querySelectorAll(
     EMPHASES.flatMap(({tags}) => tags).join(),
   );
-  const textNodes = [...body.querySelectorAll('*')]
-    .flatMap(element => [...element.childNodes])
-    .filter(
-      node => node.nodeType === Node.TEXT_NODE && /\S|^ $/.test(node.data),
-    );
+  const textNodes = listTextNodes(body).filter(({data}) => /\S|^ $/.test(data));
   for (const node of textNodes) {
     const parent = node.parentElement;
     for (const emphasis of EMPHASES) {

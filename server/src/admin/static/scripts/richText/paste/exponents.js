@@ -1,4 +1,4 @@
-import {readStyle} from './elements.js';
+import {listTextNodes, readStyle} from './elements.js';
 
 const DIGITS_BY_ALIGNMENT = new Map([
   ['super', '⁰¹²³⁴⁵⁶⁷⁸⁹'],
@@ -14,11 +14,10 @@ export const normalizeExponents = body => {
       ALIGNMENTS_BY_TAG[element.localName] ??
         readStyle(element, 'vertical-align'),
     );
-    if (digits && /\d/.test(element.textContent)) {
-      element.textContent = element.textContent.replace(
-        /\d/g,
-        digit => digits[digit],
-      );
+    if (digits) {
+      for (const node of listTextNodes(element)) {
+        node.data = node.data.replace(/\d/g, digit => digits[digit]);
+      }
     }
   }
 };
