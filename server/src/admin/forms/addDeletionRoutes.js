@@ -1,3 +1,4 @@
+import {ID_PATTERN} from '../../apiSpec.js';
 import {requireRecord} from '../errorPages.js';
 import {resolveListUrl} from '../listPage.js';
 import {redirectWithToast, sendView} from '../rendering.js';
@@ -10,13 +11,14 @@ import {redirectWithToast, sendView} from '../rendering.js';
  * @param {object} options
  * @param {object} options.section
  * @param {string} options.view
+ * @param {RegExp} [options.idPattern]
  * @param {(id: string) => Promise<object | undefined>} options.findRecord
  * @param {(record: object) => Promise<import('../../resources/contentItems/usageRepository.js').Usage>} [options.findUsage]
  * @param {(record: object, editor: object) => Promise<unknown>} options.deleteRecord
  */
 export const addDeletionRoutes = (
   router,
-  {section, view, findRecord, findUsage, deleteRecord},
+  {section, view, idPattern = ID_PATTERN, findRecord, findUsage, deleteRecord},
 ) => {
   const loadContext = async (request, record) => {
     const usage = await findUsage?.(record);
@@ -31,6 +33,10 @@ export const addDeletionRoutes = (
 
   router
     .route(`${section.path}/:id/delete`)
+    .all((request, response, next) => {
+      requireRecord(idPattern.test(request.params.id));
+      next();
+    })
     .get(async (request, response) => {
       const record = requireRecord(await findRecord(request.params.id));
       sendView(response, view, await loadContext(request, record));

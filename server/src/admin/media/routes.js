@@ -13,6 +13,8 @@ import {storeUpload} from './storeUpload.js';
 
 const section = SECTIONS.media;
 
+const FILE_NAME_PATTERN = /^[0-9a-f]+\.\w+$/;
+
 const listOptions = {
   filterFields: {kind: createFilterSchema(['image', 'video'])},
   pageSize: 30,
@@ -69,6 +71,7 @@ export const createMediaLibraryRouter = dependencies => {
   addDeletionRoutes(router, {
     section,
     view: 'media/delete',
+    idPattern: FILE_NAME_PATTERN,
     findRecord,
     findUsage,
     deleteRecord: async (media, editor) => {

@@ -48,7 +48,8 @@ export const createMemberRouter = dependencies => {
   addDeletionRoutes(router, {
     section,
     view: 'members/delete',
-    findRecord: id => MEMBER_ID_PATTERN.test(id) && findProfile(pool, id),
+    idPattern: MEMBER_ID_PATTERN,
+    findRecord: id => findProfile(pool, id),
     deleteRecord: removeMember,
   });
 
