@@ -14,13 +14,16 @@ const fetchWholeResponse = async (...args) => {
  * timer delivers it inside the scope of advanceTime.
  */
 export const fetchInFakeTime = async (...args) => {
+  // Jest restores real timers after the last test. A late response would then
+  // start one in RTK Query, which keeps the worker from exiting.
+  const {setTimeout: setFakeTimeout} = global;
   const pendingResponse = fetchWholeResponse(...args);
   pendingResponses.add(pendingResponse);
   try {
     return await pendingResponse;
   } finally {
     pendingResponses.delete(pendingResponse);
-    await new Promise(resolve => setTimeout(resolve));
+    await new Promise(resolve => setFakeTimeout(resolve));
   }
 };
 
