@@ -15,12 +15,29 @@ const PACKAGES_TO_TRANSFORM = [
   'yaml',
 ];
 
+// Reading a global is slow in Jest's sandbox, and rendering reads these constantly.
+const FREQUENT_GLOBALS = [
+  '__DEV__',
+  'Array',
+  'Boolean',
+  'Error',
+  'Map',
+  'Math',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 const buildProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
+  globals: {__DEV__: true},
+  sandboxInjectedGlobals: FREQUENT_GLOBALS,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

@@ -18,6 +18,9 @@ global.fetch = fetchInFakeTime;
 // React's development build captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 12;
 
+// The preset's mock would record each of React's many calls.
+performance.now = Date.now;
+
 let loggedErrors;
 
 beforeEach(() => {
