@@ -60,6 +60,17 @@ export const EDITING_SCENARIOS = {
   },
 
   'erased testimonial': eraseTestimonial,
+  'save after an erasure': async ({backOffice}) => {
+    await openTestimonial({backOffice});
+    await eraseTestimonial({backOffice: await backOffice.openSecondTab()});
+    await backOffice.saveWith('Save changes');
+  },
+  'notification about a published item': async ({backOffice}) => {
+    await backOffice.openItem('advice', 'How should I store loose tea');
+    await backOffice.getField('Notify readers when saved').check();
+    await backOffice.pressButton('Save changes');
+    await backOffice.dialog.waitFor();
+  },
 
   'publish confirmation with claims': async ({backOffice}) => {
     await backOffice.openItem('newsletters', 'A tasting for six');
