@@ -66,3 +66,16 @@ test('Activity restores a deleted item', async ({backOffice}) => {
 
   await expect(backOffice.page).toHaveURL(itemUrl);
 });
+
+test('a product name with a claim term is saved after the review', async ({
+  backOffice,
+}) => {
+  await backOffice.openItem('products', 'Room Mist');
+  await backOffice.fillFields({Name: 'Diabetes Mist'});
+  await backOffice.pressButton('Save product');
+  await backOffice.getField('I have reviewed this wording').check();
+
+  await backOffice.dialog.getByRole('button', {name: 'Save'}).click();
+
+  await expect(backOffice.toast).toHaveText('Product saved');
+});

@@ -134,6 +134,7 @@ test('an uploaded photo appears in the article in the app', async ({
 }) => {
   await NEWSLETTER.fillForm(backOffice);
   await backOffice.publishItem();
+  await backOffice.openLanguageTab('English');
   const photoPath = await backOffice.preview.locator('img').getAttribute('src');
 
   await app.launch();

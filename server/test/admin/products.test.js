@@ -59,6 +59,46 @@ describe('a product', () => {
     assert.equal(getFieldValue(page, 'name'), 'Mine');
   });
 
+  describe('whose name has a claim term', () => {
+    const name = 'Diabetes Tea';
+    const submitReviewedProduct = async () => {
+      const {$} = await submitProduct({name});
+      const claimReview = $('[name="claimReview"]').attr('value');
+      await submitProduct({name, claimReview});
+    };
+
+    it('is not saved without a review', async () => {
+      await submitProduct({name});
+
+      assert.deepEqual(await fetchNames(), []);
+    });
+
+    it('is saved with a review', async () => {
+      await submitReviewedProduct();
+
+      assert.deepEqual(await fetchNames(), [name]);
+    });
+
+    it('has its review recorded in Activity', async () => {
+      await submitReviewedProduct();
+
+      const page = await browser.openPage('/admin/activity');
+
+      assert.match(getText(page, 'main'), /Claim wording reviewed/);
+    });
+
+    it('needs no review while the name is unchanged', async () => {
+      const {id, revision} = await createProduct(server, {name});
+
+      await submitProduct({revision, name, shopPath: '/p/tea'}, id);
+
+      assert.deepEqual(
+        await fetchFieldValues(server, '/products', 'shopPath'),
+        ['/p/tea'],
+      );
+    });
+  });
+
   for (const shopPath of [
     'p/tea',
     'https://shop.example/p/tea',

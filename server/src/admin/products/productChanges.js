@@ -14,7 +14,10 @@ const describeArchiving = (product, stored) => {
 };
 
 /** Returns false when a concurrent editor has saved the product. */
-export const storeProduct = ({pool, clock}, {product, stored, editor}) =>
+export const storeProduct = (
+  {pool, clock},
+  {product, stored, editor, hasClaims},
+) =>
   withTransaction(pool, async client => {
     if (!(await saveProduct(client, product))) {
       return false;
@@ -24,7 +27,12 @@ export const storeProduct = ({pool, clock}, {product, stored, editor}) =>
       action: stored ? 'edited' : 'created',
       subject: 'Product',
       title: product.name,
-      detail: describeArchiving(product, stored),
+      detail: [
+        describeArchiving(product, stored),
+        hasClaims && 'Claim wording reviewed',
+      ]
+        .filter(Boolean)
+        .join(' · '),
       now: clock.now(),
     });
     return true;

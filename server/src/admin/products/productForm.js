@@ -1,9 +1,11 @@
 import {z} from 'zod';
 import {findMediaByPaths} from '../../resources/media/repository.js';
 import {findProduct} from '../../resources/products/editingRepository.js';
+import {digestClaims} from '../content/saving/claimReview.js';
 import {hasErrors, parseForm} from '../forms/formValues.js';
 import {checkImagePaths, createTextSchema} from '../forms/schemas.js';
 import {SECTIONS} from '../sections.js';
+import {findNameClaims} from './findNameClaims.js';
 import {storeProduct} from './productChanges.js';
 
 const productSchema = z.object({
@@ -14,6 +16,7 @@ const productSchema = z.object({
     'Enter only the part after the shop’s address, without spaces, such as /p/evening-tea.',
   ),
   isArchived: z.string(),
+  claimReview: z.string(),
 });
 
 /** @returns {import('../forms/addEditingRoutes.js').RecordForm} */
@@ -43,6 +46,16 @@ export const createProductForm = ({pool, clock}) => ({
     if (hasErrors(errors)) {
       return {errors};
     }
+    const claims =
+      values.name === stored?.name
+        ? []
+        : await findNameClaims(pool, values.name);
+    const claimDigest = digestClaims(claims);
+    const hasClaims = claims.length > 0;
+    if (hasClaims && values.claimReview !== claimDigest) {
+      const view = 'content/saveConfirmation';
+      return {confirmation: {view, title: values.name, claims, claimDigest}};
+    }
     const isSaved = await storeProduct(
       {pool, clock},
       {
@@ -54,6 +67,7 @@ export const createProductForm = ({pool, clock}) => ({
         },
         stored,
         editor,
+        hasClaims,
       },
     );
     return isSaved

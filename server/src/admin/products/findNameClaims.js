@@ -1,0 +1,14 @@
+import uniqBy from 'lodash-es/uniqBy.js';
+import {LANGUAGE_CODES} from '../../apiSpec.js';
+import {findClaimTerms} from '../../resources/claimTerms/repository.js';
+import {findClaims} from '../../text/claims.js';
+
+/** A product has one `name` for all readers, so every language's terms apply. */
+export const findNameClaims = async (pool, name) => {
+  const claims = [];
+  for (const lang of LANGUAGE_CODES) {
+    const terms = await findClaimTerms(pool, lang);
+    claims.push(...findClaims(name, terms).map(claim => ({...claim, lang})));
+  }
+  return uniqBy(claims, 'start');
+};
