@@ -159,6 +159,6 @@ it('names the limit instead of evicting one of 100 cards', async () => {
 
   await pressButton('Share');
 
-  await findRole('alert', /^My cards is full at 100 cards/);
+  await findRole('alert', /^My cards holds up to 100 cards/);
   expect(listCardFiles(app)).toEqual(keptFiles);
 });
