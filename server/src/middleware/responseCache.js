@@ -1,4 +1,3 @@
-import pick from 'lodash-es/pick.js';
 import {LRUCache} from 'lru-cache';
 import {acceptsGzip} from './gzipResponse.js';
 
@@ -7,18 +6,23 @@ const TTL_MS = 3000;
 const MAX_ENTRY_COUNT = 300;
 const MAX_TOTAL_BODY_LENGTH = 4_000_000;
 const STORED_HEADERS = [
-  'cache-control',
-  'content-encoding',
-  'content-type',
-  'vary',
+  'Cache-Control',
+  'Content-Encoding',
+  'Content-Type',
+  'Vary',
 ];
+
+const getStoredHeaders = response => {
+  const names = STORED_HEADERS.filter(name => response.hasHeader(name));
+  return new Map(names.map(name => [name, response.getHeader(name)]));
+};
 
 /** Resolves with what a later handler sends, which can be an error response. */
 const captureResponse = response =>
   new Promise(resolve => {
     const sendBody = response.send.bind(response);
     response.send = body => {
-      const headers = pick(response.getHeaders(), STORED_HEADERS);
+      const headers = getStoredHeaders(response);
       resolve({status: response.statusCode, headers, body});
       return sendBody(body);
     };
@@ -72,7 +76,7 @@ export const createResponseCache = clock => {
           return next();
         }
         const {status, headers, body} = await entry;
-        return response.status(status).set(headers).send(body);
+        return response.status(status).setHeaders(headers).send(body);
       },
 
     /**

@@ -51,21 +51,24 @@ export const findPublishedNewsletter = async (pool, {id, now}) => {
   const {rows} = await pool.query({
     name: 'findPublishedNewsletter',
     text: `
-      SELECT newsletter.*,
-        fields ->> 'bodyMarkdown' AS "bodyMarkdown",
-        ARRAY(
-          SELECT target FROM unnest(media_paths) target WHERE target LIKE '%.mp4'
-        ) AS "videoUrls",
-        to_json(ARRAY(
-          SELECT json_build_object(
-            'url', path, 'displayUrl', display_path, 'width', width, 'height', height)
-          FROM media WHERE path = ANY (media_paths)
-        )) AS media
-      FROM ${VERSIONS_WITH_SUMMARY}
-      WHERE version.id = $1 AND is_ready AND version.published_at <= $2`,
+      WITH entry AS (
+        SELECT newsletter.*,
+          fields -> 'bodyMarkdown' AS "bodyMarkdown",
+          ARRAY(
+            SELECT target FROM unnest(media_paths) target WHERE target LIKE '%.mp4'
+          ) AS "videoUrls",
+          ARRAY(
+            SELECT json_build_object(
+              'url', path, 'displayUrl', display_path, 'width', width, 'height', height)
+            FROM media WHERE path = ANY (media_paths)
+          ) AS media
+        FROM ${VERSIONS_WITH_SUMMARY}
+        WHERE version.id = $1 AND is_ready AND version.published_at <= $2
+      )
+      SELECT to_json(entry) AS entry FROM entry`,
     values: [id, now],
   });
-  return rows[0];
+  return rows[0]?.entry;
 };
 
 /** Lists the topics by their newest newsletter, each with its newest cover. */
