@@ -14,7 +14,7 @@ const softenHardBreaks = ({tokens}) => {
 
 // The server has a parser with the same settings. Both are tested against
 // server/test/support/markdownCases.json.
-export const markdownParser = MarkdownIt({breaks: true, linkify: true});
+const markdownParser = MarkdownIt({breaks: true, linkify: true});
 markdownParser.linkify
   .set({fuzzyLink: false})
   .add('ftp:', null)

@@ -1,12 +1,10 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {StyleSheet} from 'react-native';
-import Markdown from 'react-native-markdown-display';
 import cases from '../../../../server/test/support/markdownCases.json';
 import {PALETTES} from '../../../constants/tokens';
 import {extractNodeText, extractPlainText} from '../../../utils/markdown';
-import {MARKDOWN_RULES} from '../markdown/markdownRules';
-import {createMarkdownStyles} from '../markdown/markdownStyles';
+import {createMarkdownRenderer} from '../markdown/createMarkdownRenderer';
 import {parseArticleBody} from '../markdown/parseArticleBody';
 
 jest.mock('../components/ArticlePhoto', () => 'Figure');
@@ -15,16 +13,14 @@ jest.mock('../components/ArticleVideo', () => 'Figure');
 const parseNodes = bodyMarkdown =>
   parseArticleBody({bodyMarkdown, videoUrls: []}).blocks.map(({node}) => node);
 
-const renderMarkdown = (markdown, onLinkPress) =>
-  render(
-    <Markdown
-      rules={MARKDOWN_RULES}
-      style={createMarkdownStyles(PALETTES.dark, 'm')}
-      mergeStyle={false}
-      onLinkPress={onLinkPress}>
-      {parseNodes(markdown)}
-    </Markdown>,
-  );
+const renderMarkdown = (markdown, onLinkPress) => {
+  const renderer = createMarkdownRenderer({
+    colors: PALETTES.dark,
+    fontSize: 'm',
+    onLinkPress,
+  });
+  return render(renderer.render(parseNodes(markdown)));
+};
 
 const readText = element =>
   typeof element === 'string'

@@ -6,6 +6,7 @@ import {BAR_HEIGHT, SPACE} from '../../../constants/tokens';
 import {useFontSizeControl} from '../../../hooks/useFontSizeControl';
 import MarkdownBlock from '../markdown/MarkdownBlock';
 import {parseArticleBody} from '../markdown/parseArticleBody';
+import {useMarkdownRenderer} from '../markdown/useMarkdownRenderer';
 import {ReaderContext} from '../ReaderContext';
 import {useNextArticles} from '../useNextArticles';
 import {useReadingPosition} from '../useReadingPosition';
@@ -34,6 +35,7 @@ const getBlockKey = block => block.key;
  */
 const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
   const fontSizeControl = useFontSizeControl();
+  const renderer = useMarkdownRenderer();
   const toolbarHeight = useSafeAreaInsets().top + BAR_HEIGHT;
   const [isCoverLoaded, setIsCoverLoaded] = useState(false);
   const [isPastCover, setIsPastCover] = useState(false);
@@ -106,7 +108,7 @@ const Reader = ({id, summary, newsletter, isOffline, onRetry}) => {
           />
         );
       default:
-        return <MarkdownBlock node={item.node} />;
+        return <MarkdownBlock node={item.node} renderer={renderer} />;
     }
   };
 
