@@ -1,3 +1,4 @@
+import {fetchItems} from '../support/fetchItems.mjs';
 import {
   abortRequest,
   respondNever,
@@ -37,6 +38,16 @@ export const NEWS_SCENARIOS = {
     await app.launch();
     await page.getByRole('searchbox').fill('liquorice');
     await page.getByRole('heading', {name: 'liquorice'}).waitFor();
+  },
+  'news-search-failed': async ({app, page, server}) => {
+    await page.route('**/newsletters?*q=*', respondWithServerError);
+    await app.launch();
+    const [{title}] = await fetchItems(
+      server,
+      `/newsletters?lang=${app.language}`,
+    );
+    await page.getByRole('searchbox').fill(title);
+    await app.getText(app.strings.search.offlineText).waitFor();
   },
   'news-nothing-saved': async ({app, page}) => {
     await app.launch();

@@ -12,6 +12,7 @@ export class AppDriver {
   constructor(page, locale) {
     const [language] = locale.split('-');
     this.page = page;
+    this.language = language;
     this.strings = readStrings(language);
   }
 

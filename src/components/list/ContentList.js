@@ -10,6 +10,7 @@ import FailureState from '../FailureState';
 import CardListSkeleton from './CardListSkeleton';
 import EnglishSectionHeading from './EnglishSectionHeading';
 import NextPageFooter from './NextPageFooter';
+import PartialResultsFooter from './PartialResultsFooter';
 import {usePaging} from './usePaging';
 
 // FlashList anchors the scroll position by default, which hides prepended items.
@@ -68,6 +69,9 @@ const ContentList = ({
   const renderFooter = () => {
     if (list.items.length === 0) {
       return list.isLoading ? null : footer;
+    }
+    if (list.hasFailed && !list.isKnown) {
+      return <PartialResultsFooter list={list} />;
     }
     return list.hasNextPage ? <NextPageFooter list={list} /> : footer;
   };

@@ -48,10 +48,13 @@ export const useSavedList = (newsList, {searchQuery = '', topic}) => {
     return summaries.filter(({id}) => matchIds.has(id));
   }, [summaries, searchQuery, bodyTextsById, serverMatchIds]);
 
+  const isKnown = !isSearching || Boolean(serverMatchIds);
+
   return {
     key: JSON.stringify(['saved', searchQuery, topic]),
     items,
-    isLoading: isReading || (isSearching && !serverMatchIds && !failureCause),
+    isKnown,
+    isLoading: isReading || (!isKnown && !failureCause),
     failureCause,
     isOffline,
     hasFailed: searchFailureCause === 'rejected',

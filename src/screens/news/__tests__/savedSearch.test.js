@@ -57,6 +57,16 @@ it('finds an article in another language', async () => {
   expect(await findText('Ernte')).toBeOnTheScreen();
 });
 
+it('says that the matches cover only the phone after a server error', async () => {
+  app.backend.content.newsletters = [buildNewsletter({title: 'Tea'})];
+  await launchOnSaved(app.backend.content.newsletters);
+  app.backend.failureStatus = 500;
+
+  await typeSearch('tea');
+
+  expect(await findText(/Only what is on this phone/)).toBeOnTheScreen();
+});
+
 it('searches more articles than one request takes', async () => {
   const newsletters = buildDatedItems(60, number =>
     buildNewsletter({title: `Article ${number}`}),

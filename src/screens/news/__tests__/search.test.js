@@ -91,6 +91,29 @@ it('says that an offline search covers only the phone', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('after a server error', () => {
+  beforeEach(async () => {
+    app.backend.content.newsletters.push(
+      buildNewsletter({title: 'Older linden news'}),
+    );
+    app.backend.failureStatus = 500;
+    await typeSearch('linden');
+  });
+
+  it('says that the matches cover only the phone', async () => {
+    expect(await findText(/Only what is on this phone/)).toBeOnTheScreen();
+  });
+
+  it('lists the remaining matches on Retry', async () => {
+    await findRole('button', 'Retry');
+    app.backend.failureStatus = null;
+
+    await pressButton('Retry');
+
+    expect(await findText('Older linden news')).toBeOnTheScreen();
+  });
+});
+
 describe('with a download', () => {
   beforeEach(async () => {
     await pressButton('Linden harvest');
