@@ -106,6 +106,13 @@ export const SCENARIOS = {
     await backOffice.chooseAction('Delete');
   },
 
+  'product claim review': async ({backOffice}) => {
+    await openFirstRecord('products')({backOffice});
+    await backOffice.fillFields({Name: 'Diabetes Mist'});
+    await backOffice.pressButton('Save product');
+    await backOffice.dialog.waitFor();
+  },
+
   ...EDITING_SCENARIOS,
   ...MANAGEMENT_SCENARIOS,
   ...WRITING_SCENARIOS,

@@ -73,6 +73,12 @@ describe('a product', () => {
       assert.deepEqual(await fetchNames(), []);
     });
 
+    it('shows a term that several languages share as English', async () => {
+      const {$} = await submitProduct({name});
+
+      assert.equal($('.claim-list li strong').text(), 'English');
+    });
+
     it('is saved with a review', async () => {
       await submitReviewedProduct();
 
