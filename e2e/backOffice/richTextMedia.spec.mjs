@@ -71,18 +71,23 @@ for (const [description, addPhoto] of [
   });
 }
 
-test('a rejected file is named, and leaves no placeholder', async ({
-  editor,
-  backOffice,
-}) => {
-  await editor.dropFile({
-    name: 'prices.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7'),
+test.describe('a rejected file', () => {
+  test.beforeEach(async ({editor, backOffice}) => {
+    await editor.dropFile({
+      name: 'prices.pdf',
+      mimeType: 'application/pdf',
+      buffer: Buffer.from('%PDF-1.7'),
+    });
+    await backOffice.alert.waitFor();
   });
 
-  await expect(backOffice.alert).toContainText('prices.pdf', {timeout: 20_000});
-  await expect(editor.text.getByText('Uploading…')).toHaveCount(0);
+  test('is named in the error', async ({backOffice}) => {
+    await expect(backOffice.alert).toContainText('prices.pdf');
+  });
+
+  test('leaves no placeholder', async ({editor}) => {
+    await expect(editor.text.getByText('Uploading…')).toHaveCount(0);
+  });
 });
 
 test('saving waits for a photo that is still uploading', async ({

@@ -105,20 +105,27 @@ test('Enter in a field does not change a published item', async ({
   ).toBeVisible();
 });
 
-test('a save without a response shows progress, then offers Retry', async ({
-  backOffice,
-}) => {
-  const {page} = backOffice;
-  await page.clock.install();
-  await page.route('/admin/newsletters/new', () => {}, {times: 1});
-  await backOffice.pressButton('Save draft');
-  await expect(page.getByText('Saving…')).toBeVisible();
+test.describe('a save without a response', () => {
+  test.beforeEach(async ({backOffice}) => {
+    const {page} = backOffice;
+    await page.clock.install();
+    await page.route('/admin/newsletters/new', () => {}, {times: 1});
+    await backOffice.pressButton('Save draft');
+  });
 
-  await page.clock.fastForward(30_000);
-  await expect(backOffice.alert).toContainText('did not respond in time');
-  await backOffice.pressButton('Retry');
+  test('shows progress', async ({backOffice}) => {
+    await expect(backOffice.page.getByText('Saving…')).toBeVisible();
+  });
 
-  await expect(backOffice.toast).toHaveText('Draft saved');
+  test('can be retried after its timeout', async ({backOffice}) => {
+    await backOffice.page.getByText('Saving…').waitFor();
+    await backOffice.page.clock.fastForward(30_000);
+    await expect(backOffice.alert).toContainText('did not respond in time');
+
+    await backOffice.pressButton('Retry');
+
+    await expect(backOffice.toast).toHaveText('Draft saved');
+  });
 });
 
 test('Retry after a lost response publishes one article', async ({

@@ -60,23 +60,27 @@ test('the media picker searches by file name', async ({backOffice}) => {
   ]);
 });
 
-test('an imported member has a public profile until removal', async ({
-  backOffice,
-  request,
-}) => {
-  await backOffice.openPage('members/import');
-  await backOffice.importMembers(
-    'Member ID;Display name;Referral URL',
-    '004711;Zoë Berg;https://example.com/r/004711',
-  );
-  await expect(backOffice.toast).toContainText('1 added');
-  await expect(await request.get('/profiles/004711')).toBeOK();
+test.describe('an imported member', () => {
+  test.beforeEach(async ({backOffice}) => {
+    await backOffice.openPage('members/import');
+    await backOffice.importMembers(
+      'Member ID;Display name;Referral URL',
+      '004711;Zoë Berg;https://example.com/r/004711',
+    );
+    await backOffice.toast.filter({hasText: '1 added'}).waitFor();
+  });
 
-  await backOffice.followLink('Remove Zoë Berg');
-  await backOffice.pressButton('Remove');
+  test('has a public profile', async ({request}) => {
+    await expect(await request.get('/profiles/004711')).toBeOK();
+  });
 
-  await expect(backOffice.toast).toHaveText('The member was removed');
-  await expect(await request.get('/profiles/004711')).not.toBeOK();
+  test('has no profile after removal', async ({backOffice, request}) => {
+    await backOffice.followLink('Remove Zoë Berg');
+    await backOffice.pressButton('Remove');
+
+    await expect(backOffice.toast).toHaveText('The member was removed');
+    await expect(await request.get('/profiles/004711')).not.toBeOK();
+  });
 });
 
 test('a member file that changed after it was chosen is named as the cause', async ({
