@@ -21,9 +21,10 @@ const filterFields = {state: createFilterSchema(['active', 'archived'])};
 
 // The app loads the whole catalog at once, so it is small enough to filter here.
 const searchProducts = async (pool, {state, searchTerms, limit, offset}) => {
-  const matches = (await listProducts(pool)).filter(({name}) =>
-    searchTerms.every(term => buildSearchText(name).includes(term)),
-  );
+  const matches = (await listProducts(pool)).filter(({name}) => {
+    const searchText = buildSearchText(name);
+    return searchTerms.every(term => searchText.includes(term));
+  });
   const [archived, active] = partition(matches, 'isArchived');
   const products = {active, archived}[state] ?? matches;
   return {
