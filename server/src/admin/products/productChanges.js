@@ -5,6 +5,7 @@ import {
   deleteProduct,
   saveProduct,
 } from '../../resources/products/editingRepository.js';
+import {formatSaveDetail} from '../content/saving/describeSave.js';
 
 const describeArchiving = (product, stored) => {
   if (product.isArchived === Boolean(stored?.isArchived)) {
@@ -27,12 +28,9 @@ export const storeProduct = (
       action: stored ? 'edited' : 'created',
       subject: 'Product',
       title: product.name,
-      detail: [
-        describeArchiving(product, stored),
-        hasClaims && 'Claim wording reviewed',
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      detail: formatSaveDetail([describeArchiving(product, stored)], {
+        hasClaims,
+      }),
       now: clock.now(),
     });
     return true;

@@ -14,7 +14,7 @@ import {
 } from '../../../resources/contentItems/historyRepository.js';
 import {planNotification} from '../../../resources/notifications/repository.js';
 import {getItemTitle} from '../versions.js';
-import {describeSave} from './describeSave.js';
+import {describeSave, formatSaveDetail} from './describeSave.js';
 
 const listChangedUnits = ({item, storedItem, changedLangs}) =>
   isEqual(item.shared, storedItem.shared)
@@ -72,9 +72,7 @@ const recordSave = async (client, request, plan) => {
     action,
     subject: contentType.subject,
     title: getItemTitle(contentType, item),
-    detail: [...details, claims.length > 0 && 'Claim wording reviewed']
-      .filter(Boolean)
-      .join(' · '),
+    detail: formatSaveDetail(details, {hasClaims: claims.length > 0}),
     itemId: item.id,
     now,
   });

@@ -79,3 +79,9 @@ export const describeSave = ({contentType, intent}, plan) => {
   }
   return describeEdit(contentType, plan);
 };
+
+/** Returns the `detail` of a save's entry in Activity. */
+export const formatSaveDetail = (details, {hasClaims}) =>
+  [...details, hasClaims && 'Claim wording reviewed']
+    .filter(Boolean)
+    .join(' · ');

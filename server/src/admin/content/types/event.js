@@ -11,6 +11,7 @@ import {
 } from '../../forms/localTime.js';
 import {addFieldError} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
+import {TITLE_FIELD} from './titleField.js';
 
 // A link keeps its number when another is removed, so its translated labels stay with it.
 const LINKS = range(1, 6).map(number => ({
@@ -75,13 +76,7 @@ export const eventType = {
   repository,
 
   versionFields: [
-    {
-      name: 'title',
-      label: 'Title',
-      format: 'line',
-      maxLength: 200,
-      requiredMessage: 'Enter a title.',
-    },
+    TITLE_FIELD,
     {name: 'location', label: 'Place', format: 'line', maxLength: 200},
     {
       name: 'description',

@@ -4,6 +4,7 @@ import * as repository from '../../../resources/newsletters/editingRepository.js
 import {analyzeMarkdown, renderMarkdown} from '../../../text/markdown.js';
 import {checkImagePaths} from '../../forms/schemas.js';
 import {SECTIONS} from '../../sections.js';
+import {TITLE_FIELD} from './titleField.js';
 
 const listMediaPaths = ({coverPath}) => (coverPath ? [coverPath] : []);
 
@@ -16,13 +17,7 @@ export const newsletterType = {
   repository,
 
   versionFields: [
-    {
-      name: 'title',
-      label: 'Title',
-      format: 'line',
-      maxLength: 200,
-      requiredMessage: 'Enter a title.',
-    },
+    TITLE_FIELD,
     {
       name: 'topic',
       label: 'Topic',
