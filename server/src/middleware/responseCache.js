@@ -22,9 +22,13 @@ const captureResponse = response =>
   new Promise(resolve => {
     const sendBody = response.send.bind(response);
     response.send = body => {
+      // sendBody computes the ETag. For a 304, it also changes the status and headers.
+      const status = response.statusCode;
       const headers = getStoredHeaders(response);
-      resolve({status: response.statusCode, headers, body});
-      return sendBody(body);
+      sendBody(body);
+      headers.set('ETag', response.getHeader('ETag'));
+      resolve({status, headers, body});
+      return response;
     };
   });
 
