@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {SPACE} from '../../constants/tokens';
-import Button from '../Button';
+import RetryButton from './RetryButton';
 
 /** `list` comes from useContentList. */
 const NextPageFooter = ({list}) => {
@@ -11,13 +11,7 @@ const NextPageFooter = ({list}) => {
   return (
     <View style={styles.footer}>
       {list.failureCause && !list.isFetching ? (
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          variant="tonal"
-          isCompact
-          onPress={() => list.loadNextPage()}
-        />
+        <RetryButton onPress={() => list.loadNextPage()} />
       ) : (
         <ActivityIndicator
           aria-label={t('common.loading')}

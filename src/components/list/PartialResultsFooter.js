@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SPACE} from '../../constants/tokens';
 import AppText from '../AppText';
-import Button from '../Button';
+import RetryButton from './RetryButton';
 
 /** Follows the phone's own matches when the server has rejected the search or filter of `list`. */
 const PartialResultsFooter = ({list}) => {
@@ -15,14 +15,7 @@ const PartialResultsFooter = ({list}) => {
         style={styles.text}>
         {t('search.offlineText')}
       </AppText>
-      <Button
-        label={t('common.retry')}
-        icon="refresh"
-        variant="tonal"
-        isCompact
-        isBusy={list.isRefreshing}
-        onPress={list.refresh}
-      />
+      <RetryButton isBusy={list.isRefreshing} onPress={list.refresh} />
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import Button from '../../../../components/Button';
 import Icon from '../../../../components/Icon';
+import RetryButton from '../../../../components/list/RetryButton';
 import Notice from '../../../../components/Notice';
 import OfflineBanner from '../../../../components/OfflineBanner';
 import Skeleton, {SkeletonBlock} from '../../../../components/Skeleton';
@@ -32,14 +32,7 @@ const EmptyListStatus = ({list}) => {
     list.hasFailed && (
       <>
         <Notice severity="warning" text={t('errors.load')} />
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          variant="tonal"
-          isCompact
-          isBusy={list.isRefreshing}
-          onPress={list.refresh}
-        />
+        <RetryButton isBusy={list.isRefreshing} onPress={list.refresh} />
       </>
     )
   );
