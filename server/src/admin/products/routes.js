@@ -19,12 +19,16 @@ const section = SECTIONS.product;
 
 const filterFields = {state: createFilterSchema(['active', 'archived'])};
 
+const hasEveryTerm = (name, searchTerms) => {
+  const searchText = buildSearchText(name);
+  return searchTerms.every(term => searchText.includes(term));
+};
+
 // The app loads the whole catalog at once, so it is small enough to filter here.
 const searchProducts = async (pool, {state, searchTerms, limit, offset}) => {
-  const matches = (await listProducts(pool)).filter(({name}) => {
-    const searchText = buildSearchText(name);
-    return searchTerms.every(term => searchText.includes(term));
-  });
+  const matches = (await listProducts(pool)).filter(
+    ({name}) => searchTerms.length === 0 || hasEveryTerm(name, searchTerms),
+  );
   const [archived, active] = partition(matches, 'isArchived');
   const products = {active, archived}[state] ?? matches;
   return {
